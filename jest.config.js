@@ -1,0 +1,23 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.ts$': '@swc/jest' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,dev,bench}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/{functions/src,test/security}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/server/setUpEnvironment.ts'],
+    },
+    ...require('./test/app/jestProjects'),
+  ],
+};
