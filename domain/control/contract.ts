@@ -1,0 +1,46 @@
+import type { Callable, IdempotentInput } from '../callableTypes';
+import type {
+  EquipmentMode,
+  EquipmentSettings,
+  RuleSettings,
+  ScheduleSettings,
+  SensorRuleSettings,
+  SwitchState,
+} from './types';
+
+type RuleTarget = IdempotentInput & { ruleId?: string; greenhouseId: string };
+type OptionalRuleField = 'cooldownMin' | 'sourceDeviceId';
+
+export interface ControlCallables {
+  createEquipment: Callable<EquipmentSettings & IdempotentInput, { equipmentId: string }>;
+  updateEquipment: Callable<EquipmentSettings & { equipmentId: string }>;
+  removeEquipment: Callable<{ equipmentId: string }>;
+  switchEquipment: Callable<
+    IdempotentInput & { equipmentId: string; action: SwitchState; durationMin?: number | null },
+    { commandId: string }
+  >;
+  setEquipmentMode: Callable<{ equipmentId: string; mode: EquipmentMode }>;
+  requestFastPolling: Callable<{ greenhouseId: string }>;
+  saveRule: Callable<
+    RuleTarget &
+      Omit<SensorRuleSettings, 'kind' | OptionalRuleField> &
+      Partial<Pick<SensorRuleSettings, OptionalRuleField>>,
+    { ruleId: string }
+  >;
+  saveSchedule: Callable<RuleTarget & Omit<ScheduleSettings, 'kind'>, { ruleId: string }>;
+  setRuleEnabled: Callable<{ ruleId: string; enabled: boolean }>;
+  deleteRule: Callable<{ ruleId: string }>;
+}
+
+export type ControlErrorReason = 'channelInUse' | 'ruleLimitReached';
+
+/** `targetName` is the equipment's name in each of these entries. */
+export interface ControlLogDetails {
+  createEquipment: { after: EquipmentSettings };
+  updateEquipment: { before: EquipmentSettings; after: EquipmentSettings };
+  removeEquipment: { before: EquipmentSettings };
+  switchEquipment: { action: SwitchState; durationMin: number | null };
+  setEquipmentMode: { before: EquipmentMode; after: EquipmentMode };
+  saveRule: { before: RuleSettings | null; after: RuleSettings };
+  deleteRule: { before: RuleSettings };
+}

@@ -1,0 +1,27 @@
+import { METRICS, type MetricKey } from '../metrics';
+import { MINUTE_MS, type EpochMs } from '../time';
+import type { Device, DeviceStatus } from './types';
+
+export const READING_INTERVAL_MS = 3 * MINUTE_MS;
+export const OFFLINE_TIMEOUT_MS = 9 * MINUTE_MS;
+export const SENSOR_FAULT_READING_COUNT = 3;
+
+/** Derives `offline` from `offlineAt`, so the result does not wait for the every-minute job. */
+export function getDeviceStatus(device: Device, now: EpochMs): DeviceStatus {
+  const isOverdue = device.offlineAt !== null && now >= device.offlineAt;
+  return device.status === 'online' && isOverdue ? 'offline' : device.status;
+}
+
+export function isMetricReported(device: Device, metric: MetricKey): boolean {
+  return METRICS[metric].inputMetrics.every((input) => device.reportedMetrics.includes(input));
+}
+
+/** True when a metric that was valid has been null in the last three readings. */
+export function hasSensorFault(device: Device, metric: MetricKey): boolean {
+  return (
+    isMetricReported(device, metric) &&
+    METRICS[metric].inputMetrics.some(
+      (input) => (device.metricFaults[input]?.consecutiveCount ?? 0) >= SENSOR_FAULT_READING_COUNT,
+    )
+  );
+}

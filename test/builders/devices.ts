@@ -1,0 +1,48 @@
+import { INITIAL_DEVICE_ALERT_STATE } from '@/domain/alerts/types';
+import { INITIAL_DEVICE_CONTROL_STATE } from '@/domain/control/types';
+import { OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
+import type { Device } from '@/domain/devices/types';
+import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
+import type { Reading } from '@/domain/readings/types';
+
+import { GREENHOUSE_ID, NOW, ORG_ID } from './organisation';
+
+export const DEVICE_ID = 'K7M4X9PA';
+
+export function buildReading(overrides: Partial<Reading> = {}): Reading {
+  return {
+    ts: NOW,
+    airTempC: 28.5,
+    airHumidityPct: 70,
+    soilMoisturePct: 55,
+    soilPh: 6.4,
+    soilEcMsCm: 1.82,
+    lightLux: 52_400,
+    ...overrides,
+  };
+}
+
+export function buildDevice(overrides: Partial<Device> = {}): Device {
+  return {
+    id: DEVICE_ID,
+    orgId: ORG_ID,
+    greenhouseId: GREENHOUSE_ID,
+    name: 'North controller',
+    status: 'online',
+    ssid: 'Farm-2.4G',
+    rssi: -58,
+    createdAt: NOW,
+    lastSeenAt: NOW,
+    offlineAt: NOW + OFFLINE_TIMEOUT_MS,
+    latestReading: buildReading(),
+    reportedMetrics: [...SENSOR_METRIC_KEYS],
+    metricFaults: {},
+    calibrations: {},
+    clockWarning: null,
+    pairingExpiresAt: null,
+    removedAt: null,
+    ...INITIAL_DEVICE_ALERT_STATE,
+    ...INITIAL_DEVICE_CONTROL_STATE,
+    ...overrides,
+  };
+}
