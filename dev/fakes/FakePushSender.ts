@@ -1,0 +1,23 @@
+import type { PushToken } from '@/domain/teams/types';
+import type { PushData, PushResult, PushSender } from '@/functions/src/push/pushSender';
+
+export interface SentPush {
+  tokens: PushToken[];
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+/** Records messages in memory in place of FCM and APNs. */
+export class FakePushSender implements PushSender {
+  readonly sentPushes: SentPush[] = [];
+
+  constructor(private readonly onSend?: (push: SentPush) => void) {}
+
+  send(tokens: PushToken[], title: string, body: string, data: PushData): Promise<PushResult[]> {
+    const push = { tokens, title, body, data };
+    this.sentPushes.push(push);
+    this.onSend?.(push);
+    return Promise.resolve(tokens.map((pushToken) => ({ pushToken, status: 'sent' })));
+  }
+}

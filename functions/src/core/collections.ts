@@ -1,0 +1,33 @@
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+import type { CollectionDocuments } from '@/domain/collections';
+import type { DeviceCredential } from '@/domain/devices/types';
+import type { PendingDeletion } from '@/domain/greenhouses/types';
+
+import type { AlertCollections } from '../alerts/collections';
+import type { ControlCollections } from '../control/collections';
+import type { ReadingCollections } from '../readings/collections';
+import type { TeamCollections } from '../teams/collections';
+import type { RequestResult } from './idempotency';
+
+/** Adds the collections that no client can read. */
+export interface ServerDocuments
+  extends
+    CollectionDocuments,
+    AlertCollections,
+    ControlCollections,
+    ReadingCollections,
+    TeamCollections {
+  deviceCredentials: DeviceCredential;
+  pendingDeletions: PendingDeletion;
+  requestResults: RequestResult;
+}
+
+export type ServerCollectionName = keyof ServerDocuments;
+
+export function getCollection<Name extends ServerCollectionName>(
+  firestore: Firestore,
+  collectionName: Name,
+): CollectionReference<ServerDocuments[Name]> {
+  return firestore.collection(collectionName) as CollectionReference<ServerDocuments[Name]>;
+}

@@ -1,0 +1,32 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { EpochMs } from '@/domain/time';
+
+import type { BackupExporter } from '../backup/backupExporter';
+import type { PushSender } from '../push/pushSender';
+
+/** What an entry point passes to `createFunctions`. */
+export interface ServerServices {
+  firestore: Firestore;
+  auth: Auth;
+  pushSender: PushSender;
+  backupExporter: BackupExporter;
+}
+
+/** Handlers and jobs read the time from `now`, so a test can pass any time. */
+export interface RequestContext extends ServerServices {
+  now: EpochMs;
+}
+
+export interface Caller {
+  userId: string;
+  email: string;
+  isEmailVerified: boolean;
+  /** When the user last entered their password. */
+  authenticatedAt: EpochMs;
+}
+
+export interface CallContext extends RequestContext {
+  caller: Caller;
+}

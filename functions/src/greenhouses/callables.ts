@@ -1,0 +1,3 @@
+import { createGreenhouse } from './createGreenhouse';
+
+export const greenhouseCallables = { createGreenhouse };
