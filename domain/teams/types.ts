@@ -1,5 +1,5 @@
 import type { OrganisationDocument } from '../documents';
-import type { MemberAccess } from '../permissions';
+import type { MemberAccess, Role } from '../permissions';
 import type { EpochMs } from '../time';
 
 export const LOCALES = ['th', 'en'] as const;
@@ -12,7 +12,6 @@ export interface PushToken {
 
 /** The only fields that a client can write. */
 export interface UserPreferences {
-  displayName: string;
   locale: Locale;
   notificationsEnabled: boolean;
 }
@@ -20,8 +19,13 @@ export interface UserPreferences {
 export interface User extends UserPreferences {
   id: string;
   email: string;
+  /** Changed by the callable `updateDisplayName`, which also updates each Membership's copy. */
+  displayName: string;
   pushTokens: PushToken[];
 }
+
+/** The initial values of a User document. They are ignored if the document exists. */
+export type InitialProfile = Partial<Pick<User, 'displayName' | 'locale'>>;
 
 export interface Organisation {
   id: string;
@@ -37,12 +41,44 @@ export interface Membership extends OrganisationDocument, MemberAccess {
   createdAt: EpochMs;
 }
 
+export type InviteStatus = 'pending' | 'accepted' | 'declined' | 'revoked';
+
+/** `expired` is derived from `expiresAt` and never stored. */
+export type InviteState = InviteStatus | 'expired';
+
 export interface Invite extends OrganisationDocument, MemberAccess {
   email: string;
-  status: 'pending' | 'accepted' | 'declined' | 'revoked';
+  status: InviteStatus;
+  /** The user ID of the Owner who created the invite or last renewed it. */
+  invitedBy: string;
+  invitedByName: string;
   createdAt: EpochMs;
   expiresAt: EpochMs;
 }
+
+/** What the recipient of an invite sees once their email address is verified. */
+export interface InviteSummary {
+  inviteId: string;
+  orgId: string;
+  organisationName: string;
+  invitedByName: string;
+  role: Role;
+  /** Null means every greenhouse. Deleted greenhouses are omitted. */
+  greenhouseNames: string[] | null;
+  expiresAt: EpochMs;
+}
+
+/**
+ * Anyone can sign up with any address, so an unverified account learns only that an invite for its
+ * address exists, and another account learns only that the invite is not its own.
+ */
+export type InviteLookup =
+  | { state: 'notFound' | 'wrongAccount' | 'emailNotVerified' }
+  | { state: InviteState; invite: InviteSummary };
+
+export type PendingInvites =
+  | { state: 'emailNotVerified'; hasInvites: boolean }
+  | { state: 'emailVerified'; invites: InviteSummary[] };
 
 export function getMembershipId(orgId: string, userId: string): string {
   return `${orgId}_${userId}`;

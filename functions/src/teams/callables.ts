@@ -1,0 +1,3 @@
+import { createOrganisation } from './organisations/createOrganisation';
+
+export const teamCallables = { createOrganisation };
