@@ -1,9 +1,7 @@
+import type { PushData } from '@/domain/alerts/pushMessage';
 import type { PushToken } from '@/domain/teams/types';
 
-export interface PushData {
-  /** The greenhouse that a tap on the notification opens. */
-  greenhouseId?: string;
-}
+export type { PushData };
 
 export interface PushResult {
   pushToken: PushToken;
