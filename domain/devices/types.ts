@@ -6,11 +6,12 @@ import type { Reading } from '../readings/types';
 import type { EpochMs } from '../time';
 
 export type DeviceStatus = 'pending' | 'online' | 'offline';
-export type ClockWarning = 'unset' | 'behind';
+export type ClockWarning = 'unset' | 'behind' | 'ahead';
 
 /** Why a metric of the latest reading is null. */
 export interface MetricFault {
   reason: 'missing' | 'notANumber' | 'outOfRange' | 'looksLikeMicrosiemens';
+  /** The number as the device sent it, before calibration. */
   receivedValue: number | null;
   consecutiveCount: number;
 }
@@ -27,26 +28,34 @@ export interface Device extends GreenhouseDocument, DeviceAlertState, DeviceCont
   ssid: string | null;
   rssi: number | null;
   createdAt: EpochMs;
-  /** Server time of the last accepted request to `POST /readings`. */
+  /** Server time of the last request that stored a reading. */
   lastSeenAt: EpochMs | null;
   /** When the device counts as offline unless a fresh reading arrives. Null while pending. */
   offlineAt: EpochMs | null;
   latestReading: Reading | null;
-  /** The metrics for which the device has ever sent a number. */
+  /** The metrics for which the device has ever sent a valid number. */
   reportedMetrics: SensorMetricKey[];
   metricFaults: Partial<Record<SensorMetricKey, MetricFault>>;
   calibrations: Partial<Record<SensorMetricKey, Calibration>>;
   clockWarning: ClockWarning | null;
+  /** The time that an unset clock gave to `latestReading`. A retry of that reading repeats it. */
+  unsetClockTime: EpochMs | null;
   /** Set from the issue of a pairing code until a reading is sent with it. */
   pairingExpiresAt: EpochMs | null;
   /** A removed device keeps its document, so that its history keeps its name. */
   removedAt: EpochMs | null;
 }
 
+export interface PairingCode {
+  hash: string;
+  expiresAt: EpochMs;
+  failedAttemptCount: number;
+}
+
 /** No client can read this document. Its ID is the device ID. */
 export interface DeviceCredential extends GreenhouseDocument {
   secretHash: string | null;
-  pairingCodeHash: string | null;
-  pairingExpiresAt: EpochMs | null;
-  failedPairingCount: number;
+  pairingCode: PairingCode | null;
+  /** One per reply to the pairing code. The first that the device uses replaces `secretHash`. */
+  pendingSecretHashes: string[];
 }

@@ -1,6 +1,5 @@
-import { INITIAL_DEVICE_ALERT_STATE } from '@/domain/alerts/types';
-import { INITIAL_DEVICE_CONTROL_STATE } from '@/domain/control/types';
 import { OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
+import { createPendingDevice } from '@/domain/devices/pendingDevice';
 import type { Device } from '@/domain/devices/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';
@@ -22,27 +21,26 @@ export function buildReading(overrides: Partial<Reading> = {}): Reading {
   };
 }
 
-export function buildDevice(overrides: Partial<Device> = {}): Device {
-  return {
+export function buildPendingDevice(overrides: Partial<Device> = {}): Device {
+  const identity = {
     id: DEVICE_ID,
     orgId: ORG_ID,
     greenhouseId: GREENHOUSE_ID,
     name: 'North controller',
+  };
+  return { ...createPendingDevice(identity, NOW), ...overrides };
+}
+
+export function buildDevice(overrides: Partial<Device> = {}): Device {
+  return buildPendingDevice({
     status: 'online',
     ssid: 'Farm-2.4G',
     rssi: -58,
-    createdAt: NOW,
     lastSeenAt: NOW,
     offlineAt: NOW + OFFLINE_TIMEOUT_MS,
     latestReading: buildReading(),
     reportedMetrics: [...SENSOR_METRIC_KEYS],
-    metricFaults: {},
-    calibrations: {},
-    clockWarning: null,
     pairingExpiresAt: null,
-    removedAt: null,
-    ...INITIAL_DEVICE_ALERT_STATE,
-    ...INITIAL_DEVICE_CONTROL_STATE,
     ...overrides,
-  };
+  });
 }

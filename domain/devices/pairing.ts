@@ -1,0 +1,28 @@
+import { MINUTE_MS, type EpochMs } from '../time';
+import type { Device, PairingCode } from './types';
+
+export const PAIRING_TIMEOUT_MS = 10 * MINUTE_MS;
+export const MAX_FAILED_PAIRING_ATTEMPTS = 10;
+
+export type PairingState =
+  | { status: 'waitingForCode'; remainingMs: number }
+  /** The code has expired, or wrong attempts have voided it. */
+  | { status: 'timedOut' }
+  /** The device has a secret but has not sent a reading. */
+  | { status: 'waitingForReading' }
+  | { status: 'connected' };
+
+/** A device that is being paired again is waiting, even while its previous controller is online. */
+export function getPairingState(device: Device, now: EpochMs): PairingState {
+  if (device.pairingExpiresAt === null) {
+    return { status: device.status === 'pending' ? 'waitingForReading' : 'connected' };
+  }
+  const remainingMs = device.pairingExpiresAt - now;
+  return remainingMs > 0 ? { status: 'waitingForCode', remainingMs } : { status: 'timedOut' };
+}
+
+export function isPairingCodeActive(pairingCode: PairingCode, now: EpochMs): boolean {
+  return (
+    now < pairingCode.expiresAt && pairingCode.failedAttemptCount < MAX_FAILED_PAIRING_ATTEMPTS
+  );
+}

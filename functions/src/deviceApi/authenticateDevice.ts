@@ -1,0 +1,131 @@
+import { compare } from 'bcryptjs';
+
+import { DEVICE_CODE_LENGTH, normaliseDeviceCode } from '@/domain/devices/deviceCodes';
+import { isPairingCodeActive, MAX_FAILED_PAIRING_ATTEMPTS } from '@/domain/devices/pairing';
+import type { DeviceCredential } from '@/domain/devices/types';
+
+import { getCollection } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { generateSecret, hashSecret } from '../devices/credentials';
+import { DeviceApiError } from './errors';
+import { getBearerToken } from './requestParsing';
+import type { DeviceRequest } from './types';
+
+/** Bounds the comparisons that one request can cause. The oldest pending secret is dropped. */
+const MAX_PENDING_SECRET_COUNT = 25;
+
+export type AuthenticatedDevice = { deviceId: string; greenhouseId: string } & (
+  { method: 'secret' } | { method: 'pairingCode'; pairingCodeHash: string }
+);
+
+/** Every cause has the same message, so a reply does not reveal which device IDs exist. */
+export function createAuthenticationError(deviceId: string): DeviceApiError {
+  return new DeviceApiError(
+    'unauthenticated',
+    `Authorization holds neither the secret nor an active pairing code of deviceId ${deviceId}`,
+  );
+}
+
+async function findMatchingHash(secret: string, hashes: string[]): Promise<string | null> {
+  for (const hash of hashes) {
+    if (await compare(secret, hash)) return hash;
+  }
+  return null;
+}
+
+/** The first use of a pending secret ends the pairing code and every other secret. */
+async function verifySecret(
+  context: RequestContext,
+  credential: DeviceCredential,
+  secret: string,
+): Promise<boolean> {
+  if (credential.secretHash !== null && (await compare(secret, credential.secretHash))) return true;
+
+  const secretHash = await findMatchingHash(secret, credential.pendingSecretHashes);
+  if (secretHash === null) return false;
+  return runTransaction(context, async (transaction) => {
+    const current = await transaction.getDocument('deviceCredentials', credential.id);
+    if (!current?.pendingSecretHashes.includes(secretHash))
+      return current?.secretHash === secretHash;
+
+    transaction.updateDocument('deviceCredentials', credential.id, {
+      secretHash,
+      pairingCode: null,
+      pendingSecretHashes: [],
+    });
+    return true;
+  });
+}
+
+/** Counts in a transaction after the slow comparison, so concurrent guesses share one limit. */
+async function verifyPairingCode(
+  context: RequestContext,
+  deviceId: string,
+  code: string,
+  hash: string,
+): Promise<boolean> {
+  const isMatch = await compare(code, hash);
+  return runTransaction(context, async (transaction) => {
+    const credential = await transaction.getDocument('deviceCredentials', deviceId);
+    if (credential?.pairingCode?.hash !== hash) return false;
+    if (!isPairingCodeActive(credential.pairingCode, context.now)) return false;
+    if (isMatch) return true;
+
+    const failedAttemptCount = credential.pairingCode.failedAttemptCount + 1;
+    transaction.updateDocument('deviceCredentials', deviceId, {
+      pairingCode: { ...credential.pairingCode, failedAttemptCount },
+    });
+    const isUnused = credential.pendingSecretHashes.length === 0;
+    if (failedAttemptCount === MAX_FAILED_PAIRING_ATTEMPTS && isUnused) {
+      transaction.updateDocument('devices', deviceId, { pairingExpiresAt: context.now });
+    }
+    return false;
+  });
+}
+
+/**
+ * Throws a 401 unless the bearer token belongs to `deviceId`. A paired device costs one read and no
+ * write. Call it outside a transaction: a wrong pairing code is counted although the request fails.
+ */
+export async function authenticateDevice(
+  request: DeviceRequest,
+  context: RequestContext,
+  deviceId: string,
+): Promise<AuthenticatedDevice> {
+  const token = getBearerToken(request);
+  const snapshot = await getCollection(context.firestore, 'deviceCredentials').doc(deviceId).get();
+  const credential = snapshot.data();
+  if (credential === undefined) throw createAuthenticationError(deviceId);
+
+  const { greenhouseId, pairingCode } = credential;
+  const code = normaliseDeviceCode(token);
+  if (code.length !== DEVICE_CODE_LENGTH) {
+    if (await verifySecret(context, credential, token))
+      return { deviceId, greenhouseId, method: 'secret' };
+  } else if (
+    pairingCode !== null &&
+    isPairingCodeActive(pairingCode, context.now) &&
+    (await verifyPairingCode(context, deviceId, code, pairingCode.hash))
+  ) {
+    return { deviceId, greenhouseId, method: 'pairingCode', pairingCodeHash: pairingCode.hash };
+  }
+  throw createAuthenticationError(deviceId);
+}
+
+/** Earlier pending secrets stay valid, because the server cannot know which reply arrived. */
+export async function issuePendingSecret(
+  transaction: Transaction,
+  deviceId: string,
+  pairingCodeHash: string,
+): Promise<string> {
+  const credential = await transaction.getDocument('deviceCredentials', deviceId);
+  if (credential?.pairingCode?.hash !== pairingCodeHash) throw createAuthenticationError(deviceId);
+
+  const secret = generateSecret();
+  const hashes = [...credential.pendingSecretHashes, await hashSecret(secret)];
+  transaction.updateDocument('deviceCredentials', deviceId, {
+    pendingSecretHashes: hashes.slice(-MAX_PENDING_SECRET_COUNT),
+  });
+  return secret;
+}
