@@ -1,10 +1,11 @@
-import type { Callable } from '../callableTypes';
+import type { Callable, IdempotentInput } from '../callableTypes';
 import type { MetricKey } from '../metrics';
 import type { TimeRange } from '../time';
 
-export interface ExportReadingsInput {
+/** Every page of an export repeats the same input, with the previous page's `nextCursor`. */
+export interface ExportReadingsInput extends IdempotentInput {
   greenhouseId: string;
-  /** ISO 8601. */
+  /** ISO 8601. The range includes `startTime` and excludes `endTime`. */
   startTime: string;
   endTime: string;
   metrics: MetricKey[];

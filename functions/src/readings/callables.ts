@@ -1,0 +1,3 @@
+import { exportReadings } from './exportReadings';
+
+export const readingCallables = { exportReadings };

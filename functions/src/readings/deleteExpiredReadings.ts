@@ -1,0 +1,27 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import { getOldestRetainedDayStart } from '@/domain/readings/retention';
+import type { DayDocument } from '@/domain/readings/types';
+
+import { getCollection } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { processItems } from '../core/processItems';
+import { readQueryPages } from './queryPages';
+
+const DELETION_PAGE_SIZE = 500;
+
+/** Needs no transaction: ingest rejects readings of these days, so none can be marked again. */
+export async function deleteExpiredReadings({ firestore, now }: RequestContext): Promise<void> {
+  const collection = getCollection(firestore, 'readings');
+  const query = collection
+    .where('needsAggregation', '==', false)
+    .where('dayStart', '<', getOldestRetainedDayStart(now))
+    .orderBy('dayStart')
+    .select('id', 'dayStart') as Query<Pick<DayDocument, 'id' | 'dayStart'>>;
+
+  for await (const days of readQueryPages(query, DELETION_PAGE_SIZE)) {
+    await processItems('deleteExpiredReadings', days, async (day) => {
+      await collection.doc(day.id).delete();
+    });
+  }
+}

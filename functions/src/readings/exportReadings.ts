@@ -1,0 +1,102 @@
+import Joi from 'joi';
+import { DateTime } from 'luxon';
+
+import { MAX_EXPORT_DAYS, validateTimeRange } from '@/domain/history/ranges';
+import { METRIC_KEYS, SENSOR_METRIC_KEYS } from '@/domain/metrics';
+import type { ExportReadingsInput } from '@/domain/readings/contract';
+
+import { requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
+import { getCollection } from '../core/collections';
+import { defineCallable } from '../core/defineCallable';
+import { CallableError } from '../core/errors';
+import { idSchema, requestIdSchema } from '../core/schemas';
+import { runTransaction } from '../core/transaction';
+import { createCsvFormatter } from './csvFormatter';
+import {
+  createCursor,
+  resumeExportSession,
+  startExportSession,
+  type ExportRequest,
+} from './exportSession';
+import { readExportPage } from './readExportPage';
+
+export const MAX_PAGE_ROWS = 18_000;
+export const MAX_PAGE_BYTES = 4_000_000;
+
+/** The sensor metrics in their fixed order, then the derived ones. */
+const METRIC_COLUMN_ORDER = [...new Set([...SENSOR_METRIC_KEYS, ...METRIC_KEYS])];
+
+const isoTimeSchema = Joi.string()
+  .max(40)
+  .pattern(/^\d{4}-\d{2}-\d{2}/, 'ISO 8601')
+  .custom((text: string, helpers) =>
+    DateTime.fromISO(text).isValid ? text : helpers.error('string.isoDate'),
+  );
+
+/** A time without an offset is in the greenhouse's time zone, as in the device API. */
+function parseRequest(
+  input: ExportReadingsInput,
+  { membership, greenhouse }: GreenhouseAccess,
+): ExportRequest {
+  const startTime = DateTime.fromISO(input.startTime, { zone: greenhouse.timezone }).toMillis();
+  const endTime = DateTime.fromISO(input.endTime, { zone: greenhouse.timezone }).toMillis();
+  const rangeError = validateTimeRange({ startTime, endTime }, MAX_EXPORT_DAYS);
+  if (rangeError !== null) {
+    throw new CallableError(
+      rangeError === 'rangeTooLong' ? 'exportRangeTooLong' : 'invalidInput',
+      `endTime ${input.endTime} must be after startTime ${input.startTime} by at most ${MAX_EXPORT_DAYS} days`,
+      'invalid-argument',
+    );
+  }
+  const metrics = METRIC_COLUMN_ORDER.filter((metric) => input.metrics.includes(metric));
+  return { userId: membership.userId, greenhouseId: greenhouse.id, startTime, endTime, metrics };
+}
+
+export const exportReadings = defineCallable<'exportReadings'>(
+  {
+    greenhouseId: idSchema,
+    startTime: isoTimeSchema,
+    endTime: isoTimeSchema,
+    metrics: Joi.array()
+      .items(Joi.valid(...METRIC_KEYS).optional())
+      .min(1)
+      .max(METRIC_KEYS.length),
+    cursor: Joi.string().max(200).empty(null).optional(),
+    requestId: requestIdSchema,
+  },
+  async (input, context) => {
+    const { greenhouse, request, session } = await runTransaction(context, async (transaction) => {
+      const access = await requireGreenhouseAccess(
+        transaction,
+        input.greenhouseId,
+        'exportReadings',
+      );
+      const request = parseRequest(input, access);
+      const session = input.cursor
+        ? await resumeExportSession(transaction, request, input.cursor)
+        : await startExportSession(transaction, access, request, input.requestId);
+      return { greenhouse: access.greenhouse, request, session };
+    });
+
+    // Readings are read outside the transaction, whose locks would delay ingest.
+    const deviceSnapshot = await getCollection(context.firestore, 'devices')
+      .where('greenhouseId', '==', greenhouse.id)
+      .get();
+    const devices = deviceSnapshot.docs.map((snapshot) => snapshot.data());
+    const formatter = createCsvFormatter(greenhouse, devices, request.metrics);
+    const { startTime, endTime } = request;
+    const page = await readExportPage(
+      context.firestore,
+      greenhouse.id,
+      { startTime: session.pageStartTime, endTime },
+      Math.min(MAX_PAGE_ROWS, Math.floor(MAX_PAGE_BYTES / formatter.maxRowBytes)),
+    );
+
+    return {
+      csv: (input.cursor ? '' : formatter.header) + formatter.formatRows(page.rows),
+      nextCursor: page.endTime < endTime ? createCursor(session, request, page.endTime) : null,
+      rowCount: page.rows.length,
+      completedFraction: (page.endTime - startTime) / (endTime - startTime),
+    };
+  },
+);

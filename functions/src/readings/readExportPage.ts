@@ -1,0 +1,63 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { decodeDayDocument, getDayStart } from '@/domain/readings/dayDocument';
+import type { Reading } from '@/domain/readings/types';
+import type { EpochMs, TimeRange } from '@/domain/time';
+
+import { getCollection } from '../core/collections';
+import { readQueryPages } from './queryPages';
+
+/** At the daily cap a day document has 0.6 MB, so a query returns at most 12 MB. */
+const DAY_DOCUMENTS_PER_QUERY = 20;
+
+export interface ExportRow {
+  deviceId: string;
+  reading: Reading;
+}
+
+export interface ExportPage {
+  /** In time order, and by device ID within one `ts`. */
+  rows: ExportRow[];
+  /** The page holds every reading before this time, and the next page starts at it. */
+  endTime: EpochMs;
+}
+
+/** Cuts between two values of `ts`, so that a time alone identifies the next page. */
+function truncatePage({ rows, endTime }: ExportPage, maxRowCount: number): ExportPage {
+  // The sort is stable, and the documents of a day arrive in the order of their device IDs.
+  rows.sort((first, second) => first.reading.ts - second.reading.ts);
+  const pageEndTime = rows[maxRowCount]?.reading.ts ?? endTime;
+  return { rows: rows.filter(({ reading }) => reading.ts < pageEndTime), endTime: pageEndTime };
+}
+
+/**
+ * Reads the earliest readings in `range`, at most `maxRowCount`. Later rows are dropped after each
+ * document, so memory does not grow with the number of devices.
+ */
+export async function readExportPage(
+  firestore: Firestore,
+  greenhouseId: string,
+  range: TimeRange,
+  maxRowCount: number,
+): Promise<ExportPage> {
+  const query = getCollection(firestore, 'readings')
+    .where('greenhouseId', '==', greenhouseId)
+    .where('dayStart', '>=', getDayStart(range.startTime))
+    .where('dayStart', '<', range.endTime)
+    .orderBy('dayStart');
+
+  let page: ExportPage = { rows: [], endTime: range.endTime };
+  for await (const days of readQueryPages(query, DAY_DOCUMENTS_PER_QUERY)) {
+    for (const day of days) {
+      if (day.dayStart >= page.endTime) return truncatePage(page, maxRowCount);
+
+      for (const reading of decodeDayDocument(day)) {
+        if (reading.ts >= range.startTime && reading.ts < page.endTime) {
+          page.rows.push({ deviceId: day.deviceId, reading });
+        }
+      }
+      if (page.rows.length > maxRowCount) page = truncatePage(page, maxRowCount);
+    }
+  }
+  return truncatePage(page, maxRowCount);
+}
