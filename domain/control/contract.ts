@@ -5,6 +5,7 @@ import type {
   RuleSettings,
   ScheduleSettings,
   SensorRuleSettings,
+  SwitchCause,
   SwitchState,
 } from './types';
 
@@ -32,7 +33,8 @@ export interface ControlCallables {
   deleteRule: Callable<{ ruleId: string }>;
 }
 
-export type ControlErrorReason = 'channelInUse' | 'ruleLimitReached';
+/** `equipmentRunning` refuses a change of device, channel or kind while the relay may be on. */
+export type ControlErrorReason = 'channelInUse' | 'equipmentRunning' | 'ruleLimitReached';
 
 /** `targetName` is the equipment's name in each of these entries. */
 export interface ControlLogDetails {
@@ -40,6 +42,7 @@ export interface ControlLogDetails {
   updateEquipment: { before: EquipmentSettings; after: EquipmentSettings };
   removeEquipment: { before: EquipmentSettings };
   switchEquipment: { action: SwitchState; durationMin: number | null };
+  switchAutomatically: { action: SwitchState; cause: SwitchCause };
   setEquipmentMode: { before: EquipmentMode; after: EquipmentMode };
   saveRule: { before: RuleSettings | null; after: RuleSettings };
   deleteRule: { before: RuleSettings };
