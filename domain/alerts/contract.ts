@@ -24,8 +24,8 @@ export interface AlertCallables {
 export type AlertErrorReason = 'minNotBelowMax';
 
 export interface AlertLogDetails {
-  /** `targetName` is the greenhouse's name. */
-  updateThreshold: { before: ThresholdSettings | null; after: ThresholdSettings };
+  /** `targetName` is the greenhouse's name. For a new threshold, `before` has no limits. */
+  updateThreshold: { before: ThresholdSettings; after: ThresholdSettings };
   updateDayHours: { before: DayHours; after: DayHours };
   /** `targetName` is the device's name. */
   acknowledgeAlert: AlertCause;

@@ -26,6 +26,10 @@ export const NO_LIMITS: Limits = { min: null, max: null };
 /** Time zones change their UTC offset only on a quarter hour. */
 const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
 
+export function areLimitsEqual(first: Limits | null, second: Limits | null): boolean {
+  return first?.min === second?.min && first?.max === second?.max;
+}
+
 /** For a reading, `time` is its `ts`. `threshold` is undefined for a metric that has none. */
 export function getLimitsInForce(
   threshold: ThresholdSettings | undefined,
@@ -74,14 +78,14 @@ export function getLimitPeriods(
   const periods: LimitPeriod[] = [];
   let { startTime } = range;
   while (startTime < range.endTime) {
-    const { min, max } = getLimitsInForce(threshold, greenhouse, startTime);
+    const limits = getLimitsInForce(threshold, greenhouse, startTime);
     const endTime = threshold?.nightLimits
       ? Math.min(getNextBoundary(startTime, greenhouse), range.endTime)
       : range.endTime;
 
     const previousPeriod = periods[periods.length - 1];
-    if (previousPeriod?.min === min && previousPeriod.max === max) previousPeriod.endTime = endTime;
-    else periods.push({ startTime, endTime, min, max });
+    if (previousPeriod && areLimitsEqual(previousPeriod, limits)) previousPeriod.endTime = endTime;
+    else periods.push({ startTime, endTime, ...limits });
     startTime = endTime;
   }
   return periods;

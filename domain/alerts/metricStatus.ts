@@ -8,6 +8,7 @@ export type MetricStatus =
   | ({ level: 'amber' } & BoundLimit)
   | ({ level: 'red' } & BoundLimit);
 
+const STORED_DECIMALS = 3;
 const AMBER_FRACTION_OF_SPAN = 0.1;
 const AMBER_FRACTION_OF_SINGLE_LIMIT = 0.05;
 
@@ -38,4 +39,14 @@ export function getMetricStatus(
     return { level: 'amber', bound: 'high', limit: max };
   }
   return { level: 'green' };
+}
+
+/** Adds decimals to the metric's usual count until `value` cannot be rounded to `limit`. */
+export function getViolationDecimals(metric: MetricKey, value: number, limit: number): number {
+  const distance = roundToStoredPrecision(Math.abs(value - limit));
+  for (let decimals = METRICS[metric].displayDecimals; decimals < STORED_DECIMALS; decimals++) {
+    const maxRoundingError = 0.5 / 10 ** decimals;
+    if (distance > maxRoundingError) return decimals;
+  }
+  return STORED_DECIMALS;
 }

@@ -49,7 +49,7 @@ export interface OfflineCause {
   value: null;
   /** Server time at which the last reading arrived. */
   lastReadingAt: EpochMs;
-  /** The device is still sending, but only readings whose `ts` is too old to be evaluated. */
+  /** The device is still sending, but each `ts` is too far from server time to be evaluated. */
   isClockWrong: boolean;
 }
 

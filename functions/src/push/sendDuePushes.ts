@@ -1,4 +1,12 @@
+import { processQueryResults } from '../alerts/processQueryResults';
+import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { sendPendingPush } from './sendPendingPush';
 
-// PLACEHOLDER
-export async function sendDuePushes(_context: RequestContext): Promise<void> {}
+/** Sends the pushes of offline alerts, and those that were suppressed, failed or interrupted. */
+export function sendDuePushes(context: RequestContext): Promise<void> {
+  const duePushes = getCollection(context.firestore, 'pendingPushes')
+    .where('dueAt', '<=', context.now)
+    .orderBy('dueAt');
+  return processQueryResults('sendDuePushes', duePushes, ({ id }) => sendPendingPush(context, id));
+}

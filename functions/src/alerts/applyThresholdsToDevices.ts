@@ -1,0 +1,32 @@
+import { evaluateThresholds } from '@/domain/alerts/evaluateAlerts';
+import type { ThresholdSettings } from '@/domain/alerts/types';
+import { OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
+import type { Greenhouse } from '@/domain/greenhouses/types';
+
+import type { Transaction } from '../core/transaction';
+import { writeAlertChanges } from './alertWrites';
+
+/** Evaluates changed thresholds at once, against each device's latest reading if it is fresh. */
+export async function applyThresholdsToDevices(
+  transaction: Transaction,
+  greenhouse: Greenhouse,
+  thresholds: ThresholdSettings[],
+): Promise<void> {
+  const { now } = transaction.context;
+  const devices = await transaction.queryDocuments('devices', (collection) =>
+    collection.where('greenhouseId', '==', greenhouse.id).where('removedAt', '==', null),
+  );
+  for (const device of devices) {
+    const { latestReading } = device;
+    const isFresh = latestReading !== null && now - latestReading.ts <= OFFLINE_TIMEOUT_MS;
+    const changes = evaluateThresholds(
+      { greenhouse, thresholds, device },
+      isFresh ? latestReading : null,
+    );
+    transaction.updateDocument(
+      'devices',
+      device.id,
+      writeAlertChanges(transaction, device, changes),
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import { getOfflineCause } from '@/domain/alerts/offlineCause';
+import { getDeviceStatus } from '@/domain/devices/deviceStatus';
+
+import { applyOfflineDeviceToControl } from '../control/deviceEvents';
+import { getCollection } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { createAlert } from './alertWrites';
+import { processQueryResults } from './processQueryResults';
+
+async function markDeviceOffline(transaction: Transaction, deviceId: string): Promise<void> {
+  // A reading or an overlapping run may have changed the device since the query.
+  const device = await transaction.getDocument('devices', deviceId);
+  if (device?.status !== 'online') return;
+  if (getDeviceStatus(device, transaction.context.now) !== 'offline') return;
+
+  const greenhouse = await transaction.getDocument('greenhouses', device.greenhouseId);
+  if (greenhouse === null || device.removedAt !== null) {
+    transaction.updateDocument('devices', deviceId, { status: 'offline' });
+    return;
+  }
+
+  const alertId =
+    device.unresolvedAlertIds.offline ?? createAlert(transaction, device, getOfflineCause(device));
+  const unresolvedAlertIds = { ...device.unresolvedAlertIds, offline: alertId };
+  transaction.updateDocument('devices', deviceId, { status: 'offline', unresolvedAlertIds });
+  await applyOfflineDeviceToControl(transaction, { ...device, status: 'offline' });
+}
+
+/** Leaves the pushes to the job's last step, so a slow transport cannot delay stopping a pump. */
+export function detectOfflineDevices(context: RequestContext): Promise<void> {
+  const overdueDevices = getCollection(context.firestore, 'devices')
+    .where('status', '==', 'online')
+    .where('offlineAt', '<=', context.now)
+    .orderBy('offlineAt');
+  return processQueryResults('detectOfflineDevices', overdueDevices, ({ id }) =>
+    runTransaction(context, (transaction) => markDeviceOffline(transaction, id)),
+  );
+}

@@ -1,0 +1,28 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Greenhouse } from '@/domain/greenhouses/types';
+import { canAccessGreenhouse } from '@/domain/permissions';
+import type { User } from '@/domain/teams/types';
+
+import { getCollection } from '../core/collections';
+
+/** The members who have access to `greenhouse` and have notifications on. */
+export async function listRecipients(
+  firestore: Firestore,
+  greenhouse: Greenhouse,
+): Promise<User[]> {
+  const memberships = await getCollection(firestore, 'memberships')
+    .where('orgId', '==', greenhouse.orgId)
+    .get();
+  const userReferences = memberships.docs
+    .map((document) => document.data())
+    .filter((membership) => canAccessGreenhouse(membership, greenhouse.id))
+    .map(({ userId }) => getCollection(firestore, 'users').doc(userId));
+  if (userReferences.length === 0) return [];
+
+  const snapshots = await firestore.getAll(...userReferences);
+  return snapshots
+    .filter((snapshot) => snapshot.exists)
+    .map((snapshot) => snapshot.data() as User)
+    .filter((user) => user.notificationsEnabled);
+}

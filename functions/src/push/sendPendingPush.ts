@@ -1,0 +1,35 @@
+import { formatAlertText } from '@/i18n/alertText';
+
+import type { RequestContext } from '../core/context';
+import { runTransaction } from '../core/transaction';
+import { finishPushAttempt, hashPushToken, startPushAttempt } from './pushOutbox';
+import { getPushTranslator } from './pushTranslator';
+import { listRecipients } from './recipients';
+import { deleteUnregisteredTokens, sendLocalisedPush } from './sendLocalisedPush';
+
+/** Makes one attempt at an alert's push. Concurrent and repeated calls send it once. */
+export async function sendPendingPush(context: RequestContext, alertId: string): Promise<void> {
+  const attempt = await runTransaction(context, (transaction) =>
+    startPushAttempt(transaction, alertId),
+  );
+  if (attempt === null) return;
+
+  const { alert, greenhouse, pendingPush } = attempt;
+  const sentTokenHashes = new Set(pendingPush.sentTokenHashes);
+  const users = await listRecipients(context.firestore, greenhouse);
+  const recipients = users.map(({ locale, pushTokens }) => ({
+    locale,
+    pushTokens: pushTokens.filter((pushToken) => !sentTokenHashes.has(hashPushToken(pushToken))),
+  }));
+  const results = await sendLocalisedPush(
+    context,
+    recipients,
+    (locale) => formatAlertText(getPushTranslator(locale), alert, greenhouse),
+    { greenhouseId: greenhouse.id },
+  );
+
+  await runTransaction(context, async (transaction) =>
+    finishPushAttempt(transaction, attempt, results),
+  );
+  await deleteUnregisteredTokens(context, results);
+}
