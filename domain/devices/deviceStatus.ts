@@ -12,6 +12,18 @@ export function getDeviceStatus(device: Device, now: EpochMs): DeviceStatus {
   return device.status === 'online' && isOverdue ? 'offline' : device.status;
 }
 
+export function isFreshTimestamp(ts: EpochMs, now: EpochMs): boolean {
+  return now - ts <= OFFLINE_TIMEOUT_MS;
+}
+
+export function hasFreshReading(device: Device, now: EpochMs): boolean {
+  return (
+    getDeviceStatus(device, now) === 'online' &&
+    device.latestReading !== null &&
+    isFreshTimestamp(device.latestReading.ts, now)
+  );
+}
+
 export function isMetricReported(device: Device, metric: MetricKey): boolean {
   return METRICS[metric].inputMetrics.every((input) => device.reportedMetrics.includes(input));
 }

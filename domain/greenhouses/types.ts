@@ -1,6 +1,8 @@
 import type { OrganisationDocument } from '../documents';
 import type { EpochMs, TimeOfDay } from '../time';
 
+export const MAX_GREENHOUSES_PER_ORGANISATION = 200;
+
 export const GREENHOUSE_TYPES = ['soil', 'hydroponic'] as const;
 export type GreenhouseType = (typeof GREENHOUSE_TYPES)[number];
 

@@ -22,7 +22,7 @@ export function createWarning(field: string, value: unknown, problem: string): F
   return { field, message: `${field} ${formatReceivedValue(value)} ${problem}` };
 }
 
-export function limitWarnings(warnings: FieldWarning[]): FieldWarning[] {
+export function truncateWarnings(warnings: FieldWarning[]): FieldWarning[] {
   const omittedCount = warnings.length - MAX_WARNING_COUNT;
   if (omittedCount <= 0) return warnings;
   return [

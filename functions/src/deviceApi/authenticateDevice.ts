@@ -6,10 +6,11 @@ import type { DeviceCredential } from '@/domain/devices/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
-import { runTransaction, type Transaction } from '../core/transaction';
+import type { Transaction } from '../core/transaction';
 import { generateSecret, hashSecret } from '../devices/credentials';
 import { DeviceApiError } from './errors';
 import { getBearerToken } from './requestParsing';
+import { runDeviceTransaction } from './runDeviceTransaction';
 import type { DeviceRequest } from './types';
 
 /** Bounds the comparisons that one request can cause. The oldest pending secret is dropped. */
@@ -44,7 +45,7 @@ async function verifySecret(
 
   const secretHash = await findMatchingHash(secret, credential.pendingSecretHashes);
   if (secretHash === null) return false;
-  return runTransaction(context, async (transaction) => {
+  return runDeviceTransaction(context, credential.id, async (transaction) => {
     const current = await transaction.getDocument('deviceCredentials', credential.id);
     if (!current?.pendingSecretHashes.includes(secretHash))
       return current?.secretHash === secretHash;
@@ -66,7 +67,7 @@ async function verifyPairingCode(
   hash: string,
 ): Promise<boolean> {
   const isMatch = await compare(code, hash);
-  return runTransaction(context, async (transaction) => {
+  return runDeviceTransaction(context, deviceId, async (transaction) => {
     const credential = await transaction.getDocument('deviceCredentials', deviceId);
     if (credential?.pairingCode?.hash !== hash) return false;
     if (!isPairingCodeActive(credential.pairingCode, context.now)) return false;
