@@ -1,1 +1,37 @@
-module.exports = [];
+const APP_DIRECTORIES = 'components,constants,features,firebase,hooks,i18n,platform';
+
+/** Name prefixes of the packages that ship untranspiled code or ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@?firebase',
+  'victory',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform) {
+  // Watch plugins are a global option, which a project cannot have.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: [`<rootDir>/{${APP_DIRECTORIES}}/**/*.test.{ts,tsx}`],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/app/setUpNativeEnvironment.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/app/failOnConsoleOutput.ts'],
+  };
+}
+
+module.exports = ['ios', 'android'].map(createProject);

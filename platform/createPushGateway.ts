@@ -1,0 +1,94 @@
+import { isRunningInExpoGo } from 'expo';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { ALERT_CHANNEL_ID } from '@/domain/alerts/pushMessage';
+import type { PushToken } from '@/domain/teams/types';
+
+import {
+  unsupportedPushGateway,
+  type NotificationTap,
+  type PushGateway,
+  type PushPermission,
+} from './pushGateway';
+
+function convertPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+function convertToken({ data }: Notifications.DevicePushToken): PushToken {
+  return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
+}
+
+function subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    // Otherwise the next subscriber would receive the same tap.
+    Notifications.clearLastNotificationResponse();
+    const greenhouseId = response.notification.request.content.data?.greenhouseId;
+    listener({ greenhouseId: typeof greenhouseId === 'string' ? greenhouseId : null });
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse !== null) handleResponse(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+/** `getChannelName` returns the translated name that Android's notification settings show. */
+export function createPushGateway(getChannelName: () => string): PushGateway {
+  if (isRunningInExpoGo()) return unsupportedPushGateway;
+
+  // Without a handler, a push that arrives while the app is open is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  /** Android 13 shows no permission prompt until the app has a channel. */
+  async function createAndroidChannel(): Promise<void> {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+      name: getChannelName(),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+
+  async function getPermission(): Promise<PushPermission> {
+    return convertPermission(await Notifications.getPermissionsAsync());
+  }
+
+  return {
+    getPermission,
+
+    async requestPermission() {
+      await createAndroidChannel();
+      return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    async register() {
+      if ((await getPermission()) !== 'granted') return null;
+      await createAndroidChannel();
+      return convertToken(await Notifications.getDevicePushTokenAsync());
+    },
+
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
+
+    subscribeToTokenChanges(listener) {
+      const subscription = Notifications.addPushTokenListener((token) =>
+        listener(convertToken(token)),
+      );
+      return () => subscription.remove();
+    },
+
+    subscribeToTaps,
+  };
+}
