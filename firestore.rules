@@ -67,6 +67,8 @@ service cloud.firestore {
 
     match /greenhouses/{greenhouseId} {
       allow read: if canAccessGreenhouse(resource.data.orgId, resource.data.id);
+      // Lets the app tell a deleted greenhouse from one that is not shared with the user.
+      allow get: if request.auth != null && resource == null;
     }
 
     match /{collectionName}/{documentId} {

@@ -1,7 +1,7 @@
 import type { Callable, IdempotentInput } from '../callableTypes';
-import type { MemberAccess, Role } from '../permissions';
+import type { MemberAccess } from '../permissions';
 import type { EpochMs } from '../time';
-import type { InitialProfile, InviteLookup, PendingInvites } from './types';
+import type { AccessDescription, InitialProfile, InviteLookup, PendingInvites } from './types';
 
 export interface TeamCallables {
   /** Also creates the caller's User document if it is missing. */
@@ -22,7 +22,7 @@ export interface TeamCallables {
     { inviteId: string }
   >;
   revokeInvite: Callable<{ inviteId: string }>;
-  /** Restarts the lifetime of a pending or expired invite. Its link stays the same. */
+  /** Makes an invite that was not accepted pending for a new lifetime. Its link stays the same. */
   renewInvite: Callable<{ inviteId: string }>;
   getInvite: Callable<{ inviteId: string }, InviteLookup>;
   listPendingInvites: Callable<Record<string, never>, PendingInvites>;
@@ -56,26 +56,20 @@ export type TeamErrorReason =
   | 'recentSignInRequired'
   | 'signInCodeInvalid';
 
-export interface LoggedAccess {
-  role: Role;
-  /** Null means every greenhouse. Deleted greenhouses are omitted. */
-  greenhouseNames: string[] | null;
-}
-
 /** `targetName` is the organisation's name, the member's display name or the invite's email. */
 export interface TeamLogDetails {
   createOrganisation: Record<string, never>;
   renameOrganisation: { before: string; after: string };
-  updateMember: { before: LoggedAccess; after: LoggedAccess };
-  removeMember: { before: LoggedAccess };
-  leaveOrganisation: { before: LoggedAccess };
-  deleteAccount: { before: LoggedAccess };
+  updateMember: { before: AccessDescription; after: AccessDescription };
+  removeMember: { before: AccessDescription };
+  leaveOrganisation: { before: AccessDescription };
+  deleteAccount: { before: AccessDescription };
   updateDisplayName: { before: string; after: string };
-  createInvite: { after: LoggedAccess };
-  revokeInvite: { before: LoggedAccess };
+  createInvite: { after: AccessDescription };
+  revokeInvite: { before: AccessDescription };
   /** The invite's `expiresAt`. */
   renewInvite: { before: EpochMs; after: EpochMs };
   /** `before` is null for a new member. */
-  acceptInvite: { before: LoggedAccess | null; after: LoggedAccess };
-  declineInvite: { before: LoggedAccess };
+  acceptInvite: { before: AccessDescription | null; after: AccessDescription };
+  declineInvite: { before: AccessDescription };
 }

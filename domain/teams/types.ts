@@ -56,16 +56,20 @@ export interface Invite extends OrganisationDocument, MemberAccess {
   expiresAt: EpochMs;
 }
 
+export interface AccessDescription {
+  role: Role;
+  /** Null means every greenhouse. Deleted greenhouses are omitted. */
+  greenhouseNames: string[] | null;
+}
+
 /** What the recipient of an invite sees once their email address is verified. */
-export interface InviteSummary {
+export interface InviteSummary extends AccessDescription {
   inviteId: string;
   orgId: string;
   organisationName: string;
   invitedByName: string;
-  role: Role;
-  /** Null means every greenhouse. Deleted greenhouses are omitted. */
-  greenhouseNames: string[] | null;
-  expiresAt: EpochMs;
+  /** ISO 8601. */
+  expiresAt: string;
 }
 
 /**

@@ -12,19 +12,18 @@ import { SECOND_MS } from '@/domain/time';
 
 import { CALLABLE_HANDLERS } from './callables';
 import type { Caller, RequestContext, ServerServices } from './core/context';
-import { CallableError } from './core/errors';
 import { routeDeviceRequest } from './deviceApi/routeDeviceRequest';
 import { runScheduledJob, SCHEDULED_JOBS, type ScheduledJobName } from './scheduledJobs';
 
-function getCaller({ auth }: CallableRequest<unknown>): Caller {
-  if (auth?.token.email === undefined) {
-    throw new CallableError('unauthenticated', 'The request has no ID token with an email claim');
-  }
+function getCaller({ auth }: CallableRequest<unknown>): Caller | null {
+  if (auth?.token.email === undefined) return null;
+
+  const isPasswordSession = auth.token.firebase.sign_in_provider === 'password';
   return {
     userId: auth.uid,
     email: auth.token.email,
     isEmailVerified: auth.token.email_verified === true,
-    authenticatedAt: auth.token.auth_time * SECOND_MS,
+    authenticatedAt: isPasswordSession ? auth.token.auth_time * SECOND_MS : null,
   };
 }
 

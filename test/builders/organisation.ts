@@ -10,6 +10,8 @@ import {
 export const NOW = Date.parse('2027-01-11T05:00:00Z');
 export const ORG_ID = 'test-organisation';
 export const GREENHOUSE_ID = 'melon-house';
+export const OTHER_ORG_ID = 'other-organisation';
+export const OTHER_GREENHOUSE_ID = 'orchid-house';
 
 export function buildOrganisation(overrides: Partial<Organisation> = {}): Organisation {
   return { id: ORG_ID, name: 'Test Farm', createdAt: NOW, ...overrides };

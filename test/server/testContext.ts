@@ -56,10 +56,11 @@ export class TestContext {
     return { firestore, auth, pushSender, backupExporter, now };
   }
 
+  /** A null `caller` is signed out. */
   callFunction<Name extends CallableName>(
     name: Name,
     input: CallableInput<Name>,
-    caller = this.owner,
+    caller: Caller | null = this.owner,
   ) {
     return CALLABLE_HANDLERS[name](input, { ...this.getRequestContext(), caller });
   }

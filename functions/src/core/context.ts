@@ -23,8 +23,13 @@ export interface Caller {
   userId: string;
   email: string;
   isEmailVerified: boolean;
-  /** When the user last entered their password. */
-  authenticatedAt: EpochMs;
+  /** When the user last entered their password. Null if the session began with a custom token. */
+  authenticatedAt: EpochMs | null;
+}
+
+/** `caller` is null when the request is signed out. */
+export interface PublicCallContext extends RequestContext {
+  caller: Caller | null;
 }
 
 export interface CallContext extends RequestContext {

@@ -2,7 +2,7 @@ import Joi from 'joi';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
 
-import type { CallContext } from './context';
+import type { CallContext, PublicCallContext, RequestContext } from './context';
 import { CallableError } from './errors';
 
 /** Joi quotes the rejected value, which can be as large as the request. */
@@ -10,16 +10,17 @@ const MAX_ERROR_MESSAGE_LENGTH = 300;
 
 export type CallableHandler<Name extends CallableName> = (
   input: unknown,
-  context: CallContext,
+  context: PublicCallContext,
 ) => Promise<CallableOutput<Name>>;
 
-/** Validates the input before `handler` runs. A field is required unless it is `.optional()`. */
-export function defineCallable<Name extends CallableName>(
-  fieldSchemas: Record<keyof CallableInput<Name>, Joi.Schema>,
-  handler: (input: CallableInput<Name>, context: CallContext) => Promise<CallableOutput<Name>>,
-): CallableHandler<Name> {
+/** A field is required unless it is `.optional()`. */
+type FieldSchemas<Name extends CallableName> = Record<keyof CallableInput<Name>, Joi.Schema>;
+
+function createInputParser<Name extends CallableName>(
+  fieldSchemas: FieldSchemas<Name>,
+): (input: unknown) => CallableInput<Name> {
   const schema = Joi.object(fieldSchemas).label('input').prefs({ presence: 'required' });
-  return async (input, context) => {
+  return (input) => {
     const result = schema.validate(input ?? {});
     if (result.error) {
       throw new CallableError(
@@ -27,6 +28,29 @@ export function defineCallable<Name extends CallableName>(
         result.error.message.slice(0, MAX_ERROR_MESSAGE_LENGTH),
       );
     }
-    return handler(result.value as CallableInput<Name>, context);
+    return result.value as CallableInput<Name>;
   };
+}
+
+/** Refuses a signed-out caller and validates the input before `handler` runs. */
+export function defineCallable<Name extends CallableName>(
+  fieldSchemas: FieldSchemas<Name>,
+  handler: (input: CallableInput<Name>, context: CallContext) => Promise<CallableOutput<Name>>,
+): CallableHandler<Name> {
+  const parseInput = createInputParser(fieldSchemas);
+  return async (input, { caller, ...context }) => {
+    if (caller === null) {
+      throw new CallableError('unauthenticated', 'The request has no ID token with an email claim');
+    }
+    return handler(parseInput(input), { ...context, caller });
+  };
+}
+
+/** Like `defineCallable`, but also accepts a signed-out caller. */
+export function definePublicCallable<Name extends CallableName>(
+  fieldSchemas: FieldSchemas<Name>,
+  handler: (input: CallableInput<Name>, context: RequestContext) => Promise<CallableOutput<Name>>,
+): CallableHandler<Name> {
+  const parseInput = createInputParser(fieldSchemas);
+  return async (input, context) => handler(parseInput(input), context);
 }

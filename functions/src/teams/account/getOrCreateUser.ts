@@ -1,3 +1,4 @@
+import { normaliseEmail } from '@/domain/teams/emails';
 import type { InitialProfile, User } from '@/domain/teams/types';
 import { createUser } from '@/domain/teams/users';
 
@@ -10,9 +11,11 @@ export async function getOrCreateUser(
 ): Promise<User> {
   const { userId, email } = transaction.context.caller;
   const storedUser = await transaction.getDocument('users', userId);
-  if (storedUser !== null) return storedUser;
-
-  const user = createUser(userId, email, profile);
+  // The address in Firebase Authentication can change after the document is created.
+  const user =
+    storedUser === null
+      ? createUser(userId, email, profile)
+      : { ...storedUser, email: normaliseEmail(email) };
   transaction.setDocument('users', user);
   return user;
 }
