@@ -1,0 +1,60 @@
+import { getDeviceStatus } from '../devices/deviceStatus';
+import type { Device } from '../devices/types';
+import type { EpochMs } from '../time';
+import type { EvaluationInput } from './evaluationInput';
+import { createStopRequest, getOriginalCause, hasRunTimeLeft } from './switchRequests';
+import type { Equipment, SwitchRequest } from './types';
+
+function hasRelayMismatch({ equipment, relayReport }: EvaluationInput): boolean {
+  if (relayReport === undefined || relayReport.state === equipment.state) return false;
+  // A relay that was sampled before a command completed says nothing about the state after it.
+  const confirmedAt = equipment.confirmedCommand?.ackAt ?? -Infinity;
+  return equipment.pendingCommandId === null && relayReport.sampledAt >= confirmedAt;
+}
+
+/** The "on" that is still in force, if the latest command was an "on". */
+function findStartInForce(
+  equipment: Equipment,
+  target: SwitchRequest | null,
+): SwitchRequest | null {
+  const { latestCommand } = equipment;
+  if (latestCommand?.action !== 'on') return null;
+  if (target !== null) return target.action === 'on' ? target : null;
+  // An unsuccessful "on" has not replaced the confirmed run's timer.
+  if (equipment.state === 'on') return equipment.confirmedCommand;
+  const isManualStart = getOriginalCause(latestCommand.cause).kind === 'user';
+  return equipment.mode === 'manual' && isManualStart ? latestCommand : null;
+}
+
+/** The switch that settles a difference between the reported relay state and the stored state. */
+export function getReconcilingSwitch(
+  input: EvaluationInput,
+  target: SwitchRequest | null,
+): SwitchRequest | null {
+  if (!hasRelayMismatch(input)) return null;
+
+  const start = findStartInForce(input.equipment, target);
+  if (start === null || !hasRunTimeLeft(start, input.now)) {
+    return createStopRequest({ kind: 'relayMismatch' });
+  }
+  return {
+    action: 'on',
+    cause: { kind: 'restore', originalCause: getOriginalCause(start.cause) },
+    endsAt: start.endsAt,
+    durationMin: null,
+    offlineTimeoutSeconds: start.offlineTimeoutSeconds,
+  };
+}
+
+/** Ends the confirmed run when its controller, `device`, has stopped it by the offline timeout. */
+export function applyOfflineTimeout(equipment: Equipment, device: Device, now: EpochMs): Equipment {
+  const { offlineAt } = device;
+  const hasTimedOut =
+    device.id === equipment.deviceId &&
+    getDeviceStatus(device, now) === 'offline' &&
+    typeof equipment.confirmedCommand?.offlineTimeoutSeconds === 'number' &&
+    offlineAt !== null &&
+    offlineAt > equipment.stateSince;
+  if (!hasTimedOut) return equipment;
+  return { ...equipment, runEndsAt: Math.min(equipment.runEndsAt ?? Infinity, offlineAt) };
+}

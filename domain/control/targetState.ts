@@ -1,0 +1,66 @@
+import { OFFLINE_TIMEOUT_MS } from '../devices/deviceStatus';
+import { SECOND_MS, type EpochMs } from '../time';
+import type { EvaluationInput } from './evaluationInput';
+import { createRuleCause } from './ruleSettings';
+import { getRequestedAction, getRuleState } from './ruleStates';
+import { createStopRequest } from './switchRequests';
+import type { Equipment, Rule, RuleCause, RuleState, SwitchRequest } from './types';
+
+interface ActiveRule {
+  rule: Rule;
+  state: Exclude<RuleState, { status: 'idle' }>;
+}
+
+function isRequestingOff({ rule, state }: ActiveRule): boolean {
+  return getRequestedAction(rule, state) === 'off';
+}
+
+/** The most recently triggered rules decide, or else all released rules. Among them, off wins. */
+function selectDecidingRule(equipment: Equipment, rules: readonly Rule[]): ActiveRule | undefined {
+  const activeRules = rules
+    .flatMap((rule) => {
+      const state = getRuleState(equipment, rule.id);
+      return state.status === 'idle' ? [] : [{ rule, state }];
+    })
+    .sort((a, b) => b.state.since - a.state.since || (a.rule.id < b.rule.id ? -1 : 1));
+  const triggeredRules = activeRules.filter(({ state }) => state.status === 'triggered');
+  const latestTriggerTime = triggeredRules[0]?.state.since;
+  const candidates =
+    latestTriggerTime === undefined
+      ? activeRules
+      : triggeredRules.filter(({ state }) => state.since === latestTriggerTime);
+  return candidates.find(isRequestingOff) ?? candidates[0];
+}
+
+function createCause({ rule, state }: ActiveRule): RuleCause {
+  if (state.status === 'triggered') return createRuleCause('ruleTriggered', rule);
+  return createRuleCause(state.isByTimer ? 'ruleTimerEnded' : 'ruleReleased', rule);
+}
+
+function createStartRequest(
+  activeRule: ActiveRule,
+  equipment: Equipment,
+  now: EpochMs,
+): SwitchRequest {
+  const { rule, state } = activeRule;
+  const isNewTrigger = state.status === 'triggered' && state.since === now;
+  const isSensorDrivenPump = rule.kind === 'sensor' && equipment.kind === 'pump';
+  return {
+    action: 'on',
+    cause: createCause(activeRule),
+    endsAt: state.status === 'triggered' ? state.endsAt : null,
+    // A later command of the same trigger keeps `endsAt`, so that a retry never extends the run.
+    durationMin: rule.kind === 'sensor' && isNewTrigger ? rule.durationMin : null,
+    offlineTimeoutSeconds: isSensorDrivenPump ? OFFLINE_TIMEOUT_MS / SECOND_MS : null,
+  };
+}
+
+/** What the rules and schedules request of the equipment. Null means unchanged. */
+export function getTargetState({ equipment, rules, now }: EvaluationInput): SwitchRequest | null {
+  if (equipment.mode === 'manual') return null;
+  const decidingRule = selectDecidingRule(equipment, rules);
+  if (decidingRule === undefined) return null;
+  return isRequestingOff(decidingRule)
+    ? createStopRequest(createCause(decidingRule))
+    : createStartRequest(decidingRule, equipment, now);
+}

@@ -1,0 +1,110 @@
+import { METRICS } from '../metrics';
+import { validateName, type NameError } from '../names';
+import { TIME_OF_DAY_PATTERN } from '../time';
+import { getWindowLengthMin } from './dailyWindows';
+import { isPastReleaseValue } from './ruleSettings';
+import type { Equipment, EquipmentSettings, ScheduleSettings, SensorRuleSettings } from './types';
+
+export const RELAY_CHANNELS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8];
+export const MAX_RULES_PER_GREENHOUSE = 100;
+/** The limit of a timed run, a cooldown and each half of a cycle. */
+export const MAX_DURATION_MIN = 1440;
+
+export type DurationError = 'durationOutOfRange';
+type TimeError = 'timeRequired';
+
+export interface EquipmentErrors {
+  name?: NameError;
+  deviceId?: 'deviceRequired';
+  channel?: 'channelOutOfRange' | 'channelInUse';
+}
+
+export interface RuleErrors {
+  equipmentId?: 'equipmentRequired';
+  value?: 'valueOutOfRange';
+  hysteresis?: 'hysteresisOutOfRange' | 'neverTurnsOff';
+  durationMin?: DurationError;
+  cooldownMin?: DurationError;
+  activeFrom?: TimeError;
+  activeTo?: TimeError;
+}
+
+export interface ScheduleErrors {
+  equipmentId?: 'equipmentRequired';
+  activeFrom?: TimeError;
+  activeTo?: TimeError;
+  weekdays?: 'weekdayRequired';
+  onMin?: DurationError | 'cycleTooLong';
+  offMin?: DurationError;
+}
+
+/** False for NaN. */
+function isBetween(value: number, min: number, max: number): boolean {
+  return value >= min && value <= max;
+}
+
+function isValidTime(time: string | null): boolean {
+  return time !== null && TIME_OF_DAY_PATTERN.test(time);
+}
+
+export function isValidDuration(durationMin: number): boolean {
+  return Number.isInteger(durationMin) && isBetween(durationMin, 1, MAX_DURATION_MIN);
+}
+
+/** `otherEquipment` excludes the equipment that is being edited. */
+export function validateEquipment(
+  { name, deviceId, channel }: EquipmentSettings,
+  otherEquipment: readonly Equipment[],
+): EquipmentErrors {
+  const errors: EquipmentErrors = {};
+  const nameError = validateName(name);
+  if (nameError !== null) errors.name = nameError;
+  if (deviceId === '') errors.deviceId = 'deviceRequired';
+  if (!RELAY_CHANNELS.includes(channel)) errors.channel = 'channelOutOfRange';
+  if (otherEquipment.some((other) => other.deviceId === deviceId && other.channel === channel)) {
+    errors.channel = 'channelInUse';
+  }
+  return errors;
+}
+
+/** False for an "on" rule that no valid reading, timer or end of active hours can reverse. */
+function canTurnOff(rule: SensorRuleSettings): boolean {
+  const { min, max } = METRICS[rule.metric];
+  const hasTimeLimit = rule.durationMin !== null || rule.activeFrom !== rule.activeTo;
+  const isReleasable = isPastReleaseValue(rule, min) || isPastReleaseValue(rule, max);
+  return rule.action === 'off' || hasTimeLimit || isReleasable;
+}
+
+export function validateRule(rule: SensorRuleSettings): RuleErrors {
+  const { min, max } = METRICS[rule.metric];
+  const errors: RuleErrors = {};
+  if (rule.equipmentId === '') errors.equipmentId = 'equipmentRequired';
+  if (!isBetween(rule.value, min, max)) errors.value = 'valueOutOfRange';
+  if (!isBetween(rule.hysteresis, 0, max - min)) errors.hysteresis = 'hysteresisOutOfRange';
+  else if (errors.value === undefined && !canTurnOff(rule)) errors.hysteresis = 'neverTurnsOff';
+
+  for (const field of ['durationMin', 'cooldownMin'] as const) {
+    const durationMin = rule[field];
+    if (durationMin !== null && !isValidDuration(durationMin)) errors[field] = 'durationOutOfRange';
+  }
+  if (rule.activeFrom !== null || rule.activeTo !== null) {
+    if (!isValidTime(rule.activeFrom)) errors.activeFrom = 'timeRequired';
+    if (!isValidTime(rule.activeTo)) errors.activeTo = 'timeRequired';
+  }
+  return errors;
+}
+
+export function validateSchedule(schedule: ScheduleSettings): ScheduleErrors {
+  const { cycle } = schedule;
+  const errors: ScheduleErrors = {};
+  if (schedule.equipmentId === '') errors.equipmentId = 'equipmentRequired';
+  if (!isValidTime(schedule.activeFrom)) errors.activeFrom = 'timeRequired';
+  if (!isValidTime(schedule.activeTo)) errors.activeTo = 'timeRequired';
+  if (schedule.weekdays.length === 0) errors.weekdays = 'weekdayRequired';
+  if (cycle !== null) {
+    if (!isValidDuration(cycle.onMin)) errors.onMin = 'durationOutOfRange';
+    else if (cycle.onMin >= getWindowLengthMin(schedule)) errors.onMin = 'cycleTooLong';
+    if (!isValidDuration(cycle.offMin)) errors.offMin = 'durationOutOfRange';
+  }
+  return errors;
+}

@@ -1,0 +1,79 @@
+import { evaluateUserChange } from '@/domain/control/controlSnapshot';
+import {
+  applyEquipmentSettings,
+  isRelayChanged,
+  mustStopBeforeEdit,
+} from '@/domain/control/equipmentEdits';
+import type { Equipment, EquipmentSettings } from '@/domain/control/types';
+
+import { requireDocument } from '../../core/access';
+import { defineCallable } from '../../core/defineCallable';
+import { CallableError } from '../../core/errors';
+import { writeLogEntry } from '../../core/logEntries';
+import { idSchema } from '../../core/schemas';
+import { runTransaction, type Transaction } from '../../core/transaction';
+import {
+  getEquipmentLogTarget,
+  requireEquipmentAccess,
+  requireGreenhouseDocument,
+} from '../equipmentAccess';
+import { loadControlSnapshot } from '../queries';
+import { storeCommand, storeEquipmentUpdate } from '../storeEquipmentUpdate';
+import { storeFinishedRun } from '../storeFinishedRun';
+import { allocateChannel, releaseChannel } from './channels';
+import { equipmentSettingsSchemas, getEquipmentSettings } from './equipmentSettings';
+
+async function assertEditAllowed(
+  transaction: Transaction,
+  equipment: Equipment,
+  settings: EquipmentSettings,
+): Promise<void> {
+  await requireGreenhouseDocument(
+    transaction,
+    equipment.greenhouseId,
+    'devices',
+    settings.deviceId,
+  );
+  const device = await requireDocument(transaction, 'devices', equipment.deviceId);
+  if (mustStopBeforeEdit(equipment, settings, device, transaction.context.now)) {
+    throw new CallableError(
+      'equipmentRunning',
+      `Equipment ${equipment.id} must be off before its deviceId, channel or kind changes`,
+    );
+  }
+}
+
+export const updateEquipment = defineCallable<'updateEquipment'>(
+  { equipmentId: idSchema, ...equipmentSettingsSchemas },
+  ({ equipmentId, ...settings }, context) =>
+    runTransaction(context, async (transaction) => {
+      const { equipment, ...access } = await requireEquipmentAccess(
+        transaction,
+        equipmentId,
+        'manageEquipment',
+      );
+      await assertEditAllowed(transaction, equipment, settings);
+
+      const edit = applyEquipmentSettings(equipment, settings, context.now);
+      if (edit.expiredCommand !== null) storeCommand(transaction, edit.expiredCommand);
+      if (isRelayChanged(equipment, settings)) {
+        await storeFinishedRun(transaction, equipment, context.now);
+        await releaseChannel(transaction, equipment);
+        await allocateChannel(transaction, edit.equipment);
+      }
+
+      const snapshot = await loadControlSnapshot(transaction, access.greenhouse);
+      await storeEquipmentUpdate(
+        transaction,
+        access.greenhouse,
+        equipment,
+        evaluateUserChange(edit.equipment, snapshot),
+      );
+      writeLogEntry(transaction, access, {
+        ...getEquipmentLogTarget(edit.equipment),
+        action: 'updateEquipment',
+        detail: { before: getEquipmentSettings(equipment), after: settings },
+      });
+      return null;
+    }),
+);

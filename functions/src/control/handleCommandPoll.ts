@@ -1,0 +1,76 @@
+import Joi from 'joi';
+
+import {
+  createDeviceCommand,
+  getPollIntervalSeconds,
+  isCommandDeliverable,
+  markCommandSent,
+  recordDelivery,
+} from '@/domain/control/commandDelivery';
+import type { Command, CommandPollReply } from '@/domain/control/types';
+
+import { getCollection } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { authenticateDevice, createAuthenticationError } from '../deviceApi/authenticateDevice';
+import { deviceIdSchema, validateFields } from '../deviceApi/requestParsing';
+import type { DeviceRequest } from '../deviceApi/types';
+import { buildPendingCommandsQuery } from './queries';
+import { storeCommand } from './storeEquipmentUpdate';
+
+const querySchema = Joi.object<{ deviceId: string }>({ deviceId: deviceIdSchema });
+
+/** Returns the command as now stored; since the query, another request may have superseded it. */
+async function storeFirstDelivery(
+  transaction: Transaction,
+  { id, equipmentId }: Command,
+): Promise<Command | null> {
+  const [equipment, command] = await Promise.all([
+    transaction.getDocument('equipment', equipmentId),
+    transaction.getDocument('commands', id),
+  ]);
+  if (command?.status !== 'queued') return command;
+
+  const sentCommand = markCommandSent(command, transaction.context.now);
+  storeCommand(transaction, sentCommand);
+  if (equipment?.pendingCommandId === id)
+    transaction.setDocument('equipment', recordDelivery(equipment, sentCommand));
+  return sentCommand;
+}
+
+/** Null when the command must not reach the controller. */
+async function deliverCommand(context: RequestContext, command: Command): Promise<Command | null> {
+  if (!isCommandDeliverable(command, context.now)) return null;
+  if (command.status === 'sent') return command;
+  const storedCommand = await runTransaction(context, (transaction) =>
+    storeFirstDelivery(transaction, command),
+  );
+  return storedCommand?.status === 'sent' ? storedCommand : null;
+}
+
+/** `GET /commands`. An idle poll makes three reads, no write and no transaction. */
+export async function handleCommandPoll(
+  request: DeviceRequest,
+  context: RequestContext,
+): Promise<CommandPollReply> {
+  const { firestore, now } = context;
+  const { deviceId } = validateFields(request.query, querySchema);
+  await authenticateDevice(request, context, deviceId);
+
+  const [deviceSnapshot, commandsSnapshot] = await Promise.all([
+    getCollection(firestore, 'devices').doc(deviceId).get(),
+    buildPendingCommandsQuery(getCollection(firestore, 'commands'), deviceId, now).get(),
+  ]);
+  const device = deviceSnapshot.data();
+  if (device === undefined) throw createAuthenticationError(deviceId);
+
+  const commands = await Promise.all(
+    commandsSnapshot.docs.map((document) => deliverCommand(context, document.data())),
+  );
+  return {
+    commands: commands
+      .filter((command) => command !== null)
+      .map((command) => createDeviceCommand(command, now)),
+    pollAfterSeconds: getPollIntervalSeconds(device, now),
+  };
+}

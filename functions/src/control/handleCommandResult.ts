@@ -1,0 +1,65 @@
+import Joi from 'joi';
+
+import { applyCommandResult, completeCommand, isNewResult } from '@/domain/control/commandResults';
+import type { Command, CommandResult } from '@/domain/control/types';
+
+import { resolveEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
+import { getCollection } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { idSchema } from '../core/schemas';
+import { runTransaction, type Transaction } from '../core/transaction';
+import { authenticateDevice } from '../deviceApi/authenticateDevice';
+import { DeviceApiError } from '../deviceApi/errors';
+import { parseJsonBody } from '../deviceApi/requestParsing';
+import type { DeviceRequest } from '../deviceApi/types';
+import { evaluateWithoutReading } from './evaluateWithoutReading';
+import { reportEquipmentFault, storeCommand } from './storeEquipmentUpdate';
+import { storeFinishedRun } from './storeFinishedRun';
+
+const bodySchema = Joi.object<{ commandId: string; result: CommandResult }>({
+  commandId: idSchema,
+  result: Joi.valid('done', 'failed'),
+});
+
+async function storeCommandResult(
+  transaction: Transaction,
+  { id, equipmentId }: Command,
+  result: CommandResult,
+): Promise<void> {
+  const { now } = transaction.context;
+  const [storedEquipment, command] = await Promise.all([
+    transaction.getDocument('equipment', equipmentId),
+    transaction.getDocument('commands', id),
+  ]);
+  if (command === null || !isNewResult(command, result)) return;
+
+  const completedCommand = completeCommand(command, result, now);
+  storeCommand(transaction, completedCommand);
+  if (storedEquipment === null) return;
+
+  const equipment = applyCommandResult(storedEquipment, command, result, now);
+  const isConfirmed = equipment.confirmedCommand?.id === id;
+  if (isConfirmed) await storeFinishedRun(transaction, storedEquipment, equipment.stateSince);
+  // A superseded command's result says nothing about whether the relay follows its latest command.
+  if (equipment.latestCommand?.id === id) {
+    if (isConfirmed) await resolveEquipmentFaultAlert(transaction, equipment);
+    else await reportEquipmentFault(transaction, equipment, completedCommand);
+  }
+  await evaluateWithoutReading(transaction, storedEquipment, equipment);
+}
+
+/** `POST /results`. The body names no device, so the token must belong to the command's device. */
+export async function handleCommandResult(
+  request: DeviceRequest,
+  context: RequestContext,
+): Promise<Record<string, never>> {
+  const { commandId, result } = parseJsonBody(request, bodySchema);
+  const snapshot = await getCollection(context.firestore, 'commands').doc(commandId).get();
+  const command = snapshot.data();
+  if (command === undefined)
+    throw new DeviceApiError('notFound', `commandId ${commandId} does not exist`);
+
+  await authenticateDevice(request, context, command.deviceId);
+  await runTransaction(context, (transaction) => storeCommandResult(transaction, command, result));
+  return {};
+}

@@ -1,0 +1,42 @@
+import Joi from 'joi';
+
+import type { SensorRuleSettings } from '@/domain/control/types';
+import { validateRule } from '@/domain/control/validation';
+import { METRIC_KEYS, roundToStoredPrecision } from '@/domain/metrics';
+
+import { defineCallable } from '../../core/defineCallable';
+import { runIdempotentTransaction } from '../../core/idempotency';
+import { idSchema, timeOfDaySchema } from '../../core/schemas';
+import { assertNoFieldErrors } from '../fieldErrors';
+import { commonRuleSchemas } from './schemas';
+import { storeRule } from './storeRule';
+
+function defaultToNull(schema: Joi.Schema): Joi.Schema {
+  return schema.allow(null).optional().default(null);
+}
+
+export const saveRule = defineCallable<'saveRule'>(
+  {
+    ...commonRuleSchemas,
+    metric: Joi.valid(...METRIC_KEYS),
+    operator: Joi.valid('gt', 'lt'),
+    value: Joi.number().custom(roundToStoredPrecision),
+    hysteresis: Joi.number().custom(roundToStoredPrecision),
+    action: Joi.valid('on', 'off'),
+    durationMin: defaultToNull(Joi.number()),
+    cooldownMin: Joi.number().allow(null).optional(),
+    activeFrom: defaultToNull(timeOfDaySchema),
+    activeTo: defaultToNull(timeOfDaySchema),
+    sourceDeviceId: idSchema.allow(null).optional(),
+  },
+  (
+    { requestId, ruleId, greenhouseId, cooldownMin = null, sourceDeviceId = null, ...fields },
+    context,
+  ) => {
+    const settings: SensorRuleSettings = { ...fields, kind: 'sensor', cooldownMin, sourceDeviceId };
+    assertNoFieldErrors(validateRule(settings), settings);
+    return runIdempotentTransaction(context, 'saveRule', requestId, (transaction) =>
+      storeRule(transaction, greenhouseId, ruleId, settings),
+    );
+  },
+);

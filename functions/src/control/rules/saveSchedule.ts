@@ -1,0 +1,32 @@
+import Joi from 'joi';
+
+import { ISO_WEEKDAYS } from '@/domain/control/schedules';
+import type { ScheduleSettings } from '@/domain/control/types';
+import { validateSchedule } from '@/domain/control/validation';
+
+import { defineCallable } from '../../core/defineCallable';
+import { runIdempotentTransaction } from '../../core/idempotency';
+import { timeOfDaySchema } from '../../core/schemas';
+import { assertNoFieldErrors } from '../fieldErrors';
+import { commonRuleSchemas } from './schemas';
+import { storeRule } from './storeRule';
+
+export const saveSchedule = defineCallable<'saveSchedule'>(
+  {
+    ...commonRuleSchemas,
+    activeFrom: timeOfDaySchema,
+    activeTo: timeOfDaySchema,
+    weekdays: Joi.array()
+      .max(ISO_WEEKDAYS.length)
+      .items(Joi.valid(...ISO_WEEKDAYS)),
+    cycle: Joi.object({ onMin: Joi.number(), offMin: Joi.number() }).allow(null),
+  },
+  ({ requestId, ruleId, greenhouseId, ...fields }, context) => {
+    const weekdays = ISO_WEEKDAYS.filter((weekday) => fields.weekdays.includes(weekday));
+    const settings: ScheduleSettings = { ...fields, kind: 'schedule', weekdays };
+    assertNoFieldErrors(validateSchedule(settings), settings);
+    return runIdempotentTransaction(context, 'saveSchedule', requestId, (transaction) =>
+      storeRule(transaction, greenhouseId, ruleId, settings),
+    );
+  },
+);
