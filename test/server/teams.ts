@@ -1,8 +1,8 @@
 import { getMembershipId, type Invite } from '@/domain/teams/types';
 import { ORG_ID } from '@/test/builders/organisation';
-import { buildInvite } from '@/test/builders/teams';
+import { buildInvite, CODE_CHALLENGE } from '@/test/builders/teams';
 
-import { createTestContext, type TestContext } from './testContext';
+import { createTestContext, TestContext } from './testContext';
 
 /** Adds the invite `INVITE_ID` for `student`, who has no User document yet. */
 export async function createInviteContext(overrides: Partial<Invite> = {}) {
@@ -13,4 +13,16 @@ export async function createInviteContext(overrides: Partial<Invite> = {}) {
 
 export function getMembership(context: TestContext, userId: string, orgId = ORG_ID) {
   return context.getDocument('memberships', getMembershipId(orgId, userId));
+}
+
+/** Issues a code for `CODE_CHALLENGE` to the user `owner`. `exchangeCode` calls signed out. */
+export async function createSignInCodeContext() {
+  const context = new TestContext();
+  await context.auth.createUser({ uid: context.owner.userId, email: context.owner.email });
+  const { code } = await context.callFunction('createSignInCode', {
+    codeChallenge: CODE_CHALLENGE,
+  });
+  const exchangeCode = (codeVerifier: string) =>
+    context.callFunction('exchangeSignInCode', { code, codeVerifier }, null);
+  return { context, code, exchangeCode };
 }
