@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+
+import { BREAKPOINTS } from '@/constants/theme';
+
+export type Breakpoint = 'phone' | 'tablet' | 'desktop';
+
+export function useBreakpoint(): Breakpoint {
+  const { width } = useWindowDimensions();
+  if (width >= BREAKPOINTS.desktop) return 'desktop';
+  return width >= BREAKPOINTS.tablet ? 'tablet' : 'phone';
+}

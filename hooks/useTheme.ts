@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+import { THEMES, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext<Theme>(THEMES.light);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
