@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 
+import { MAX_CLOCK_SKEW_MS } from '../devices/ingest/parseTimestamp';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs, type TimeRange } from '../time';
 
 export const MAX_HISTORY_DAYS = 90;
@@ -9,9 +10,6 @@ export const RANGE_PRESETS = ['24h', '7d', '30d'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 const PRESET_DAY_COUNTS: Record<RangePreset, number> = { '24h': 1, '7d': 7, '30d': 30 };
-
-/** Ingest accepts a `ts` this far ahead, and such a reading must appear as soon as it arrives. */
-const PRESET_END_MARGIN_MS = 5 * MINUTE_MS;
 
 /** Daylight saving makes a run of local days up to this much longer than 24 hours each. */
 const MAX_DAYLIGHT_SAVING_MS = 2 * HOUR_MS;
@@ -36,8 +34,11 @@ export interface LocalDay extends TimeRange {
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
+/** A Thai locale would otherwise format 2027 as the Buddhist year 2570. */
+const DATE_LOCALE = { locale: 'en-US', outputCalendar: 'gregory' } as const;
+
 function parseLocalDate(date: LocalDate, timezone: string): DateTime {
-  return DateTime.fromFormat(date, DATE_FORMAT, { zone: timezone, locale: 'en-US' });
+  return DateTime.fromFormat(date, DATE_FORMAT, { ...DATE_LOCALE, zone: timezone });
 }
 
 /** `startOf` matters after a day that began at 01:00 because daylight saving skipped midnight. */
@@ -46,7 +47,7 @@ function getNextDayStart(dayStart: DateTime): DateTime {
 }
 
 export function getLocalDate(time: EpochMs, timezone: string): LocalDate {
-  return DateTime.fromMillis(time, { zone: timezone, locale: 'en-US' }).toFormat(DATE_FORMAT);
+  return DateTime.fromMillis(time, { ...DATE_LOCALE, zone: timezone }).toFormat(DATE_FORMAT);
 }
 
 export function isInRange(time: EpochMs, range: TimeRange): boolean {
@@ -68,7 +69,8 @@ export function resolveRange(selection: RangeSelection, timezone: string, now: E
   const minuteStart = Math.floor(now / MINUTE_MS) * MINUTE_MS;
   return {
     startTime: minuteStart - PRESET_DAY_COUNTS[selection.kind] * DAY_MS,
-    endTime: minuteStart + PRESET_END_MARGIN_MS,
+    // A reading from a device whose clock is ahead must also appear when it arrives.
+    endTime: minuteStart + MAX_CLOCK_SKEW_MS,
   };
 }
 

@@ -1,7 +1,11 @@
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
+import { decodeHistory } from '@/domain/history/historyData';
+import { planHistory, type DocumentSpan } from '@/domain/history/plan';
 import { createDayDocuments } from '@/domain/readings/dayDocument';
-import type { DayDocument, DeviceScope, MonthDocument, Reading } from '@/domain/readings/types';
 import { createMonthDocuments } from '@/domain/readings/monthDocument';
+import { getOldestRetainedDayStart } from '@/domain/readings/retention';
+import type { DayDocument, DeviceScope, MonthDocument, Reading } from '@/domain/readings/types';
+import type { TimeRange } from '@/domain/time';
 
 import { buildReading, DEVICE_ID } from './devices';
 import { GREENHOUSE_ID, ORG_ID } from './organisation';
@@ -33,4 +37,25 @@ export function buildDayDocument(overrides: Partial<DayDocument> = {}): DayDocum
 
 export function buildMonthDocument(overrides: Partial<MonthDocument> = {}): MonthDocument {
   return { ...createMonthDocuments([buildDayDocument()], 'Asia/Bangkok')[0], ...overrides };
+}
+
+/** Stores and aggregates `readings` in memory, and decodes the documents that the plan selects. */
+export function buildHistoryData(
+  readings: Reading[],
+  range: TimeRange,
+  { timezone = 'Asia/Bangkok', now = range.endTime } = {},
+) {
+  const plan = planHistory(range, now);
+  const isPlanned = (kind: DocumentSpan['kind'], start: number) =>
+    plan.spans.some(
+      (span) => span.kind === kind && start >= span.firstStart && start <= span.lastStart,
+    );
+  const allDays = buildDayDocuments(readings);
+  const days = allDays.filter(
+    ({ dayStart }) => isPlanned('days', dayStart) && dayStart >= getOldestRetainedDayStart(now),
+  );
+  const months = createMonthDocuments(allDays, timezone).filter(({ monthStart }) =>
+    isPlanned('months', monthStart),
+  );
+  return decodeHistory(plan, { days, months }, timezone);
 }
