@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
-import { DateTime } from 'luxon';
 
 import { getViolationDecimals } from '@/domain/alerts/metricStatus';
 import type { Alert, AlertCause, ThresholdCause } from '@/domain/alerts/types';
-import type { Greenhouse } from '@/domain/greenhouses/types';
-import { METRICS, type MetricKey } from '@/domain/metrics';
+import type { GreenhouseSettings, GreenhouseType } from '@/domain/greenhouses/types';
+import { METRICS } from '@/domain/metrics';
+
+import { formatTime } from './dateFormat';
+import { appendUnit, formatLimitWithUnit, formatNumber } from './numberFormat';
 
 export interface AlertText {
   title: string;
@@ -14,60 +16,61 @@ export interface AlertText {
 /** An Alert, or the `detail` of its log entry together with the device's name. */
 type AlertSubject = AlertCause & Pick<Alert, 'deviceName'>;
 
-function formatQuantity(metric: MetricKey, value: number, decimals?: number): string {
-  const text = value.toLocaleString('en-US', {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
-  return `${text} ${METRICS[metric].unit}`.trim();
+function formatViolatingValue({ metric, value, limit }: ThresholdCause): string {
+  const decimals = getViolationDecimals(metric, value, limit);
+  return appendUnit(formatNumber(value, decimals), METRICS[metric].unit);
 }
 
-function formatViolation({ metric, value, limit }: ThresholdCause): string {
-  return formatQuantity(metric, value, getViolationDecimals(metric, value, limit));
-}
-
-export function formatAlertTitle(t: TFunction<'push'>, alert: AlertSubject): string {
-  const { deviceName } = alert;
+export function formatAlertTitle(
+  t: TFunction,
+  alert: AlertSubject,
+  greenhouseType: GreenhouseType = 'soil',
+): string {
+  const context = greenhouseType === 'hydroponic' ? greenhouseType : undefined;
   switch (alert.kind) {
     case 'threshold':
-      return t(`threshold.title.${alert.metric}.${alert.bound}`, { value: formatViolation(alert) });
+      return t(`push.threshold.title.${alert.metric}.${alert.bound}`, {
+        context,
+        value: formatViolatingValue(alert),
+      });
     case 'offline':
-      return t(alert.isClockWrong ? 'wrongClock.title' : 'offline.title', { deviceName });
+      return t(alert.isClockWrong ? 'push.wrongClock.title' : 'push.offline.title', {
+        deviceName: alert.deviceName,
+      });
     case 'sensorFault':
-      return t(`sensorFault.title.${alert.metric}`);
+      return t(`push.sensorFault.title.${alert.metric}`, { context });
     case 'equipmentFault':
-      return t(`equipmentFault.title.${alert.failedAction}`, {
+      return t(`push.equipmentFault.title.${alert.failedAction}`, {
         equipmentName: alert.equipmentName,
       });
   }
 }
 
-function formatAlertDetail(t: TFunction<'push'>, alert: AlertSubject, timezone: string): string {
+function formatAlertDetail(t: TFunction, alert: AlertSubject, timezone: string): string {
   switch (alert.kind) {
     case 'threshold':
-      return t(`threshold.detail.${alert.bound}`, {
-        limit: formatQuantity(alert.metric, alert.limit),
+      return t(`push.threshold.detail.${alert.bound}`, {
+        limit: formatLimitWithUnit(alert.metric, alert.limit),
       });
-    case 'offline': {
-      if (alert.isClockWrong) return t('wrongClock.detail');
-      const time = DateTime.fromMillis(alert.lastReadingAt, { zone: timezone, locale: 'en' });
-      return t('offline.detail', { time: time.toFormat('HH:mm') });
-    }
+    case 'offline':
+      return alert.isClockWrong
+        ? t('push.wrongClock.detail')
+        : t('push.offline.detail', { time: formatTime(alert.lastReadingAt, timezone) });
     case 'sensorFault':
-      return t('sensorFault.detail', { deviceName: alert.deviceName });
+      return t('push.sensorFault.detail', { deviceName: alert.deviceName });
     case 'equipmentFault':
-      return t(`equipmentFault.detail.${alert.failedAction}`);
+      return t(`push.equipmentFault.detail.${alert.failedAction}`);
   }
 }
 
 /** The text of an alert, in its push and in the Alerts list. */
 export function formatAlertText(
-  t: TFunction<'push'>,
+  t: TFunction,
   alert: AlertSubject,
-  { name, timezone }: Pick<Greenhouse, 'name' | 'timezone'>,
+  { name, type, timezone }: GreenhouseSettings,
 ): AlertText {
   return {
-    title: formatAlertTitle(t, alert),
+    title: formatAlertTitle(t, alert, type),
     body: `${name} · ${formatAlertDetail(t, alert, timezone)}`,
   };
 }

@@ -1,14 +1,17 @@
-import type { push as englishPush } from '../en/push';
+import type { push as english } from '../en/push';
+import type { Translation } from '../translation';
 
-export const push: typeof englishPush = {
+export const push: Translation<typeof english> = {
   threshold: {
     title: {
       airTempC: { high: 'ร้อนเกินไป: {{value}}', low: 'เย็นเกินไป: {{value}}' },
       airHumidityPct: { high: 'อากาศชื้นเกินไป: {{value}}', low: 'อากาศแห้งเกินไป: {{value}}' },
       lightLux: { high: 'แสงแรงเกินไป: {{value}}', low: 'แสงน้อยเกินไป: {{value}}' },
       soilMoisturePct: {
-        high: 'บริเวณรากแฉะเกินไป: {{value}}',
-        low: 'บริเวณรากแห้งเกินไป: {{value}}',
+        high: 'ดินแฉะเกินไป: {{value}}',
+        high_hydroponic: 'วัสดุปลูกแฉะเกินไป: {{value}}',
+        low: 'ดินแห้งเกินไป: {{value}}',
+        low_hydroponic: 'วัสดุปลูกแห้งเกินไป: {{value}}',
       },
       soilPh: { high: 'ค่า pH สูงเกินไป: {{value}}', low: 'ค่า pH ต่ำเกินไป: {{value}}' },
       soilEcMsCm: { high: 'ค่า EC สูงเกินไป: {{value}}', low: 'ค่า EC ต่ำเกินไป: {{value}}' },
@@ -30,6 +33,7 @@ export const push: typeof englishPush = {
       airHumidityPct: 'เซนเซอร์ความชื้นอากาศขัดข้อง',
       lightLux: 'เซนเซอร์แสงขัดข้อง',
       soilMoisturePct: 'เซนเซอร์ความชื้นดินขัดข้อง',
+      soilMoisturePct_hydroponic: 'เซนเซอร์ความชื้นวัสดุปลูกขัดข้อง',
       soilPh: 'เซนเซอร์ pH ขัดข้อง',
       soilEcMsCm: 'เซนเซอร์ EC ขัดข้อง',
     },

@@ -1,6 +1,6 @@
 import { evaluateThresholds } from '@/domain/alerts/evaluateAlerts';
 import type { ThresholdSettings } from '@/domain/alerts/types';
-import { OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
+import { hasFreshReading } from '@/domain/devices/deviceStatus';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import type { Transaction } from '../core/transaction';
@@ -17,16 +17,9 @@ export async function applyThresholdsToDevices(
     collection.where('greenhouseId', '==', greenhouse.id).where('removedAt', '==', null),
   );
   for (const device of devices) {
-    const { latestReading } = device;
-    const isFresh = latestReading !== null && now - latestReading.ts <= OFFLINE_TIMEOUT_MS;
-    const changes = evaluateThresholds(
-      { greenhouse, thresholds, device },
-      isFresh ? latestReading : null,
-    );
-    transaction.updateDocument(
-      'devices',
-      device.id,
-      writeAlertChanges(transaction, device, changes),
-    );
+    const reading = hasFreshReading(device, now) ? device.latestReading : null;
+    const changes = evaluateThresholds({ greenhouse, thresholds, device }, reading);
+    const alertState = writeAlertChanges(transaction, device, changes);
+    transaction.updateDocument('devices', device.id, alertState);
   }
 }

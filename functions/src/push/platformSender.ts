@@ -1,7 +1,21 @@
 import type { PushToken } from '@/domain/teams/types';
+import { SECOND_MS } from '@/domain/time';
 
 import { catchSendError } from './catchSendError';
-import type { PushSender } from './pushSender';
+import type { PushResult, PushSender } from './pushSender';
+
+/** Below the timeout of every function that sends, so a stalled transport is recorded as failed. */
+const SEND_TIMEOUT_MS = 20 * SECOND_MS;
+
+function rejectOnTimeout(results: Promise<PushResult[]>): Promise<PushResult[]> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`The transport did not respond within ${SEND_TIMEOUT_MS} ms`)),
+      SEND_TIMEOUT_MS,
+    );
+    void results.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 /** Routes each token to its platform's sender. A failure of one sender does not affect the other. */
 export function createPlatformSender(
@@ -14,7 +28,7 @@ export function createPlatformSender(
           const platformTokens = tokens.filter((token) => token.platform === platform);
           if (platformTokens.length === 0) return [];
           return catchSendError(platformTokens, () =>
-            sender.send(platformTokens, title, body, data),
+            rejectOnTimeout(sender.send(platformTokens, title, body, data)),
           );
         }),
       );

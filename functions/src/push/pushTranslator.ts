@@ -6,12 +6,15 @@ import { push as thaiPush } from '@/i18n/th/push';
 
 const i18n = createInstance();
 void i18n.init({
-  resources: { en: { push: englishPush }, th: { push: thaiPush } },
+  resources: {
+    en: { translation: { push: englishPush } },
+    th: { translation: { push: thaiPush } },
+  },
   initAsync: false,
   // A notification is plain text, so HTML escaping would corrupt names.
   interpolation: { escapeValue: false },
 });
 
-export function getPushTranslator(locale: Locale): TFunction<'push'> {
-  return i18n.getFixedT(locale, 'push');
+export function getPushTranslator(locale: Locale): TFunction {
+  return i18n.getFixedT(locale);
 }

@@ -35,7 +35,7 @@ async function enforceRateLimit(transaction: Transaction, userId: string): Promi
 
 function getTestPushText(locale: Locale): AlertText {
   const t = getPushTranslator(locale);
-  return { title: t('test.title'), body: t('test.body') };
+  return { title: t('push.test.title'), body: t('push.test.body') };
 }
 
 export const sendTestPush = defineCallable<'sendTestPush'>({}, async (_input, context) => {

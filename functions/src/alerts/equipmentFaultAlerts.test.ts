@@ -1,0 +1,54 @@
+import type { SwitchState } from '@/domain/control/types';
+import { buildEquipmentFaultAlert } from '@/test/builders/alerts';
+import { buildDevice } from '@/test/builders/devices';
+import { listAlerts } from '@/test/server/alerts';
+import { createTestContext, type TestContext } from '@/test/server/testContext';
+
+import { runTransaction } from '../core/transaction';
+import { openEquipmentFaultAlert, resolveEquipmentFaultAlert } from './equipmentFaultAlerts';
+
+const pump = { id: 'drip-pump', name: 'Drip pump' };
+
+function reportPumpFault(context: TestContext, failedAction: SwitchState) {
+  return runTransaction(context.getRequestContext(), (transaction) =>
+    openEquipmentFaultAlert(transaction, buildDevice(), pump, failedAction),
+  );
+}
+
+describe('openEquipmentFaultAlert', () => {
+  it('pushes the failed action', async () => {
+    const context = await createTestContext();
+
+    await reportPumpFault(context, 'off');
+
+    expect(context.pushSender.sentPushes).toMatchObject([
+      { title: 'Drip pump did not turn off', body: 'Melon House · it may still be running' },
+    ]);
+  });
+
+  it('keeps one alert, with the latest failed action', async () => {
+    const context = await createTestContext();
+    await reportPumpFault(context, 'on');
+
+    await reportPumpFault(context, 'off');
+
+    expect(await listAlerts(context)).toMatchObject([{ status: 'open', failedAction: 'off' }]);
+  });
+});
+
+describe('resolveEquipmentFaultAlert', () => {
+  it.each([
+    [{ status: 'open' }, 'resolved'],
+    [{ status: 'acknowledged' }, 'resolved'],
+    [{ equipmentId: 'exhaust-fan' }, 'open'],
+  ] as const)('leaves an alert with %j %s', async (overrides, status) => {
+    const context = await createTestContext();
+    await context.setDocument('alerts', buildEquipmentFaultAlert(overrides));
+
+    await runTransaction(context.getRequestContext(), (transaction) =>
+      resolveEquipmentFaultAlert(transaction, pump),
+    );
+
+    expect(await listAlerts(context)).toMatchObject([{ status }]);
+  });
+});

@@ -1,0 +1,26 @@
+import { buildDevice } from '@/test/builders/devices';
+import { createTestContext } from '@/test/server/testContext';
+
+import { getCollection } from '../core/collections';
+import { processQueryResults } from './processQueryResults';
+
+jest.mock('firebase-functions/logger');
+
+describe('processQueryResults', () => {
+  it('visits each item of three pages once, although every item fails', async () => {
+    const context = await createTestContext();
+    const devices = getCollection(context.firestore, 'devices');
+    const expectedIds = Array.from({ length: 401 }, (_, index) => `device-${1000 + index}`);
+    const batch = context.firestore.batch();
+    for (const id of expectedIds) batch.set(devices.doc(id), buildDevice({ id }));
+    await batch.commit();
+    const visitedIds: string[] = [];
+
+    await processQueryResults('test', devices.orderBy('offlineAt'), ({ id }) => {
+      visitedIds.push(id);
+      return Promise.reject(new Error(`Item ${id} failed`));
+    });
+
+    expect(visitedIds).toEqual(expectedIds);
+  });
+});
