@@ -13,11 +13,13 @@ import { leaveOrganisation } from './members/leaveOrganisation';
 import { removeMember } from './members/removeMember';
 import { updateMember } from './members/updateMember';
 import { createOrganisation } from './organisations/createOrganisation';
+import { deleteOrganisation } from './organisations/deleteOrganisation';
 import { renameOrganisation } from './organisations/renameOrganisation';
 
 export const teamCallables = {
   createOrganisation,
   renameOrganisation,
+  deleteOrganisation,
   updateMember,
   removeMember,
   leaveOrganisation,

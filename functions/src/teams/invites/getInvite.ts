@@ -17,7 +17,6 @@ export const getInvite = defineCallable<'getInvite'>(
       if (recipientError !== null) return { state: recipientError };
 
       const summary = await getInviteSummary(transaction, invite);
-      if (summary === null) return { state: 'notFound' };
       return { state: getInviteState(invite, context.now), invite: summary };
     }),
 );

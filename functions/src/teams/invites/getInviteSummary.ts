@@ -1,16 +1,14 @@
 import type { Invite, InviteSummary } from '@/domain/teams/types';
 
+import { requireDocument } from '../../core/access';
 import type { Transaction } from '../../core/transaction';
 import { describeAccess } from '../memberAccess';
 
-/** Returns null if the invite's organisation has been deleted. */
 export async function getInviteSummary(
   transaction: Transaction,
   invite: Invite,
-): Promise<InviteSummary | null> {
-  const organisation = await transaction.getDocument('organisations', invite.orgId);
-  if (organisation === null) return null;
-
+): Promise<InviteSummary> {
+  const organisation = await requireDocument(transaction, 'organisations', invite.orgId);
   return {
     ...(await describeAccess(transaction, invite)),
     inviteId: invite.id,

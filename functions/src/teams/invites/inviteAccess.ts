@@ -36,8 +36,6 @@ export async function requireReceivedInvite(
       'permission-denied',
     );
   }
-  // The invites of a deleted organisation remain until a later batch removes them.
-  await requireDocument(transaction, 'organisations', invite.orgId);
   return invite;
 }
 

@@ -16,13 +16,13 @@ export const listPendingInvites = defineCallable<'listPendingInvites'>({}, (_inp
         .orderBy('expiresAt', 'desc')
         .limit(MAX_ORGANISATIONS_PER_USER),
     );
-    const summaries = await Promise.all(
+    if (!context.caller.isEmailVerified) {
+      return { state: 'emailNotVerified', hasInvites: pendingInvites.length > 0 };
+    }
+
+    const invites = await Promise.all(
       pendingInvites.map((invite) => getInviteSummary(transaction, invite)),
     );
-    const invites = summaries.filter((summary) => summary !== null);
-
-    return context.caller.isEmailVerified
-      ? { state: 'emailVerified', invites }
-      : { state: 'emailNotVerified', hasInvites: invites.length > 0 };
+    return { state: 'emailVerified', invites };
   }),
 );
