@@ -1,6 +1,11 @@
-import { createTestContext } from '@/test/server/testContext';
+import { buildReading } from '@/test/builders/devices';
+import { GREENHOUSE_ID } from '@/test/builders/organisation';
 import { addPairedDevice, addPendingDevice } from '@/test/server/devices';
 import { listReadings } from '@/test/server/readings';
+import { createTestContext } from '@/test/server/testContext';
+
+import { runTransaction } from '../core/transaction';
+import { ingestMessage } from './ingestMessage';
 
 function runConcurrently<Result>(count: number, send: (index: number) => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => send(index)));
@@ -47,5 +52,23 @@ describe('concurrent requests of one device', () => {
     const reply = await device.sendReading();
 
     expect(reply.status).toBe(401);
+  });
+});
+
+describe('transactions that bypass the in-process queue, as on separate server instances', () => {
+  it('stores a reading and logs its fault once', async () => {
+    const context = await createTestContext();
+    const { deviceId } = await addPairedDevice(context);
+    const sender = { deviceId, greenhouseId: GREENHOUSE_ID, method: 'secret' } as const;
+    const body = { deviceId, ...buildReading({ soilPh: 15 }) };
+
+    await runConcurrently(2, () =>
+      runTransaction(context.getRequestContext(), (transaction) =>
+        ingestMessage(transaction, sender, body),
+      ),
+    );
+
+    expect(await listReadings(context)).toHaveLength(1);
+    expect(await context.listDocuments('logEntries')).toHaveLength(1);
   });
 });

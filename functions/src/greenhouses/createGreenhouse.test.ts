@@ -1,4 +1,5 @@
 import { ORG_ID } from '@/test/builders/organisation';
+import { storeDocumentCopies } from '@/test/server/documentCopies';
 import { createTestContext } from '@/test/server/testContext';
 
 const input = {
@@ -25,5 +26,39 @@ describe('createGreenhouse', () => {
     const result = await context.callFunction('createGreenhouse', repeatedInput);
 
     expect(result).toEqual(expected);
+  });
+
+  it('writes a LogEntry', async () => {
+    const context = await createTestContext();
+
+    await context.callFunction('createGreenhouse', input);
+
+    expect(await context.listDocuments('logEntries')).toMatchObject([
+      { action: 'createGreenhouse', userName: 'Test owner', targetName: 'Lettuce NFT' },
+    ]);
+  });
+
+  it.each(['Asia/Atlantis', '+07:00', 'local'])('refuses the timezone %s', async (timezone) => {
+    const context = await createTestContext();
+
+    await expect(context.callFunction('createGreenhouse', { ...input, timezone })).rejects.toThrow(
+      `"timezone" ${timezone} is not an IANA time zone`,
+    );
+  });
+
+  it('creates the 200th greenhouse', async () => {
+    const context = await createTestContext();
+    await storeDocumentCopies(context, 'greenhouses', { orgId: ORG_ID }, 198);
+
+    expect(await context.callFunction('createGreenhouse', input)).toHaveProperty('greenhouseId');
+  });
+
+  it('refuses the 201st greenhouse', async () => {
+    const context = await createTestContext();
+    await storeDocumentCopies(context, 'greenhouses', { orgId: ORG_ID }, 199);
+
+    await expect(context.callFunction('createGreenhouse', input)).rejects.toMatchObject({
+      details: { reason: 'greenhouseLimitReached' },
+    });
   });
 });
