@@ -1,0 +1,6 @@
+export default {
+  name: 'Tonkla',
+  slug: 'tonkla',
+  scheme: 'tonkla',
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,0 +1,36 @@
+import { onCall, type HttpsFunction } from 'firebase-functions/https';
+
+import { FUNCTIONS_REGION } from '@/domain/callables';
+import { createFunctions } from '@/functions/src/createFunctions';
+import { runScheduledJob } from '@/functions/src/scheduledJobs';
+
+import { createEmulatorServices } from '../emulators/emulatorServices';
+import { getEnvironment } from '../emulators/environments';
+import { FakePushSender } from '../fakes/FakePushSender';
+import { createHandlerTransport } from '../simulator/handlerTransport';
+import type { DevCallableName, DevCallables } from './contract';
+
+const pushSender = new FakePushSender(({ tokens, title, body }) => {
+  console.log(`Push (token count ${tokens.length}): ${title} | ${body}`);
+});
+const services = createEmulatorServices(getEnvironment(process.env.TONKLA_ENVIRONMENT), pushSender);
+
+function defineDevCallable<Name extends DevCallableName>(
+  handler: (input: DevCallables[Name]['input']) => Promise<DevCallables[Name]['output']>,
+): HttpsFunction {
+  return onCall({ region: FUNCTIONS_REGION }, ({ data }) => handler(data));
+}
+
+const devFunctions: Record<DevCallableName, HttpsFunction> = {
+  runJobAt: defineDevCallable<'runJobAt'>(async ({ jobName, now }) => {
+    await runScheduledJob(jobName, { ...services, now });
+    return null;
+  }),
+  sendDeviceRequestAt: defineDevCallable<'sendDeviceRequestAt'>(({ request, now }) => {
+    const sendRequest = createHandlerTransport(() => ({ ...services, now }));
+    return sendRequest(request);
+  }),
+  listSentPushes: defineDevCallable<'listSentPushes'>(async () => pushSender.sentPushes),
+};
+
+module.exports = { ...createFunctions(() => services), ...devFunctions };

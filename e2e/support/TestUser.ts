@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type User } from 'firebase/auth';
+
+import { callDevFunction, postCallable } from '@/dev/emulators/callableClient';
+import { EMULATOR_API_KEY, getAuthUrl } from '@/dev/emulators/environments';
+import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
+
+import { adminServices } from './adminServices';
+import { ENVIRONMENT } from './settings';
+
+const PASSWORD = 'test-password';
+
+const clientAuth = getAuth(
+  initializeApp({ apiKey: EMULATOR_API_KEY, projectId: ENVIRONMENT.projectId }),
+);
+connectAuthEmulator(clientAuth, getAuthUrl(ENVIRONMENT), { disableWarnings: true });
+
+export function createUniqueEmail() {
+  return `user-${randomUUID().slice(0, 13)}@example.com`;
+}
+
+/** An account that calls the public callables as the app would. */
+export class TestUser {
+  readonly password = PASSWORD;
+  readonly userId: string;
+
+  constructor(
+    readonly email: string,
+    readonly displayName: string,
+    private readonly authUser: User,
+  ) {
+    this.userId = authUser.uid;
+  }
+
+  async callFunction<Name extends CallableName>(callableName: Name, input: CallableInput<Name>) {
+    const idToken = await this.authUser.getIdToken();
+    return postCallable<CallableOutput<Name>>(ENVIRONMENT, callableName, input, idToken);
+  }
+
+  /** The token is the user ID, by which `listPushes` finds this user's messages. */
+  registerPushToken() {
+    return this.callFunction('registerPushToken', { platform: 'android', token: this.userId });
+  }
+
+  async listPushes() {
+    const pushes = await callDevFunction(ENVIRONMENT, 'listSentPushes', null);
+    return pushes
+      .filter(({ tokens }) => tokens.some(({ token }) => token === this.userId))
+      .map(({ title, body, data }) => ({ title, body, data }));
+  }
+
+  /** The local storage entry from which Firebase Auth restores a session. */
+  getSessionEntry() {
+    const name = `firebase:authUser:${EMULATOR_API_KEY}:[DEFAULT]`;
+    return { name, value: JSON.stringify(this.authUser) };
+  }
+}
+
+/** Creates an account that belongs to no organisation. */
+export async function createTestUser({
+  email = createUniqueEmail(),
+  displayName = 'Test User',
+  emailVerified = true,
+} = {}) {
+  await adminServices.auth.createUser({ email, displayName, emailVerified, password: PASSWORD });
+  const { user } = await signInWithEmailAndPassword(clientAuth, email, PASSWORD);
+  return new TestUser(email, displayName, user);
+}
