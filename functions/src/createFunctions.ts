@@ -12,6 +12,7 @@ import { SECOND_MS } from '@/domain/time';
 
 import { CALLABLE_HANDLERS } from './callables';
 import type { Caller, RequestContext, ServerServices } from './core/context';
+import { readDeviceRequest } from './deviceApi/readDeviceRequest';
 import { routeDeviceRequest } from './deviceApi/routeDeviceRequest';
 import { runScheduledJob, SCHEDULED_JOBS, type ScheduledJobName } from './scheduledJobs';
 
@@ -42,16 +43,8 @@ export function createFunctions(
   functions.handleDeviceRequest = onRequest(
     { ...options, memory: '512MiB', timeoutSeconds: 30, maxInstances: 20, invoker: 'public' },
     async (request, response) => {
-      const { status, body } = await routeDeviceRequest(
-        {
-          method: request.method,
-          path: request.path,
-          query: request.query,
-          authorization: request.get('authorization'),
-          rawBody: request.rawBody ?? Buffer.alloc(0),
-        },
-        createContext(),
-      );
+      const deviceRequest = await readDeviceRequest(request);
+      const { status, body } = await routeDeviceRequest(deviceRequest, createContext());
       response.status(status).json(body);
     },
   );

@@ -1,10 +1,11 @@
 import type { SwitchState } from '../../control/types';
+import { RELAY_CHANNELS } from '../../control/validation';
 import { parseNumber } from './parseNumber';
 import { createWarning, truncateText, type FieldWarning } from './warnings';
 
 /** Firestore cannot store the unpaired surrogates of `\p{Cs}`. */
 const SSID_PATTERN = /^[^\p{Cc}\p{Cs}]{1,32}$/u;
-const CHANNEL_PATTERN = /^[1-8]$/;
+const CHANNEL_KEYS = RELAY_CHANNELS.map(String);
 /** WiFi chips report 0 or a positive number when they are not connected. */
 const RSSI_RANGE_DBM = { min: -127, max: -1 };
 
@@ -50,7 +51,7 @@ function parseRelayStates(value: unknown): ParsedField<Record<string, SwitchStat
   const warnings: FieldWarning[] = [];
   for (const [channel, receivedState] of Object.entries(value)) {
     const state = typeof receivedState === 'string' ? receivedState.trim().toLowerCase() : null;
-    if (CHANNEL_PATTERN.test(channel) && (state === 'on' || state === 'off')) {
+    if (CHANNEL_KEYS.includes(channel) && (state === 'on' || state === 'off')) {
       relayStates[channel] = state;
     } else {
       const problem = 'is not "on" or "off" for a channel from 1 to 8; ignored';

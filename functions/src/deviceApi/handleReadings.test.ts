@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { buildReading } from '@/test/builders/devices';
-import { NOW } from '@/test/builders/organisation';
+import { GREENHOUSE_ID, NOW } from '@/test/builders/organisation';
 import { addPairedDevice, type TestDevice } from '@/test/server/devices';
 import { listReadings, storeReadings } from '@/test/server/readings';
 import { createTestContext, type TestContext } from '@/test/server/testContext';
@@ -142,6 +142,18 @@ describe('a batch', () => {
     await device.sendBatch(readings);
 
     expect(await listReadings(context)).toEqual(readings);
+  });
+
+  it('opens no alert for a buffered value over a limit', async () => {
+    await context.callFunction('updateThresholds', {
+      greenhouseId: GREENHOUSE_ID,
+      thresholds: [{ metric: 'airTempC', min: null, max: 35, enabled: true }],
+    });
+    context.advanceTime(2 * HOUR_MS);
+
+    await device.sendBatch([{ ts: context.now - 3 * MINUTE_MS, airTempC: 40 }, { airTempC: 30 }]);
+
+    expect(await context.listDocuments('alerts')).toEqual([]);
   });
 
   it('is refused with 501 readings', async () => {

@@ -1,7 +1,23 @@
 import type { RequestContext } from '../core/context';
 import { runTransaction, type Transaction } from '../core/transaction';
 
-const queueTails = new Map<string, Promise<unknown>>();
+/** Per device ID, resolves when the last queued transaction has committed or failed. */
+const queueTails = new Map<string, Promise<void>>();
+
+/** Returns the function that releases the lock. A second call of it has no effect. */
+async function acquireDeviceLock(deviceId: string): Promise<() => void> {
+  const previousTail = queueTails.get(deviceId);
+  let resolveTail: () => void;
+  const tail = new Promise<void>((resolve) => {
+    resolveTail = resolve;
+  });
+  queueTails.set(deviceId, tail);
+  await previousTail;
+  return () => {
+    if (queueTails.get(deviceId) === tail) queueTails.delete(deviceId);
+    resolveTail();
+  };
+}
 
 /**
  * Runs one device's transactions in this process one at a time. Firestore keeps concurrent ones
@@ -12,13 +28,14 @@ export async function runDeviceTransaction<Result>(
   deviceId: string,
   handler: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = Promise.allSettled([queueTails.get(deviceId)]).then(() =>
-    runTransaction(context, handler),
-  );
-  queueTails.set(deviceId, result);
+  const releaseLock = await acquireDeviceLock(deviceId);
   try {
-    return await result;
+    return await runTransaction(context, (transaction) => {
+      // A slow push, which is sent after the commit, must not delay the device's next request.
+      transaction.runAfterCommit(async () => releaseLock());
+      return handler(transaction);
+    });
   } finally {
-    if (queueTails.get(deviceId) === result) queueTails.delete(deviceId);
+    releaseLock();
   }
 }
