@@ -1,1 +1,43 @@
-export const navigation = {};
+export const navigation = {
+  menu: 'Main menu',
+  openMenu: 'Open menu',
+  closeMenu: 'Close menu',
+  dashboard: 'Dashboard',
+  greenhouses: 'Greenhouses',
+  alerts: 'Alerts',
+  alertsWithCount: 'Alerts, {{count}} open',
+  compare: 'Compare',
+  export: 'Export',
+  users: 'Users',
+  usageLog: 'Usage log',
+  settings: 'Settings',
+  signOut: 'Sign out',
+  language: 'Language',
+  switchOrganisation: 'Switch organisation',
+  goToDashboard: 'Go to Dashboard',
+  notificationChannel: 'Greenhouse alerts',
+  greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data' },
+  noAccess: {
+    title: 'You do not have access',
+    message: 'Your role is {{role}}. Ask an Owner if you need this screen.',
+  },
+  missingGreenhouse: {
+    notFound: 'Greenhouse not found',
+    removed: 'This greenhouse is no longer available',
+    message: 'It has been deleted, or it is not shared with you.',
+  },
+  notFound: {
+    title: 'Page not found',
+    message: 'The link may be old or incomplete.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your rules and alerts keep running.',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+};
