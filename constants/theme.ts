@@ -166,5 +166,5 @@ export const MIN_TOUCH_SIZE = 48;
 export const OPACITY = { pressed: 0.6, disabled: 0.45 } as const;
 
 /** Minimum window widths. */
-export const BREAKPOINTS = { tablet: 768, desktop: 1024 } as const;
+export const BREAKPOINTS = { tablet: 768, desktop: 1024, wideDesktop: 1440 } as const;
 export const MAX_WIDTH = { dialog: 420, form: 560, page: 1200 } as const;

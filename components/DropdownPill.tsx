@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import type { OptionValue, SingleChoiceProps } from './options';
+import { PickerDialog } from './PickerDialog';
+import { Pill } from './Pill';
+
+interface DropdownPillProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
+  /** Fills the pill, to show that a filter is in force. */
+  highlighted?: boolean;
+  searchable?: boolean;
+}
+
+export function DropdownPill<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  highlighted,
+  searchable,
+}: DropdownPillProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <>
+      <Pill
+        label={selectedOption?.label ?? label}
+        aria-label={selectedOption ? `${label}: ${selectedOption.label}` : label}
+        aria-expanded={isOpen}
+        icon={selectedOption?.icon}
+        trailingIcon="chevron-down"
+        selected={highlighted}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerDialog
+        visible={isOpen}
+        title={label}
+        options={options}
+        selectedValues={[value]}
+        searchable={searchable}
+        onSelect={onChange}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { ChoiceRow } from './ChoiceRow';
+import { DIALOG_PADDING } from './Dialog';
+import { TextField } from './form/TextField';
+import { filterOptions, type Option, type OptionValue } from './options';
+import { Text } from './Text';
+
+export interface OptionListProps<Value extends OptionValue> {
+  options: readonly Option<Value>[];
+  selectedValues: readonly Value[];
+  /** Called with the pressed option's value, whether or not it is selected. */
+  onSelect: (value: Value) => void;
+  multiple?: boolean;
+  searchable?: boolean;
+}
+
+/** The virtualised body of a PickerDialog. */
+export function OptionList<Value extends OptionValue>({
+  options,
+  selectedValues,
+  onSelect,
+  multiple = false,
+  searchable = false,
+}: OptionListProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  // A searchable list is long, so it starts with the values that were selected when it opened.
+  const [pinnedValues] = useState(searchable ? selectedValues : []);
+  const matches = filterOptions(options, query);
+  const orderedMatches = [
+    ...matches.filter(({ value }) => pinnedValues.includes(value)),
+    ...matches.filter(({ value }) => !pinnedValues.includes(value)),
+  ];
+
+  return (
+    <View style={[styles.container, searchable && styles.fixedHeight]}>
+      {searchable && (
+        <TextField
+          label={t('common.search')}
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+          style={styles.search}
+        />
+      )}
+      <FlatList
+        data={orderedMatches}
+        keyExtractor={({ value }) => String(value)}
+        initialNumToRender={12}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        renderItem={({ item: { value, keywords, ...rowProps } }) => (
+          <ChoiceRow
+            {...rowProps}
+            role={multiple ? 'checkbox' : 'radio'}
+            checked={selectedValues.includes(value)}
+            onPress={() => onSelect(value)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center" style={styles.emptyMessage}>
+            {t(options.length === 0 ? 'common.noOptions' : 'common.noMatches')}
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, gap: SPACING.sm },
+  // The dialog keeps its size while a search shortens the list.
+  fixedHeight: { height: 440 },
+  search: { marginHorizontal: DIALOG_PADDING },
+  list: { paddingHorizontal: DIALOG_PADDING },
+  emptyMessage: { paddingVertical: SPACING.xxl },
+});

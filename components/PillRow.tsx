@@ -1,0 +1,45 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { PAGE_MARGIN, SPACING } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+/** The part of a pill's touch target that lies above or below its visible shape. */
+const PILL_TOUCH_MARGIN = 6;
+
+interface PillRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'children'> {
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** Scrolls from edge to edge on a phone. Wraps on wider windows, where a mouse cannot swipe. */
+export function PillRow({ scrollRef, ...viewProps }: PillRowProps): ReactElement {
+  const breakpoint = useBreakpoint();
+  if (breakpoint !== 'phone') return <View {...viewProps} style={styles.wrappingRow} />;
+  return (
+    <ScrollView
+      {...viewProps}
+      ref={scrollRef}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -PILL_TOUCH_MARGIN,
+  },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -PAGE_MARGIN,
+    marginVertical: -PILL_TOUCH_MARGIN,
+  },
+  scrollContent: { paddingHorizontal: PAGE_MARGIN, gap: SPACING.sm },
+});

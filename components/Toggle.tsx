@@ -1,0 +1,65 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+
+import { ToggleTrack } from './ToggleTrack';
+import { Touchable } from './Touchable';
+
+export interface ToggleProps {
+  /** The accessible name. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  onLongPress?: () => void;
+  /** `value` is requested and not yet confirmed. The toggle stays usable, so that it can be undone. */
+  pending?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Rendered before the track, inside the touch target. */
+  children?: ReactNode;
+}
+
+export function Toggle({
+  label,
+  value,
+  onChange,
+  onLongPress,
+  pending = false,
+  disabled = false,
+  style,
+  children,
+}: ToggleProps): ReactElement {
+  function handlePress(): void {
+    void selectionAsync();
+    onChange(!value);
+  }
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      aria-busy={pending}
+      disabled={disabled}
+      feedback="opacity"
+      onPress={handlePress}
+      onLongPress={onLongPress}
+      style={[styles.target, style]}
+    >
+      {children}
+      <ToggleTrack isOn={value} isDimmed={pending || disabled} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    outlineOffset: 2,
+  },
+});
