@@ -11,11 +11,15 @@ module.exports = {
       ...nodeProject,
       displayName: 'unit',
       testMatch: ['<rootDir>/{domain,dev,bench}/**/*.test.ts'],
+      testPathIgnorePatterns: ['\\.server\\.test\\.ts$'],
     },
     {
       ...nodeProject,
       displayName: 'server',
-      testMatch: ['<rootDir>/{functions/src,test/security}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{functions/src,test/security}/**/*.test.ts',
+        '<rootDir>/dev/**/*.server.test.ts',
+      ],
       setupFiles: ['<rootDir>/test/server/setUpEnvironment.ts'],
     },
     ...require('./test/app/jestProjects'),

@@ -1,5 +1,6 @@
+import type { PushData } from '@/domain/alerts/pushMessage';
 import type { PushToken } from '@/domain/teams/types';
-import type { PushData, PushResult, PushSender } from '@/functions/src/push/pushSender';
+import type { PushResult, PushSender } from '@/functions/src/push/pushSender';
 
 export interface SentPush {
   tokens: PushToken[];

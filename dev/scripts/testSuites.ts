@@ -33,7 +33,7 @@ async function assertEmulatorsCanStart(): Promise<void> {
 
 const prepareServerSuite: PrepareSuite = async (runnerArgs, reportPath) => {
   await assertEmulatorsCanStart();
-  const jestCommand = buildJestCommand(['server'], runnerArgs, reportPath);
+  const jestCommand = buildJestCommand(['server', 'sdk'], runnerArgs, reportPath);
   return [wrapWithEmulators(jestCommand, TEST_ENVIRONMENT, ['auth', 'firestore'])];
 };
 

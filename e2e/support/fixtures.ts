@@ -75,6 +75,7 @@ export const test = baseTest.extend<Fixtures>({
       if ((await userReference.get()).exists) await userReference.update({ locale });
       const localStorage = [
         user.getSessionEntry(),
+        { name: 'locale', value: JSON.stringify(locale) },
         { name: PUSH_PERMISSION_KEY, value: pushPermission },
       ];
       await context.setStorageState({
