@@ -5,6 +5,7 @@ export function buildGreenhouseQueries(member: MemberScope): DocumentQuery<'gree
   return buildMemberQueries(member, { collectionName: 'greenhouses', filters: [] });
 }
 
+/** The ID comes from a link, and the SDK throws on one that contains a slash. */
 export function buildGreenhousePath(greenhouseId: string): DocumentPath<'greenhouses'> {
-  return { collectionName: 'greenhouses', documentId: greenhouseId };
+  return { collectionName: 'greenhouses', documentId: encodeURIComponent(greenhouseId) };
 }

@@ -10,17 +10,13 @@ const FORMAT_VERSION = 1;
 /** A large farm's devices change several times a second. */
 export const MIN_WRITE_INTERVAL_MS = 2 * SECOND_MS;
 
-export function removeOfflineCopies(): Promise<void> {
-  return removeStoredValues((storageKey) => storageKey.startsWith(KEY_PREFIX));
-}
-
 /** One user's copy of the last documents that the server sent, by source key. */
 export class OfflineCache {
   private retainedKeys = new Set<string>();
   private readonly unwrittenDocuments = new Map<string, unknown[]>();
   private readonly throttledKeys = new Set<string>();
 
-  constructor(private readonly userId: string) {}
+  constructor(private readonly userId: string | null) {}
 
   async readDocuments<Document>(key: string): Promise<Document[] | null> {
     const documents = await readStoredValue(this.getStorageKey(key));

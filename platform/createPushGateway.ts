@@ -35,8 +35,8 @@ function subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {
   return () => subscription.remove();
 }
 
-/** `getChannelName` returns the translated name that Android's notification settings show. */
-export function createPushGateway(getChannelName: () => string): PushGateway {
+/** Android's notification settings show `channelName`. */
+export function createPushGateway(channelName: string): PushGateway {
   if (isRunningInExpoGo()) return unsupportedPushGateway;
 
   // Without a handler, a push that arrives while the app is open is not shown.
@@ -54,7 +54,7 @@ export function createPushGateway(getChannelName: () => string): PushGateway {
   async function createAndroidChannel(): Promise<void> {
     if (Platform.OS !== 'android') return;
     await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-      name: getChannelName(),
+      name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

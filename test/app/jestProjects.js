@@ -18,6 +18,8 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     testMatch: [`<rootDir>/{${APP_DIRECTORIES}}/**/*.test.{ts,tsx}`],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    testPathIgnorePatterns: ['<rootDir>/firebase/sdk/'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
@@ -34,4 +36,15 @@ function createProject(platform) {
   };
 }
 
-module.exports = ['ios', 'android'].map(createProject);
+/** The app's Firebase clients, run against the emulators. */
+const sdkProject = {
+  displayName: 'sdk',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/firebase/sdk/*.test.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  setupFiles: ['<rootDir>/test/server/setUpEnvironment.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+module.exports = [sdkProject, createProject('ios'), createProject('android')];
