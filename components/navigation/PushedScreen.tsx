@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useGoBack } from '@/hooks/useGoBack';
+
+import { AlertsButton } from './AlertsButton';
+import { ScreenFrame } from './ScreenFrame';
+
+interface PushedScreenProps {
+  title: string;
+  /** Text, or a component that returns text, so that a ticking age renders only itself. */
+  subtitle?: ReactNode;
+  /** Replaces the bell. Null leaves the corner empty. */
+  action?: ReactNode;
+  /** A `ScreenScrollView` or a `ScreenList`, and any dialogs. */
+  children: ReactNode;
+}
+
+function BackButton(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={goBack} />;
+}
+
+export function PushedScreen({
+  title,
+  subtitle,
+  action = <AlertsButton />,
+  children,
+}: PushedScreenProps): ReactElement {
+  const header = (
+    <>
+      <BackButton />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actionSlot}>{action}</View>
+    </>
+  );
+  return (
+    <ScreenFrame title={title} header={header}>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  actionSlot: { minWidth: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import type { IconName } from '@/components/Icon';
+
+import { PushedScreen } from './PushedScreen';
+import { ScreenScrollView } from './ScreenBody';
+
+interface UnavailableScreenProps {
+  screenTitle: string;
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** Replaces a screen that the member may not open or whose subject no longer exists. */
+export function UnavailableScreen({
+  screenTitle,
+  ...content
+}: UnavailableScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PushedScreen title={screenTitle}>
+      <ScreenScrollView width="form">
+        <EmptyState
+          {...content}
+          action={{ label: t('navigation.goToDashboard'), onPress: () => router.dismissTo('/') }}
+        />
+      </ScreenScrollView>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { Notice } from '@/components/Notice';
+
+import type { AttemptState } from './useAuthAttempt';
+
+/** The form's submit button, under the reason of the last failure. */
+export function AttemptButton({
+  label,
+  state,
+}: {
+  label: string;
+  state: AttemptState;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {state.status === 'failed' && <Notice kind="error" message={t(`errors.${state.reason}`)} />}
+      {state.status === 'timedOut' && <Notice kind="error" message={t('auth.timedOut')} />}
+      <SubmitButton
+        label={state.status === 'timedOut' ? t('common.retry') : label}
+        loading={state.status === 'pending' || state.status === 'succeeded'}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { useAppForm } from '@/components/form/useAppForm';
+import { EntryScreen } from '@/components/navigation/EntryScreen';
+import { validateName } from '@/domain/names';
+import { validateEmail } from '@/domain/teams/emails';
+
+import { AttemptButton } from './AttemptButton';
+import { BackToSignInButton } from './BackToSignInButton';
+import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { FormCard } from './FormCard';
+import { validateNewPassword } from './passwords';
+import { SignedOutGuard } from './SignedOutGuard';
+import { useSignUp } from './useSignUp';
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { state, signUp } = useSignUp();
+  const organisationRef = useRef<TextInput>(null);
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
+  const form = useAppForm({
+    defaultValues: { displayName: '', organisationName: '', email: '', password: '' },
+    onSubmit: ({ value }) => signUp(value),
+  });
+
+  return (
+    <SignedOutGuard awaitingMembership={state.status !== 'idle' && state.status !== 'failed'}>
+      <EntryScreen title={t('auth.createAccount')}>
+        <form.AppForm>
+          <FormCard heading={{ title: t('auth.signUpTitle'), message: t('auth.signUpMessage') }}>
+            <form.AppField
+              name="displayName"
+              validators={{ onChange: ({ value }) => validateName(value) }}
+            >
+              {(field) => (
+                <field.TextField
+                  label={t('auth.displayName')}
+                  autoCapitalize="words"
+                  autoComplete="name"
+                  nextInputRef={organisationRef}
+                />
+              )}
+            </form.AppField>
+            <form.AppField
+              name="organisationName"
+              validators={{ onChange: ({ value }) => validateName(value) }}
+            >
+              {(field) => (
+                <field.TextField
+                  ref={organisationRef}
+                  label={t('auth.organisationName')}
+                  autoCapitalize="words"
+                  nextInputRef={emailRef}
+                />
+              )}
+            </form.AppField>
+            <form.AppField
+              name="email"
+              validators={{ onChange: ({ value }) => validateEmail(value) }}
+            >
+              {(field) => (
+                <field.TextField
+                  {...EMAIL_INPUT_PROPS}
+                  ref={emailRef}
+                  label={t('auth.email')}
+                  nextInputRef={passwordRef}
+                />
+              )}
+            </form.AppField>
+            <form.AppField
+              name="password"
+              validators={{ onChange: ({ value }) => validateNewPassword(value) }}
+            >
+              {(field) => (
+                <field.PasswordField
+                  ref={passwordRef}
+                  label={t('auth.password')}
+                  hint={t('auth.passwordHint')}
+                  autoComplete="new-password"
+                  submitOnReturn
+                />
+              )}
+            </form.AppField>
+            <AttemptButton label={t('auth.createAccount')} state={state} />
+            <BackToSignInButton />
+          </FormCard>
+        </form.AppForm>
+      </EntryScreen>
+    </SignedOutGuard>
+  );
+}

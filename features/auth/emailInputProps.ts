@@ -1,0 +1,10 @@
+import type { TextInputProps } from 'react-native';
+
+export const EMAIL_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'email',
+  autoCorrect: false,
+  inputMode: 'email',
+  // iOS offers saved passwords only beside a user name field.
+  textContentType: 'username',
+} satisfies TextInputProps;

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import {
+  useDevices,
+  useEquipment,
+  useGreenhouses,
+  useThresholds,
+  useUnresolvedAlerts,
+} from '@/hooks/useGreenhouseData';
+import { useServices } from '@/hooks/useServices';
+
+/** The subscriptions that last as long as a member is signed in, whichever screen is open. */
+export function MemberSubscriptions(): null {
+  const { pushGateway } = useServices();
+
+  // These listeners keep the offline copy complete.
+  useGreenhouses();
+  useDevices();
+  useThresholds();
+  useEquipment();
+  useUnresolvedAlerts();
+
+  useEffect(
+    () =>
+      pushGateway.subscribeToTaps(({ greenhouseId }) => {
+        if (greenhouseId !== null) router.navigate(`/greenhouses/${greenhouseId}`);
+      }),
+    [pushGateway],
+  );
+
+  return null;
+}

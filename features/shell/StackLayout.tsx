@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { isTopLevelPath } from './drawer/topLevelRoutes';
+
+export function StackLayout(): ReactElement {
+  return (
+    <Stack
+      screenOptions={({ route }) => {
+        const isTopLevel = route.name === 'index' || isTopLevelPath(`/${route.name}`);
+        // On a top-level screen, a swipe from the edge opens the drawer.
+        return {
+          headerShown: false,
+          animation: isTopLevel ? 'fade' : 'default',
+          gestureEnabled: !isTopLevel,
+        };
+      }}
+    />
+  );
+}
