@@ -36,9 +36,13 @@ export interface MetricDefinition {
   getValue: (values: SensorValues) => number | null;
 }
 
-/** Values are stored, and limits compared, at three decimals. Adding 0 turns -0 into 0. */
+/** Values are stored, and limits compared, at this precision. */
+export const STORED_DECIMALS = 3;
+const STORED_SCALE = 10 ** STORED_DECIMALS;
+
+/** Adding 0 turns -0 into 0. */
 export function roundToStoredPrecision(value: number): number {
-  return Math.round(value * 1000) / 1000 + 0;
+  return Math.round(value * STORED_SCALE) / STORED_SCALE + 0;
 }
 
 function defineSensorMetric(

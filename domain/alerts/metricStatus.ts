@@ -1,4 +1,4 @@
-import { METRICS, roundToStoredPrecision, type MetricKey } from '../metrics';
+import { METRICS, roundToStoredPrecision, STORED_DECIMALS, type MetricKey } from '../metrics';
 import { getViolatedLimit, type BoundLimit } from './limits';
 import type { Limits } from './types';
 
@@ -8,7 +8,6 @@ export type MetricStatus =
   | ({ level: 'amber' } & BoundLimit)
   | ({ level: 'red' } & BoundLimit);
 
-const STORED_DECIMALS = 3;
 const AMBER_FRACTION_OF_SPAN = 0.1;
 const AMBER_FRACTION_OF_SINGLE_LIMIT = 0.05;
 

@@ -1,3 +1,4 @@
+import { groupRepeatedAlerts } from '@/domain/alerts/groupRepeatedAlerts';
 import { MINUTE_MS } from '@/domain/time';
 import { GREENHOUSE_ID, NOW } from '@/test/builders/organisation';
 import { createAlertFixture, listAlerts, listPushTitles } from '@/test/server/alerts';
@@ -47,6 +48,28 @@ describe('alerts from readings', () => {
     await sendValues('airHumidityPct', [85.1, 84.9, 85.1, 84.9]);
 
     expect(listPushTitles(context)).toEqual(['Air too humid: 85.1\u00A0%']);
+  });
+
+  it('stores the repeats of an oscillating value as one group', async () => {
+    const { context, sendValues } = await createAlertFixture();
+
+    await sendValues('airHumidityPct', [85.1, 84.9, 85.1, 84.9]);
+
+    expect(groupRepeatedAlerts(await listAlerts(context))).toMatchObject([
+      { alerts: [{ status: 'resolved' }, { status: 'resolved' }] },
+    ]);
+  });
+
+  it.each([
+    [[90, 90, 90, 90], 0],
+    [[90, 90, 90, 90, 90], 1],
+    [[90, 90, 80, 90, 90], 0],
+  ])('with a delay of 10 minutes, the values %j open %d alerts', async (values, expected) => {
+    const { context, sendValues } = await createAlertFixture({ delayMin: 10 });
+
+    await sendValues('airHumidityPct', values);
+
+    expect(await listAlerts(context)).toHaveLength(expected);
   });
 
   it('opens a new alert after the previous one has resolved', async () => {

@@ -1,8 +1,6 @@
 import type { PushData } from '@/domain/alerts/pushMessage';
 import type { PushToken } from '@/domain/teams/types';
 
-export type { PushData };
-
 export interface PushResult {
   pushToken: PushToken;
   /** `unregistered` is permanent and the token is deleted; `failed` may succeed on a retry. */
