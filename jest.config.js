@@ -1,5 +1,6 @@
 const nodeProject = {
   testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transform: { '\\.ts$': '@swc/jest' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };

@@ -112,7 +112,13 @@ function buildMelonHouse(endTime: EpochMs): GreenhouseScenario {
 function buildLettuceHouse(endTime: EpochMs): GreenhouseScenario {
   return {
     settings: { name: 'Lettuce NFT', type: 'hydroponic', timezone: DEMO_TIMEZONE },
-    profile: { lightTransmission: 0.26, solarGainC: 1, meanPh: 5.95, meanEcMsCm: 1.6 },
+    profile: {
+      lightTransmission: 0.26,
+      baseGainC: -0.7,
+      solarGainC: 1.8,
+      meanPh: 5.95,
+      meanEcMsCm: 1.6,
+    },
     devices: [
       {
         name: 'Tank controller',
@@ -161,7 +167,13 @@ function buildLettuceHouse(endTime: EpochMs): GreenhouseScenario {
 function buildSeedlingNursery(endTime: EpochMs): GreenhouseScenario {
   return {
     settings: { name: 'Seedling Nursery', type: 'soil', timezone: DEMO_TIMEZONE },
-    profile: { lightTransmission: 0.15, solarGainC: 2.5, meanPh: 6.2, meanEcMsCm: 0.9 },
+    profile: {
+      lightTransmission: 0.15,
+      baseGainC: 0.3,
+      solarGainC: 2.5,
+      meanPh: 6.2,
+      meanEcMsCm: 0.9,
+    },
     devices: [
       {
         name: 'Bench controller',
@@ -194,7 +206,7 @@ function buildSeedlingNursery(endTime: EpochMs): GreenhouseScenario {
     ],
     outages: [{ startTime: endTime - 21 * MINUTE_MS, endTime: Infinity }],
     userActions: [{ type: 'acknowledgeAlerts', time: endTime - 5 * HOUR_MS }],
-    replayStartTime: endTime - DAY_MS,
+    replayStartTime: endTime - 2 * DAY_MS,
   };
 }
 

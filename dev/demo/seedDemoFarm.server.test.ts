@@ -9,7 +9,7 @@ const SEED_TIMEOUT_MS = 3 * MINUTE_MS;
 
 async function seedAndLoadFarm() {
   const context = new TestContext();
-  const [melonHouse] = await seedDemoFarm(context.getRequestContext(), NOW);
+  const greenhouses = await seedDemoFarm(context.getRequestContext(), NOW);
   const devices = await context.listDocuments('devices');
   const controller = devices.find(({ name }) => name === 'North controller');
   const dayDocuments = await context.listDocuments('readings');
@@ -21,7 +21,7 @@ async function seedAndLoadFarm() {
     readings: dayDocuments
       .filter(({ deviceId }) => deviceId === controller?.id)
       .flatMap(decodeDayDocument),
-    liveValues: melonHouse?.climate.getValues(),
+    greenhouses,
   };
 }
 
@@ -44,6 +44,10 @@ describe('seedDemoFarm', () => {
     const offlineDevices = farm.devices.filter(({ status }) => status !== 'online');
 
     expect(offlineDevices.map(({ name }) => name)).toEqual(['Bench controller']);
+  });
+
+  it("keeps the nursery's controller from running live", () => {
+    expect(farm.greenhouses.map(({ isOnline }) => isOnline)).toEqual([true, true, false]);
   });
 
   it.each([
@@ -71,6 +75,8 @@ describe('seedDemoFarm', () => {
   });
 
   it('starts the live climate at the last stored reading', () => {
-    expect(farm.liveValues?.soilMoisturePct).toBe(farm.readings.at(-1)?.soilMoisturePct);
+    const liveValues = farm.greenhouses[0]?.climate.getValues();
+
+    expect(liveValues?.soilMoisturePct).toBe(farm.readings.at(-1)?.soilMoisturePct);
   });
 });

@@ -19,6 +19,7 @@ import type { GreenhouseScenario } from './types';
 
 export interface DemoGreenhouse {
   greenhouseId: string;
+  isOnline: boolean;
   controllers: DemoControllers;
   /** In the state at which the stored history ends. */
   climate: ClimateModel;
@@ -57,7 +58,8 @@ async function seedGreenhouse(
   }
 
   await storeSimulatedHistory(server.services.firestore, greenhouse, history);
-  return { greenhouseId: greenhouse.greenhouseId, controllers, climate };
+  const isOnline = history.at(-1)?.isOnline === true;
+  return { greenhouseId: greenhouse.greenhouseId, isOnline, controllers, climate };
 }
 
 /** Fills empty emulators with the demo farm as it is at `now`. */

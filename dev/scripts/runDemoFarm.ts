@@ -5,7 +5,12 @@ import { SCHEDULED_JOBS, type ScheduledJobName } from '@/functions/src/scheduled
 import { seedDemoFarm } from '../demo/seedDemoFarm';
 import { callDevFunction } from '../emulators/callableClient';
 import { createEmulatorServices } from '../emulators/emulatorServices';
-import { DEV_ENVIRONMENT, getFunctionUrl, LOOPBACK_ADDRESS } from '../emulators/environments';
+import {
+  DEV_ENVIRONMENT,
+  getFunctionUrl,
+  getWebUrl,
+  LOOPBACK_ADDRESS,
+} from '../emulators/environments';
 import { createHttpTransport } from '../simulator/deviceTransport';
 import { formatReadyMessage } from './readyMessage';
 import { runScript } from './runScript';
@@ -21,14 +26,31 @@ function startScheduledJobs(): Cron[] {
   });
 }
 
-runScript(async () => {
-  const host = process.argv[2] ?? LOOPBACK_ADDRESS;
-  console.log('Seeding the demo farm...');
+async function startDemoFarm(): Promise<void> {
   const greenhouses = await seedDemoFarm(createEmulatorServices(DEV_ENVIRONMENT), Date.now());
   const transport = createHttpTransport(getFunctionUrl(DEV_ENVIRONMENT, 'handleDeviceRequest'));
-  for (const { controllers, climate } of greenhouses) {
-    controllers.startLiveOperation(transport, climate);
+  for (const { isOnline, controllers, climate } of greenhouses) {
+    if (isOnline) controllers.startLiveOperation(transport, climate);
   }
   startScheduledJobs();
+  console.log('The demo farm is running.');
+}
+
+/** Metro bundles on the first request, which would leave the first visitor with a blank page. */
+async function requestWebBundle(): Promise<void> {
+  const pageUrl = getWebUrl(DEV_ENVIRONMENT);
+  try {
+    const html = await (await fetch(pageUrl)).text();
+    const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1] ?? '/';
+    await (await fetch(new URL(bundlePath, pageUrl))).arrayBuffer();
+  } catch (error) {
+    console.warn(`The website will be bundled when it is first opened: ${String(error)}`);
+  }
+}
+
+runScript(async () => {
+  const host = process.argv[2] ?? LOOPBACK_ADDRESS;
+  console.log('Seeding the demo farm and bundling the website...');
+  await Promise.all([startDemoFarm(), requestWebBundle()]);
   console.log(`\n${formatReadyMessage(host)}\n`);
 });

@@ -39,7 +39,7 @@ runScript(async () => {
   await functionsBuild.rebuild();
   await functionsBuild.watch();
 
-  console.log('Starting the emulators and Expo. This takes about a minute.');
+  console.log('Starting the emulators and Expo. The first start takes a minute or two.');
   const outcome = await runCommands(commands);
   if (outcome !== 'interrupted') throw new Error('A dev process exited; its output is above.');
   // The esbuild watcher would keep this process alive.

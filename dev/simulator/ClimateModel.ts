@@ -10,7 +10,9 @@ export type ClimateValues = Record<SensorMetricKey, number>;
 export interface ClimateProfile {
   /** The fraction of sunlight that passes the roof and any shade net. */
   lightTransmission: number;
-  /** How much warmer than outside the unventilated house is at a clear noon. */
+  /** How much warmer than outside the house is at night. */
+  baseGainC: number;
+  /** What a clear noon adds to `baseGainC` without ventilation. */
   solarGainC: number;
   meanPh: number;
   meanEcMsCm: number;
@@ -27,7 +29,8 @@ export interface Disturbance {
 
 export const DEFAULT_CLIMATE_PROFILE: ClimateProfile = {
   lightTransmission: 0.62,
-  solarGainC: 8,
+  baseGainC: 0.8,
+  solarGainC: 7.5,
   meanPh: 6.4,
   meanEcMsCm: 1.85,
 };
@@ -91,7 +94,7 @@ export class ClimateModel {
     const { time, profile } = this;
     const weather = getWeather(time);
     const sensorNoise = getNoise(time, 25 * MINUTE_MS);
-    const airTempC = weather.airTempC + this.heatGainC + 0.12 * sensorNoise;
+    const airTempC = weather.airTempC + profile.baseGainC + this.heatGainC + 0.12 * sensorNoise;
     const transpirationGainC = (8 * weather.sunlightLux) / CLEAR_NOON_LUX;
     const dewPointC = Math.min(airTempC, weather.dewPointC + transpirationGainC);
     const humidityFraction =
