@@ -67,3 +67,9 @@ it.each<[CallerName, string, Filters, string]>([
 ])('a query by %s of %s with %j is %s', async (callerName, collectionName, filters, expected) => {
   expect(await getQueryOutcome(callerName, collectionName, filters)).toBe(expected);
 });
+
+it('lets an Owner query every greenhouse whatever their greenhouseIds', async () => {
+  await environment.context.addMember('owner', { greenhouseIds: [OTHER_GREENHOUSE_ID] });
+
+  expect(await getQueryOutcome('owner', 'greenhouses', { orgId: ORG_ID })).toBe('allowed');
+});
