@@ -115,6 +115,31 @@ describe('clockWarning', () => {
   });
 });
 
+describe('startedFaults of a batch that precedes the latest reading', () => {
+  function applyPastSoilPh(device: Device, values: number[]) {
+    return applyBatch(
+      device,
+      values.map((soilPh, index) => ({ ts: NOW - HOUR_MS + index, soilPh })),
+    );
+  }
+
+  it('has a fault that starts within the batch', () => {
+    expect(applyPastSoilPh(buildDevice(), [6.4, 15]).startedFaults).toEqual([
+      { metric: 'soilPh', reason: 'outOfRange', receivedValue: 15 },
+    ]);
+  });
+
+  it('omits a fault that started before the batch', () => {
+    expect(applyPastSoilPh(buildDevice(), [15, 15]).startedFaults).toEqual([]);
+  });
+
+  it('omits a fault that the latest reading has logged', () => {
+    const { device } = applyReading(buildDevice(), { ts: NOW, soilPh: 15 });
+
+    expect(applyPastSoilPh(device, [6.4, 15]).startedFaults).toEqual([]);
+  });
+});
+
 describe('other fields', () => {
   it('sets lastSeenAt to server time', () => {
     const { device } = applyReading(buildDevice(), { ts: NOW - HOUR_MS }, NOW + 5);

@@ -1,7 +1,7 @@
 import type { EpochMs } from '../../time';
 import { isFreshTimestamp, OFFLINE_TIMEOUT_MS, READING_INTERVAL_MS } from '../deviceStatus';
 import type { ClockWarning, Device } from '../types';
-import { trackMetricFaults, type StartedFault } from './trackMetricFaults';
+import { findPastFaults, trackMetricFaults, type StartedFault } from './trackMetricFaults';
 import type { ParsedMessage, ParsedRow } from './types';
 
 export interface DeviceUpdate {
@@ -51,7 +51,9 @@ export function applyMessageToDevice(
   };
   const newRows = storedRows.filter((row) => isNewestTimestamp(row.reading.ts, device, now));
   const newestRow = newRows.at(-1);
-  if (newestRow === undefined) return { device, freshRow: null, startedFaults: [] };
+  if (newestRow === undefined) {
+    return { device, freshRow: null, startedFaults: findPastFaults(device, storedRows) };
+  }
 
   const { startedFaults, ...faultFields } = trackMetricFaults(device, newRows);
   const isFresh = isFreshTimestamp(newestRow.reading.ts, now);

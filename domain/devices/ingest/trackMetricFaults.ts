@@ -51,3 +51,16 @@ export function trackMetricFaults(device: Device, rows: ParsedRow[]): MetricFaul
   }
   return update;
 }
+
+/**
+ * The faults that start within `rows`, which precede the device's latest reading. A fault in the
+ * first row, or one that the device still has, may already have its log entry.
+ */
+export function findPastFaults(device: Device, rows: ParsedRow[]): StartedFault[] {
+  const { reportedMetrics, metricFaults } = trackMetricFaults(device, rows.slice(0, 1));
+  const { startedFaults } = trackMetricFaults(
+    { ...device, reportedMetrics, metricFaults },
+    rows.slice(1),
+  );
+  return startedFaults.filter(({ metric }) => !(metric in device.metricFaults));
+}
