@@ -50,6 +50,7 @@ export interface PairingCode {
   hash: string;
   expiresAt: EpochMs;
   failedAttemptCount: number;
+  hasIssuedSecret: boolean;
 }
 
 /** No client can read this document. Its ID is the device ID. */

@@ -22,12 +22,12 @@ export const SCHEDULED_JOBS = {
   runMinuteJob: {
     schedule: '* * * * *',
     timeoutSeconds: 300,
-    steps: [detectOfflineDevices, evaluateDueEquipment, sendDuePushes],
+    steps: [detectOfflineDevices, evaluateDueEquipment, sendDuePushes, resumePendingDeletions],
   },
   runHourlyJob: {
     schedule: '5 * * * *',
     timeoutSeconds: 1800,
-    steps: [aggregateMarkedDays, deleteExpiredReadings, resumePendingDeletions],
+    steps: [aggregateMarkedDays, deleteExpiredReadings],
   },
   runDailyJob: { schedule: '0 19 * * *', timeoutSeconds: 1800, steps: [backUpDatabase] },
 } satisfies Record<string, ScheduledJob>;

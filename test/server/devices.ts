@@ -84,7 +84,12 @@ export async function addPairedDevice(context: TestContext, overrides: Partial<D
 export async function addPendingDevice(context: TestContext, overrides: Partial<Device> = {}) {
   const expiresAt = context.now + PAIRING_TIMEOUT_MS;
   const device = buildPendingDevice({ pairingExpiresAt: expiresAt, ...overrides });
-  const pairingCode = { hash: await hashSecret(PAIRING_CODE), expiresAt, failedAttemptCount: 0 };
+  const pairingCode = {
+    hash: await hashSecret(PAIRING_CODE),
+    expiresAt,
+    failedAttemptCount: 0,
+    hasIssuedSecret: false,
+  };
   await storeDevice(context, device, { pairingCode });
   return new TestDevice(context, device.id, PAIRING_CODE);
 }

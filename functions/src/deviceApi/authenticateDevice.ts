@@ -2,7 +2,7 @@ import { compare } from 'bcryptjs';
 
 import { DEVICE_CODE_LENGTH, normaliseDeviceCode } from '@/domain/devices/deviceCodes';
 import { isPairingCodeActive, MAX_FAILED_PAIRING_ATTEMPTS } from '@/domain/devices/pairing';
-import type { DeviceCredential } from '@/domain/devices/types';
+import type { DeviceCredential, PairingCode } from '@/domain/devices/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
@@ -35,7 +35,7 @@ async function findMatchingHash(secret: string, hashes: string[]): Promise<strin
   return null;
 }
 
-/** The first use of a pending secret ends the pairing code and every other secret. */
+/** The first use of a pending secret ends its pairing code and every other secret. */
 async function verifySecret(
   context: RequestContext,
   credential: DeviceCredential,
@@ -52,7 +52,8 @@ async function verifySecret(
 
     transaction.updateDocument('deviceCredentials', credential.id, {
       secretHash,
-      pairingCode: null,
+      // A code that has issued no secret is a newer one, for pairing again.
+      pairingCode: current.pairingCode?.hasIssuedSecret ? null : current.pairingCode,
       pendingSecretHashes: [],
     });
     return true;
@@ -64,12 +65,14 @@ async function verifyPairingCode(
   context: RequestContext,
   deviceId: string,
   code: string,
-  hash: string,
+  storedCode: PairingCode,
 ): Promise<boolean> {
-  const isMatch = await compare(code, hash);
+  if (!isPairingCodeActive(storedCode, context.now)) return false;
+
+  const isMatch = await compare(code, storedCode.hash);
   return runDeviceTransaction(context, deviceId, async (transaction) => {
     const credential = await transaction.getDocument('deviceCredentials', deviceId);
-    if (credential?.pairingCode?.hash !== hash) return false;
+    if (credential?.pairingCode?.hash !== storedCode.hash) return false;
     if (!isPairingCodeActive(credential.pairingCode, context.now)) return false;
     if (isMatch) return true;
 
@@ -77,8 +80,9 @@ async function verifyPairingCode(
     transaction.updateDocument('deviceCredentials', deviceId, {
       pairingCode: { ...credential.pairingCode, failedAttemptCount },
     });
-    const isUnused = credential.pendingSecretHashes.length === 0;
-    if (failedAttemptCount === MAX_FAILED_PAIRING_ATTEMPTS && isUnused) {
+    const isVoided = failedAttemptCount === MAX_FAILED_PAIRING_ATTEMPTS;
+    if (isVoided && !credential.pairingCode.hasIssuedSecret) {
+      // The app then offers Retry without waiting for the timeout.
       transaction.updateDocument('devices', deviceId, { pairingExpiresAt: context.now });
     }
     return false;
@@ -101,17 +105,16 @@ export async function authenticateDevice(
 
   const { greenhouseId, pairingCode } = credential;
   const code = normaliseDeviceCode(token);
-  if (code.length !== DEVICE_CODE_LENGTH) {
-    if (await verifySecret(context, credential, token))
-      return { deviceId, greenhouseId, method: 'secret' };
-  } else if (
-    pairingCode !== null &&
-    isPairingCodeActive(pairingCode, context.now) &&
-    (await verifyPairingCode(context, deviceId, code, pairingCode.hash))
-  ) {
+  // Only a token of a code's length counts as an attempt, so wrong secrets cannot void the code.
+  if (pairingCode !== null && code.length === DEVICE_CODE_LENGTH) {
+    const isValidCode = await verifyPairingCode(context, deviceId, code, pairingCode);
+    if (!isValidCode) throw createAuthenticationError(deviceId);
     return { deviceId, greenhouseId, method: 'pairingCode', pairingCodeHash: pairingCode.hash };
   }
-  throw createAuthenticationError(deviceId);
+
+  const isValidSecret = await verifySecret(context, credential, token);
+  if (!isValidSecret) throw createAuthenticationError(deviceId);
+  return { deviceId, greenhouseId, method: 'secret' };
 }
 
 /** Earlier pending secrets stay valid, because the server cannot know which reply arrived. */
@@ -126,6 +129,7 @@ export async function issuePendingSecret(
   const secret = generateSecret();
   const hashes = [...credential.pendingSecretHashes, await hashSecret(secret)];
   transaction.updateDocument('deviceCredentials', deviceId, {
+    pairingCode: { ...credential.pairingCode, hasIssuedSecret: true },
     pendingSecretHashes: hashes.slice(-MAX_PENDING_SECRET_COUNT),
   });
   return secret;

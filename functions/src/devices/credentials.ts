@@ -38,5 +38,6 @@ export async function createStoredPairingCode(code: string, now: EpochMs): Promi
     hash: await hash(code, PAIRING_CODE_BCRYPT_COST),
     expiresAt: now + PAIRING_TIMEOUT_MS,
     failedAttemptCount: 0,
+    hasIssuedSecret: false,
   };
 }

@@ -26,6 +26,17 @@ describe('renewPairingCode', () => {
     expect(await device.sendReading()).toMatchObject({ status: 401 });
   });
 
+  it("returns a code that outlasts the first use of the previous code's secret", async () => {
+    const context = await createTestContext();
+    const device = await addPendingDevice(context);
+    const { body } = await device.sendReading();
+    const { pairingCode } = await context.callFunction('renewPairingCode', input);
+
+    await device.withToken(body.deviceSecret).sendReading();
+
+    expect(await device.withToken(pairingCode).sendReading()).toMatchObject({ status: 200 });
+  });
+
   it('writes a LogEntry', async () => {
     const context = await createTestContext();
     await addPendingDevice(context);
