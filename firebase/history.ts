@@ -1,47 +1,46 @@
-import type { DocumentSpan, HistoryPlan } from '@/domain/history/plan';
+import type { HistoryPlan } from '@/domain/history/plan';
+import { getDayDocumentId } from '@/domain/readings/dayDocument';
 import type { DeviceScope } from '@/domain/readings/types';
 
 import type { DocumentQuery } from './documentQuery';
 
+/** A query is null when the plan does not need it. */
 export interface HistoryQueries {
-  dayQueries: DocumentQuery<'readings'>[];
-  monthQueries: DocumentQuery<'hourlyReadings'>[];
-}
-
-function buildScopeFilters(scope: DeviceScope): [keyof DeviceScope, '==', string][] {
-  return [
-    ['orgId', '==', scope.orgId],
-    ['greenhouseId', '==', scope.greenhouseId],
-    ['deviceId', '==', scope.deviceId],
-  ];
-}
-
-function buildDayQuery(scope: DeviceScope, span: DocumentSpan): DocumentQuery<'readings'> {
-  const filters: DocumentQuery<'readings'>['filters'] = buildScopeFilters(scope);
-  if (span.kind === 'markedDays') filters.push(['needsAggregation', '==', true]);
-  filters.push(['dayStart', '>=', span.firstStart], ['dayStart', '<=', span.lastStart]);
-  return { collectionName: 'readings', filters };
-}
-
-function buildMonthQuery(scope: DeviceScope, span: DocumentSpan): DocumentQuery<'hourlyReadings'> {
-  return {
-    collectionName: 'hourlyReadings',
-    filters: [
-      ...buildScopeFilters(scope),
-      ['monthStart', '>=', span.firstStart],
-      ['monthStart', '<=', span.lastStart],
-    ],
-  };
+  days: DocumentQuery<'readings'>;
+  markedDays: DocumentQuery<'readings'> | null;
+  months: DocumentQuery<'hourlyReadings'> | null;
 }
 
 /** The queries whose results `decodeHistory` needs for one device. They hold every metric. */
-export function buildHistoryQueries(scope: DeviceScope, { spans }: HistoryPlan): HistoryQueries {
+export function buildHistoryQueries(
+  { orgId, greenhouseId, deviceId }: DeviceScope,
+  { dayStarts, markedDaySpan, monthSpan }: HistoryPlan,
+): HistoryQueries {
+  const scopeFilters: [keyof DeviceScope, '==', string][] = [
+    ['orgId', '==', orgId],
+    ['greenhouseId', '==', greenhouseId],
+    ['deviceId', '==', deviceId],
+  ];
+  const dayIds = dayStarts.map((dayStart) => getDayDocumentId(deviceId, dayStart));
+
   return {
-    dayQueries: spans
-      .filter((span) => span.kind !== 'months')
-      .map((span) => buildDayQuery(scope, span)),
-    monthQueries: spans
-      .filter((span) => span.kind === 'months')
-      .map((span) => buildMonthQuery(scope, span)),
+    days: { collectionName: 'readings', filters: [...scopeFilters, ['id', 'in', dayIds]] },
+    markedDays: markedDaySpan && {
+      collectionName: 'readings',
+      filters: [
+        ...scopeFilters,
+        ['needsAggregation', '==', true],
+        ['dayStart', '>=', markedDaySpan.firstStart],
+        ['dayStart', '<=', markedDaySpan.lastStart],
+      ],
+    },
+    months: monthSpan && {
+      collectionName: 'hourlyReadings',
+      filters: [
+        ...scopeFilters,
+        ['monthStart', '>=', monthSpan.firstStart],
+        ['monthStart', '<=', monthSpan.lastStart],
+      ],
+    },
   };
 }

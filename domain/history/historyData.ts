@@ -8,6 +8,7 @@ import { isInRange } from './ranges';
 
 /** One device's documents, in any order. */
 export interface HistoryDocuments {
+  /** The plan's days and its marked days. */
   days: readonly DayDocument[];
   months: readonly MonthDocument[];
 }

@@ -7,14 +7,11 @@ import { planHistory } from './plan';
 import { resolveRange } from './ranges';
 
 /** At most yesterday is marked in ordinary use, and a query without results is billed as one read. */
-function countReads({ spans }) {
-  const periodsMs = { days: DAY_MS, months: 30 * DAY_MS, markedDays: Infinity };
-  return spans
-    .map(
-      ({ kind, firstStart, lastStart }) =>
-        Math.round((lastStart - firstStart) / periodsMs[kind]) + 1,
-    )
-    .reduce((total, count) => total + count);
+function countReads({ dayStarts, markedDaySpan, monthSpan }) {
+  const monthCount = monthSpan
+    ? Math.round((monthSpan.lastStart - monthSpan.firstStart) / (30 * DAY_MS)) + 1
+    : 0;
+  return dayStarts.length + (markedDaySpan ? 1 : 0) + monthCount;
 }
 
 describe('planHistory', () => {
@@ -32,26 +29,21 @@ describe('planHistory', () => {
   });
 
   it('reads months, both edge days and the marked days between them for 30 days', () => {
-    const { spans } = planHistory({ startTime: NOW - 30 * DAY_MS, endTime: NOW }, NOW);
+    const plan = planHistory({ startTime: NOW - 30 * DAY_MS, endTime: NOW }, NOW);
 
-    expect(spans).toEqual(
-      [
-        ['months', '2026-12-01', '2027-01-01'],
-        ['days', '2026-12-12', '2026-12-12'],
-        ['markedDays', '2026-12-13', '2027-01-10'],
-        ['days', '2027-01-11', '2027-01-11'],
-      ].map(([kind, first, last]) => ({
-        kind,
-        firstStart: Date.parse(first),
-        lastStart: Date.parse(last),
-      })),
-    );
+    expect(plan).toMatchObject({
+      dayStarts: [Date.parse('2026-12-12'), Date.parse('2027-01-11')],
+      markedDaySpan: { firstStart: Date.parse('2026-12-13'), lastStart: Date.parse('2027-01-10') },
+      monthSpan: { firstStart: Date.parse('2026-12-01'), lastStart: Date.parse('2027-01-01') },
+    });
   });
 
-  it('keeps the spans of a preset while time passes within a UTC day', () => {
+  it('keeps the documents of a preset while time passes within a UTC day', () => {
     const planAt = (now) => planHistory(resolveRange({ kind: '30d' }, 'Asia/Bangkok', now), now);
 
-    expect(planAt(NOW + HOUR_MS).spans).toEqual(planAt(NOW).spans);
+    const { range, ...expected } = planAt(NOW);
+
+    expect(planAt(NOW + HOUR_MS)).toMatchObject(expected);
   });
 
   it.each([

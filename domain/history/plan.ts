@@ -10,17 +10,19 @@ export type Resolution = 'raw' | 'hourly';
 
 /** The documents whose `dayStart` or `monthStart` is from `firstStart` to `lastStart`, inclusive. */
 export interface DocumentSpan {
-  /** `markedDays` are only the days with `needsAggregation`. */
-  kind: 'days' | 'markedDays' | 'months';
   firstStart: EpochMs;
   lastStart: EpochMs;
 }
 
+/** The selected documents change only when an end of `range` moves to another UTC day. */
 export interface HistoryPlan {
   range: TimeRange;
   resolution: Resolution;
-  /** These change only when an end of `range` moves to another UTC day. */
-  spans: DocumentSpan[];
+  /** The days that are always read. */
+  dayStarts: EpochMs[];
+  /** The days that are read only if they have `needsAggregation`. */
+  markedDaySpan: DocumentSpan | null;
+  monthSpan: DocumentSpan | null;
 }
 
 /**
@@ -30,19 +32,19 @@ export interface HistoryPlan {
 export function planHistory(range: TimeRange, now: EpochMs): HistoryPlan {
   const firstDay = getDayStart(range.startTime);
   const lastDay = getDayStart(range.endTime - 1);
+  const dayCount = (lastDay - firstDay) / DAY_MS + 1;
   const isRetained = firstDay >= getDayStart(now - RAW_RETENTION_MS);
   if (isRetained && !isLongerThanDays(range, MAX_RAW_DAYS)) {
-    const spans: DocumentSpan[] = [{ kind: 'days', firstStart: firstDay, lastStart: lastDay }];
-    return { range, resolution: 'raw', spans };
+    const dayStarts = Array.from({ length: dayCount }, (_, index) => firstDay + index * DAY_MS);
+    return { range, resolution: 'raw', dayStarts, markedDaySpan: null, monthSpan: null };
   }
 
-  const spans: DocumentSpan[] = [
-    { kind: 'months', firstStart: getMonthStart(firstDay), lastStart: getMonthStart(lastDay) },
-    { kind: 'days', firstStart: firstDay, lastStart: firstDay },
-  ];
-  if (lastDay > firstDay + DAY_MS) {
-    spans.push({ kind: 'markedDays', firstStart: firstDay + DAY_MS, lastStart: lastDay - DAY_MS });
-  }
-  if (lastDay > firstDay) spans.push({ kind: 'days', firstStart: lastDay, lastStart: lastDay });
-  return { range, resolution: 'hourly', spans };
+  return {
+    range,
+    resolution: 'hourly',
+    dayStarts: dayCount > 1 ? [firstDay, lastDay] : [firstDay],
+    markedDaySpan:
+      dayCount > 2 ? { firstStart: firstDay + DAY_MS, lastStart: lastDay - DAY_MS } : null,
+    monthSpan: { firstStart: getMonthStart(firstDay), lastStart: getMonthStart(lastDay) },
+  };
 }

@@ -9,8 +9,14 @@ import {
   DEVICE_SCOPE,
 } from '@/test/builders/readings';
 
+import { SENSOR_METRIC_KEYS } from '../metrics';
 import { DAY_MS } from '../time';
-import { decodeDayDocument, MAX_READINGS_PER_DAY, mergeReadings } from './dayDocument';
+import {
+  decodeDayAsText,
+  decodeDayDocument,
+  MAX_READINGS_PER_DAY,
+  mergeReadings,
+} from './dayDocument';
 
 const day = { ...DEVICE_SCOPE, dayStart: Date.parse('2027-01-11T00:00:00Z') };
 
@@ -124,5 +130,25 @@ describe('decodeDayDocument', () => {
     expect(() => decodeDayDocument(buildDayDocument({ formatVersion: 2 }))).toThrow(
       'Document K7M4X9PA_2027-01-11 has formatVersion 2; expected 1',
     );
+  });
+});
+
+describe('decodeDayAsText', () => {
+  it.each([
+    [SENSOR_METRIC_KEYS, ['-0.001,70,55,6.4,1.82,', ',70,55,,1.82,199999.999']],
+    [
+      ['airTempC', 'lightLux'],
+      ['-0.001,', ',199999.999'],
+    ],
+  ])('returns the cells of %j', (metrics, expectedCells) => {
+    const [document] = buildDayDocuments([
+      buildReading({ airTempC: -0.001, lightLux: null }),
+      buildReading({ ts: NOW + 1, airTempC: null, soilPh: null, lightLux: 199_999.999 }),
+    ]);
+
+    expect(decodeDayAsText(document, metrics)).toEqual([
+      { ts: NOW, valueCells: expectedCells[0] },
+      { ts: NOW + 1, valueCells: expectedCells[1] },
+    ]);
   });
 });

@@ -1,5 +1,10 @@
 import { groupBy } from '../groupBy';
-import { roundToStoredPrecision } from '../metrics';
+import {
+  getMetricValue,
+  roundToStoredPrecision,
+  SENSOR_METRIC_KEYS,
+  type MetricKey,
+} from '../metrics';
 import { DAY_MS, type EpochMs } from '../time';
 import { assertFormatVersion, FORMAT_VERSION } from './formatVersion';
 import type { DayDocument, DeviceScope, Reading } from './types';
@@ -73,6 +78,31 @@ export function decodeDayDocument(document: DayDocument): Reading[] {
     soilEcMsCm: row[5],
     lightLux: row[6],
   }));
+}
+
+/** Returns each reading's values of `metrics`, comma-separated and with null as empty text. */
+export function decodeDayAsText(
+  document: DayDocument,
+  metrics: readonly MetricKey[],
+): { ts: EpochMs; valueCells: string }[] {
+  if (metrics.join() !== SENSOR_METRIC_KEYS.join()) {
+    return decodeDayDocument(document).map((reading) => ({
+      ts: reading.ts,
+      valueCells: metrics.map((metric) => getMetricValue(reading, metric) ?? '').join(','),
+    }));
+  }
+
+  // A stored row already holds this text, so no number needs to be parsed and formatted again.
+  assertFormatVersion(document);
+  const rowTexts = document.rows
+    .slice('[['.length, -']]'.length)
+    .replaceAll('null', '')
+    .split('],[');
+  return rowTexts.map((rowText) => {
+    const commaIndex = rowText.indexOf(',');
+    const offsetMs = Number(rowText.slice(0, commaIndex));
+    return { ts: document.dayStart + offsetMs, valueCells: rowText.slice(commaIndex + 1) };
+  });
 }
 
 function mergeRow(rowsByOffset: Map<number, DayRow>, row: DayRow): MergeOutcome {

@@ -50,8 +50,13 @@ export function createFunctions(
   );
 
   for (const [callableName, handler] of Object.entries(CALLABLE_HANDLERS)) {
+    // An instance has the memory for one export page, not for the default of 80 at once.
+    const scaling =
+      callableName === 'exportReadings'
+        ? { concurrency: 1, maxInstances: 20 }
+        : { maxInstances: 5 };
     functions[callableName] = onCall(
-      { ...options, memory: '256MiB', timeoutSeconds: 60, maxInstances: 5 },
+      { ...options, ...scaling, memory: '256MiB', timeoutSeconds: 60 },
       (request: CallableRequest<unknown>) =>
         handler(request.data, { ...createContext(), caller: getCaller(request) }),
     );

@@ -1,6 +1,6 @@
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { decodeHistory } from '@/domain/history/historyData';
-import { planHistory, type DocumentSpan } from '@/domain/history/plan';
+import { planHistory } from '@/domain/history/plan';
 import { createDayDocuments } from '@/domain/readings/dayDocument';
 import { createMonthDocuments } from '@/domain/readings/monthDocument';
 import { getOldestRetainedDayStart } from '@/domain/readings/retention';
@@ -46,16 +46,14 @@ export function buildHistoryData(
   { timezone = 'Asia/Bangkok', now = range.endTime } = {},
 ) {
   const plan = planHistory(range, now);
-  const isPlanned = (kind: DocumentSpan['kind'], start: number) =>
-    plan.spans.some(
-      (span) => span.kind === kind && start >= span.firstStart && start <= span.lastStart,
-    );
+  const { dayStarts, monthSpan } = plan;
   const allDays = buildDayDocuments(readings);
   const days = allDays.filter(
-    ({ dayStart }) => isPlanned('days', dayStart) && dayStart >= getOldestRetainedDayStart(now),
+    ({ dayStart }) => dayStarts.includes(dayStart) && dayStart >= getOldestRetainedDayStart(now),
   );
-  const months = createMonthDocuments(allDays, timezone).filter(({ monthStart }) =>
-    isPlanned('months', monthStart),
+  const months = createMonthDocuments(allDays, timezone).filter(
+    ({ monthStart }) =>
+      monthSpan && monthStart >= monthSpan.firstStart && monthStart <= monthSpan.lastStart,
   );
   return decodeHistory(plan, { days, months }, timezone);
 }

@@ -4,9 +4,9 @@ import { getDeviceStatus } from '@/domain/devices/deviceStatus';
 import { applyOfflineDeviceToControl } from '../control/deviceEvents';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { processQueryResults } from '../core/queryPages';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { createAlert } from './alertWrites';
-import { processQueryResults } from './processQueryResults';
 
 async function markDeviceOffline(transaction: Transaction, deviceId: string): Promise<void> {
   // A reading or an overlapping run may have changed the device since the query.

@@ -1,6 +1,6 @@
-import { processQueryResults } from '../alerts/processQueryResults';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { processQueryResults } from '../core/queryPages';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { evaluateWithoutReading } from './evaluateWithoutReading';
 

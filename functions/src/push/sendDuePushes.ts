@@ -1,4 +1,4 @@
-import { processQueryResults } from '../alerts/processQueryResults';
+import { processQueryResults } from '../core/queryPages';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { sendPendingPush } from './sendPendingPush';

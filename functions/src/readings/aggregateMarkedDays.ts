@@ -7,8 +7,8 @@ import type { DayDocument } from '@/domain/readings/types';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { processItems } from '../core/processItems';
+import { readQueryPages } from '../core/queryPages';
 import { runTransaction } from '../core/transaction';
-import { readQueryPages } from './queryPages';
 
 export const AGGREGATION_PAGE_SIZE = 100;
 

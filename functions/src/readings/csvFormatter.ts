@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import { getMetricValue, type MetricKey } from '@/domain/metrics';
+import type { MetricKey } from '@/domain/metrics';
 import { createTimestampFormatter } from '@/domain/readings/localTimestamp';
 
 import type { ExportRow } from './readExportPage';
@@ -40,11 +40,10 @@ export function createCsvFormatter(
   );
   const nameByteCounts = [...nameCellsByDevice.values()].map((cells) => Buffer.byteLength(cells));
 
-  function formatRow({ deviceId, reading }: ExportRow): string {
+  function formatRow({ deviceId, ts, valueCells }: ExportRow): string {
     const nameCells = nameCellsByDevice.get(deviceId);
     if (nameCells === undefined) throw new Error(`devices/${deviceId} does not exist`);
-    const values = metrics.map((metric) => getMetricValue(reading, metric) ?? '');
-    return `${nameCells},${formatTimestamp(reading.ts)},${values.join(',')}${LINE_END}`;
+    return `${nameCells},${formatTimestamp(ts)},${valueCells}${LINE_END}`;
   }
 
   return {

@@ -5,10 +5,7 @@ import type { DayDocument } from '@/domain/readings/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
-import { processItems } from '../core/processItems';
-import { readQueryPages } from './queryPages';
-
-const DELETION_PAGE_SIZE = 500;
+import { processQueryResults } from '../core/queryPages';
 
 /** Needs no transaction: ingest rejects readings of these days, so none can be marked again. */
 export async function deleteExpiredReadings({ firestore, now }: RequestContext): Promise<void> {
@@ -19,9 +16,7 @@ export async function deleteExpiredReadings({ firestore, now }: RequestContext):
     .orderBy('dayStart')
     .select('id', 'dayStart') as Query<Pick<DayDocument, 'id' | 'dayStart'>>;
 
-  for await (const days of readQueryPages(query, DELETION_PAGE_SIZE)) {
-    await processItems('deleteExpiredReadings', days, async (day) => {
-      await collection.doc(day.id).delete();
-    });
-  }
+  await processQueryResults('deleteExpiredReadings', query, async (day) => {
+    await collection.doc(day.id).delete();
+  });
 }

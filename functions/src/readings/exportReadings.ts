@@ -20,7 +20,7 @@ import {
 } from './exportSession';
 import { readExportPage } from './readExportPage';
 
-export const MAX_PAGE_ROWS = 18_000;
+export const MAX_PAGE_ROWS = 28_000;
 export const MAX_PAGE_BYTES = 4_000_000;
 
 /** The sensor metrics in their fixed order, then the derived ones. */
@@ -84,14 +84,14 @@ export const exportReadings = defineCallable<'exportReadings'>(
       .get();
     const devices = deviceSnapshot.docs.map((snapshot) => snapshot.data());
     const formatter = createCsvFormatter(greenhouse, devices, request.metrics);
-    const { startTime, endTime } = request;
     const page = await readExportPage(
       context.firestore,
-      greenhouse.id,
-      { startTime: session.pageStartTime, endTime },
+      request,
+      session.pageStartTime,
       Math.min(MAX_PAGE_ROWS, Math.floor(MAX_PAGE_BYTES / formatter.maxRowBytes)),
     );
 
+    const { startTime, endTime } = request;
     return {
       csv: (input.cursor ? '' : formatter.header) + formatter.formatRows(page.rows),
       nextCursor: page.endTime < endTime ? createCursor(session, request, page.endTime) : null,

@@ -1,18 +1,19 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { decodeDayDocument, getDayStart } from '@/domain/readings/dayDocument';
-import type { Reading } from '@/domain/readings/types';
-import type { EpochMs, TimeRange } from '@/domain/time';
+import { decodeDayAsText, getDayStart } from '@/domain/readings/dayDocument';
+import type { EpochMs } from '@/domain/time';
 
 import { getCollection } from '../core/collections';
-import { readQueryPages } from './queryPages';
+import { readQueryPages } from '../core/queryPages';
+import type { ExportRequest } from './exportSession';
 
 /** At the daily cap a day document has 0.6 MB, so a query returns at most 12 MB. */
 const DAY_DOCUMENTS_PER_QUERY = 20;
 
 export interface ExportRow {
   deviceId: string;
-  reading: Reading;
+  ts: EpochMs;
+  valueCells: string;
 }
 
 export interface ExportPage {
@@ -25,35 +26,35 @@ export interface ExportPage {
 /** Cuts between two values of `ts`, so that a time alone identifies the next page. */
 function truncatePage({ rows, endTime }: ExportPage, maxRowCount: number): ExportPage {
   // The sort is stable, and the documents of a day arrive in the order of their device IDs.
-  rows.sort((first, second) => first.reading.ts - second.reading.ts);
-  const pageEndTime = rows[maxRowCount]?.reading.ts ?? endTime;
-  return { rows: rows.filter(({ reading }) => reading.ts < pageEndTime), endTime: pageEndTime };
+  rows.sort((first, second) => first.ts - second.ts);
+  const pageEndTime = rows[maxRowCount]?.ts ?? endTime;
+  return { rows: rows.filter(({ ts }) => ts < pageEndTime), endTime: pageEndTime };
 }
 
 /**
- * Reads the earliest readings in `range`, at most `maxRowCount`. Later rows are dropped after each
+ * Reads the earliest `maxRowCount` readings from `pageStartTime`. Later rows are dropped after each
  * document, so memory does not grow with the number of devices.
  */
 export async function readExportPage(
   firestore: Firestore,
-  greenhouseId: string,
-  range: TimeRange,
+  { greenhouseId, metrics, endTime }: ExportRequest,
+  pageStartTime: EpochMs,
   maxRowCount: number,
 ): Promise<ExportPage> {
   const query = getCollection(firestore, 'readings')
     .where('greenhouseId', '==', greenhouseId)
-    .where('dayStart', '>=', getDayStart(range.startTime))
-    .where('dayStart', '<', range.endTime)
+    .where('dayStart', '>=', getDayStart(pageStartTime))
+    .where('dayStart', '<', endTime)
     .orderBy('dayStart');
 
-  let page: ExportPage = { rows: [], endTime: range.endTime };
+  let page: ExportPage = { rows: [], endTime };
   for await (const days of readQueryPages(query, DAY_DOCUMENTS_PER_QUERY)) {
     for (const day of days) {
       if (day.dayStart >= page.endTime) return truncatePage(page, maxRowCount);
 
-      for (const reading of decodeDayDocument(day)) {
-        if (reading.ts >= range.startTime && reading.ts < page.endTime) {
-          page.rows.push({ deviceId: day.deviceId, reading });
+      for (const { ts, valueCells } of decodeDayAsText(day, metrics)) {
+        if (ts >= pageStartTime && ts < page.endTime) {
+          page.rows.push({ deviceId: day.deviceId, ts, valueCells });
         }
       }
       if (page.rows.length > maxRowCount) page = truncatePage(page, maxRowCount);

@@ -1,8 +1,8 @@
 import { buildDevice } from '@/test/builders/devices';
 import { createTestContext } from '@/test/server/testContext';
 
-import { getCollection } from '../core/collections';
-import { processQueryResults } from './processQueryResults';
+import { getCollection } from './collections';
+import { processQueryResults } from './queryPages';
 
 jest.mock('firebase-functions/logger');
 
