@@ -77,12 +77,6 @@ export function expirePendingCommand(equipment: Equipment, now: EpochMs): Equipm
   };
 }
 
-export function expireOverdueCommand(equipment: Equipment, now: EpochMs): EquipmentUpdate {
-  const command = getPendingCommand(equipment);
-  const isOverdue = command !== null && now >= getCommandExpiryTime(command);
-  return isOverdue ? expirePendingCommand(equipment, now) : createEmptyUpdate(equipment);
-}
-
 function getIssuer(cause: SwitchCause): Pick<Command, 'source' | 'issuedBy'> {
   if (cause.kind === 'user') return { source: 'user', issuedBy: cause.userId };
   const isFailSafe = cause.kind === 'sensorFault' || cause.kind === 'sourceOffline';

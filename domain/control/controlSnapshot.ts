@@ -5,7 +5,7 @@ import { evaluateEquipment } from './evaluateEquipment';
 import type { EvaluationInput } from './evaluationInput';
 import { getSourceSamples } from './ruleSources';
 import { IDLE_RULE_STATE, setRuleState } from './ruleStates';
-import type { Equipment, Rule } from './types';
+import type { Equipment, EquipmentMode, Rule } from './types';
 
 /** The documents of one greenhouse from which its equipment is evaluated. */
 export interface ControlSnapshot {
@@ -39,8 +39,12 @@ export function evaluateUserChange(
   return evaluateEquipment({ ...createEvaluationInput(equipment, snapshot), canRetry: true });
 }
 
-export function returnToAutoMode(equipment: Equipment, snapshot: ControlSnapshot): EquipmentUpdate {
-  return evaluateUserChange({ ...equipment, mode: 'auto' }, snapshot);
+export function applyMode(
+  equipment: Equipment,
+  snapshot: ControlSnapshot,
+  mode: EquipmentMode,
+): EquipmentUpdate {
+  return evaluateUserChange({ ...equipment, mode }, snapshot);
 }
 
 /** `snapshot` holds the rules before the change. Each saved rule starts again from idle. */

@@ -20,10 +20,10 @@ export interface DailyWindow extends TimeRange {
 }
 
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
-const MAX_CACHED_WINDOW_COUNT = 5000;
+const MAX_CACHE_KEY_COUNT = 500;
 
 /** Time zone lookups cost more than the rest of an evaluation, and a preview makes thousands. */
-const windowCache = new Map<string, DailyWindow>();
+const windowCache = new Map<string, Map<number, DailyWindow>>();
 
 /** The wall-clock length. Equal times give 24 hours. */
 export function getWindowLengthMin({ activeFrom, activeTo }: DailyHours): number {
@@ -53,15 +53,15 @@ function createDailyWindow(dayIndex: number, hours: DailyHours, timezone: string
   };
 }
 
-function getDailyWindow(dayIndex: number, hours: DailyHours, timezone: string): DailyWindow {
-  const cacheKey = `${timezone} ${dayIndex} ${hours.activeFrom} ${hours.activeTo}`;
-  const cachedWindow = windowCache.get(cacheKey);
-  if (cachedWindow) return cachedWindow;
+function getCachedWindows(hours: DailyHours, timezone: string): Map<number, DailyWindow> {
+  const cacheKey = `${timezone} ${hours.activeFrom} ${hours.activeTo}`;
+  const cachedWindows = windowCache.get(cacheKey);
+  if (cachedWindows) return cachedWindows;
 
-  if (windowCache.size >= MAX_CACHED_WINDOW_COUNT) windowCache.clear();
-  const window = createDailyWindow(dayIndex, hours, timezone);
-  windowCache.set(cacheKey, window);
-  return window;
+  if (windowCache.size >= MAX_CACHE_KEY_COUNT) windowCache.clear();
+  const windowsByDayIndex = new Map<number, DailyWindow>();
+  windowCache.set(cacheKey, windowsByDayIndex);
+  return windowsByDayIndex;
 }
 
 /** The whole windows that overlap `range`, in time order. */
@@ -73,9 +73,11 @@ export function listDailyWindows(
   // A local date is at most one day from the UTC date, and a window can end on the next date.
   const firstDayIndex = Math.floor(range.startTime / DAY_MS) - 2;
   const lastDayIndex = Math.floor(range.endTime / DAY_MS) + 1;
+  const cachedWindows = getCachedWindows(hours, timezone);
   const windows: DailyWindow[] = [];
   for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex += 1) {
-    const window = getDailyWindow(dayIndex, hours, timezone);
+    const window = cachedWindows.get(dayIndex) ?? createDailyWindow(dayIndex, hours, timezone);
+    cachedWindows.set(dayIndex, window);
     if (window.startTime < range.endTime && window.endTime > range.startTime) windows.push(window);
   }
   return windows;

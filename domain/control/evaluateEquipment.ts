@@ -1,5 +1,8 @@
 import {
-  expireOverdueCommand,
+  createEmptyUpdate,
+  expirePendingCommand,
+  getCommandExpiryTime,
+  getPendingCommand,
   isCommandUnsuccessful,
   issueCommand,
   type EquipmentUpdate,
@@ -14,6 +17,18 @@ import { getNextSensorRuleState } from './sensorRuleState';
 import { getRuleCause } from './switchRequests';
 import { getTargetState } from './targetState';
 import type { Equipment, RuleState, SwitchRequest } from './types';
+
+/** In manual mode a rule's undelivered "on" is obsolete, because the rule would never reverse it. */
+function expireObsoleteCommand({ equipment, now }: EvaluationInput): EquipmentUpdate {
+  const command = getPendingCommand(equipment);
+  if (command === null) return createEmptyUpdate(equipment);
+
+  const isQueuedRuleStart =
+    command.source === 'rule' && command.action === 'on' && command.status === 'queued';
+  const isObsolete =
+    now >= getCommandExpiryTime(command) || (equipment.mode === 'manual' && isQueuedRuleStart);
+  return isObsolete ? expirePendingCommand(equipment, now) : createEmptyUpdate(equipment);
+}
 
 function advanceRuleStates(input: EvaluationInput): Equipment {
   const ruleStates: Record<string, RuleState> = {};
@@ -63,7 +78,7 @@ function issueRequiredCommand(
  * every-minute job and the rule preview all call it.
  */
 export function evaluateEquipment(input: EvaluationInput): EquipmentUpdate {
-  const expiry = expireOverdueCommand(input.equipment, input.now);
+  const expiry = expireObsoleteCommand(input);
   let equipment = advanceRuleStates({ ...input, equipment: expiry.equipment });
 
   const target = getTargetState({ ...input, equipment });

@@ -1,12 +1,6 @@
 import type { Membership } from '../teams/types';
 import { MINUTE_MS, type EpochMs } from '../time';
-import {
-  createEmptyUpdate,
-  expirePendingCommand,
-  getPendingCommand,
-  issueCommand,
-  type EquipmentUpdate,
-} from './commands';
+import { issueCommand, type EquipmentUpdate } from './commands';
 import type { Command, Equipment, SwitchState } from './types';
 
 interface ManualSwitch {
@@ -28,13 +22,4 @@ export function switchManually(
     { action, cause, endsAt, durationMin, offlineTimeoutSeconds: null, isRetry: false },
     now,
   );
-}
-
-/** Cancels a rule's undelivered "on", because in manual mode the rule would never reverse it. */
-export function enterManualMode(equipment: Equipment, now: EpochMs): EquipmentUpdate {
-  const manualEquipment: Equipment = { ...equipment, mode: 'manual' };
-  const command = getPendingCommand(equipment);
-  return command?.source === 'rule' && command.action === 'on' && command.status === 'queued'
-    ? expirePendingCommand(manualEquipment, now)
-    : createEmptyUpdate(manualEquipment);
 }

@@ -1,5 +1,5 @@
 import { isPossiblyRunning, type EquipmentUpdate } from './commands';
-import { applySavedRules, returnToAutoMode, type ControlSnapshot } from './controlSnapshot';
+import { applyMode, applySavedRules, type ControlSnapshot } from './controlSnapshot';
 import { createRule } from './ruleSources';
 import type { Equipment, RuleSettings } from './types';
 
@@ -12,7 +12,7 @@ function isPumpStopped(equipment: Equipment, update: EquipmentUpdate): boolean {
 }
 
 export function wouldAutoModeStopPump(equipment: Equipment, snapshot: ControlSnapshot): boolean {
-  return isPumpStopped(equipment, returnToAutoMode(equipment, snapshot));
+  return isPumpStopped(equipment, applyMode(equipment, snapshot, 'auto'));
 }
 
 /** The pumps that saving `settings` would turn off. `ruleId` is null for a new rule. */

@@ -14,22 +14,18 @@ function getExpectedRelayState(equipment: Equipment, now: EpochMs): SwitchState 
   return isUnconfirmed || hasConfirmedRunEnded(equipment, now) ? 'unknown' : equipment.state;
 }
 
-function canControllerStop({ endsAt, offlineTimeoutSeconds }: SwitchRequest): boolean {
-  return endsAt !== null || offlineTimeoutSeconds !== null;
-}
-
 /**
  * True when the relay is on as requested, but the controller would stop it at the wrong time: the
- * rule's end has changed, or a rule has taken over a pump that nothing stops without the server.
+ * rule's end has changed, or a pump has passed between a user, a sensor rule and a schedule, which
+ * differ in whether it stops during an outage.
  */
 function hasOutdatedStopConditions(equipment: Equipment, target: SwitchRequest): boolean {
   const command = getPendingCommand(equipment) ?? equipment.confirmedCommand;
   if (command === null) return false;
-  if (getRuleCause(command.cause)?.ruleId === getRuleCause(target.cause)?.ruleId) {
-    return command.endsAt !== target.endsAt;
-  }
-  const isUnlimitedManualRun = getRuleCause(command.cause) === null && !canControllerStop(command);
-  return equipment.kind === 'pump' && isUnlimitedManualRun && canControllerStop(target);
+  const commandCause = getRuleCause(command.cause);
+  const targetCause = getRuleCause(target.cause);
+  if (equipment.kind === 'pump' && commandCause?.rule.kind !== targetCause?.rule.kind) return true;
+  return commandCause?.ruleId === targetCause?.ruleId && command.endsAt !== target.endsAt;
 }
 
 /** The switch that brings the relay to `target` or to a safe state. Null if it is there already. */

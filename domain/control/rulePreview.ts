@@ -5,10 +5,16 @@ import { DAY_MS, HOUR_MS, type EpochMs, type TimeRange } from '../time';
 import { applyCommandResult } from './commandResults';
 import { getCurrentRun } from './equipmentRuns';
 import { evaluateEquipment } from './evaluateEquipment';
-import type { SourceSample } from './evaluationInput';
+import type { EvaluationInput, SourceSample } from './evaluationInput';
 import { mergePeriods, sumDurationsMs } from './periods';
-import { createRule } from './ruleSources';
-import { INITIAL_EQUIPMENT_CONTROL_STATE, type Equipment, type SensorRuleSettings } from './types';
+import { getRuleState } from './ruleStates';
+import { getNextSensorRuleState } from './sensorRuleState';
+import {
+  INITIAL_EQUIPMENT_CONTROL_STATE,
+  type Equipment,
+  type SensorRule,
+  type SensorRuleSettings,
+} from './types';
 
 export const PREVIEW_RANGE_MS = 7 * DAY_MS;
 /** This many starts within one hour wear a motor or relay. */
@@ -73,7 +79,7 @@ function simulateRuns(input: RulePreviewInput): TimeRange[] {
     createdAt: range.startTime,
     lastFiredAt: null,
   };
-  const rules = [createRule({ ...settings, enabled: true }, metadata, [])];
+  const rule: SensorRule = { ...settings, ...metadata, enabled: true, defaultSource: null };
   let equipment: Equipment = {
     ...input.equipment,
     ...INITIAL_EQUIPMENT_CONTROL_STATE,
@@ -81,21 +87,31 @@ function simulateRuns(input: RulePreviewInput): TimeRange[] {
   };
   const runs: (TimeRange | null)[] = [];
 
-  function evaluateAt(now: EpochMs, samples: Record<string, SourceSample>): void {
-    const update = evaluateEquipment({ equipment, rules, samples, canRetry: true, timezone, now });
+  function createInput(now: EpochMs, samples: EvaluationInput['samples']): EvaluationInput {
+    return { equipment, rules: [rule], samples, canRetry: true, timezone, now };
+  }
+
+  function applyEvaluation(evaluationInput: EvaluationInput): void {
+    const update = evaluateEquipment(evaluationInput);
     equipment = update.equipment;
     if (update.issuedCommand === null) return;
-    runs.push(getCurrentRun(equipment, now));
-    equipment = applyCommandResult(equipment, update.issuedCommand, 'done', now);
+    runs.push(getCurrentRun(equipment, evaluationInput.now));
+    equipment = applyCommandResult(equipment, update.issuedCommand, 'done', evaluationInput.now);
   }
 
   function evaluateDeadlines(endTime: EpochMs): void {
-    while (equipment.dueAt !== null && equipment.dueAt <= endTime) evaluateAt(equipment.dueAt, {});
+    while (equipment.dueAt !== null && equipment.dueAt <= endTime) {
+      applyEvaluation(createInput(equipment.dueAt, {}));
+    }
   }
 
   for (const { time, sample } of listSamples(readings, settings.metric, range)) {
     evaluateDeadlines(time);
-    evaluateAt(time, { [metadata.id]: sample });
+    const evaluationInput = createInput(time, { [rule.id]: sample });
+    // Most readings leave the rule's state as it is, and with no command to retry change nothing.
+    if (getNextSensorRuleState(rule, evaluationInput) !== getRuleState(equipment, rule.id)) {
+      applyEvaluation(evaluationInput);
+    }
   }
   evaluateDeadlines(range.endTime);
   return [...runs, getCurrentRun(equipment, range.endTime)].filter((run) => run !== null);

@@ -7,6 +7,8 @@ export const ISO_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 
 /** A schedule repeats weekly, so its previous and next switch lie within this time of any moment. */
 const SEARCH_RANGE_MS = 8 * DAY_MS;
+/** Up to two that ended in the last 24 hours, the current one and the next one. */
+const NEAREST_WINDOW_COUNT = 4;
 
 export interface ScheduledSwitch {
   action: SwitchState;
@@ -24,16 +26,30 @@ function splitIntoCycles(window: TimeRange, cycle: ScheduleSettings['cycle']): T
   });
 }
 
+function splitIntoPeriods(windows: TimeRange[], { cycle }: ScheduleSettings): TimeRange[] {
+  return mergePeriods(windows.flatMap((window) => splitIntoCycles(window, cycle)));
+}
+
+function listScheduleWindows(
+  schedule: ScheduleSettings,
+  timezone: string,
+  range: TimeRange,
+): TimeRange[] {
+  return listDailyWindows(schedule, timezone, range).filter(({ weekday }) =>
+    schedule.weekdays.includes(weekday),
+  );
+}
+
 /** The on-periods inside `range`, in time order, whether or not the schedule is enabled. */
 export function listSchedulePeriods(
   schedule: ScheduleSettings,
   timezone: string,
   range: TimeRange,
 ): TimeRange[] {
-  const periods = listDailyWindows(schedule, timezone, range)
-    .filter(({ weekday }) => schedule.weekdays.includes(weekday))
-    .flatMap((window) => splitIntoCycles(window, schedule.cycle));
-  return clipPeriods(mergePeriods(periods), range);
+  return clipPeriods(
+    splitIntoPeriods(listScheduleWindows(schedule, timezone, range), schedule),
+    range,
+  );
 }
 
 export function isAlwaysOn({ activeFrom, activeTo, cycle, weekdays }: ScheduleSettings): boolean {
@@ -48,9 +64,12 @@ export function findCurrentOrNextPeriod(
   now: EpochMs,
 ): TimeRange | null {
   const range = { startTime: now - SEARCH_RANGE_MS, endTime: now + SEARCH_RANGE_MS };
-  return (
-    listSchedulePeriods(schedule, timezone, range).find(({ endTime }) => endTime > now) ?? null
-  );
+  const windows = listScheduleWindows(schedule, timezone, range);
+  // Two weeks of short cycles are thousands of periods, so only the nearest windows are split.
+  const nearestWindows = schedule.cycle
+    ? windows.filter(({ endTime }) => endTime > now - DAY_MS).slice(0, NEAREST_WINDOW_COUNT)
+    : windows;
+  return splitIntoPeriods(nearestWindows, schedule).find(({ endTime }) => endTime > now) ?? null;
 }
 
 /** Null when the schedule never switches: it is disabled or always on. */

@@ -4,6 +4,7 @@ import { getPendingCommand, isPossiblyRunning, isTimerAwaitingDelivery } from '.
 import type { EvaluationInput } from './evaluationInput';
 import { isPastLimit, isPastReleaseValue } from './ruleSettings';
 import { getRequestedAction, getRuleState, IDLE_RULE_STATE } from './ruleStates';
+import { getStartingRuleCause } from './stopCauses';
 import type { RuleState, SensorRule, SourceFault } from './types';
 
 /** The end of the cooldown that applies when the rule leaves `state` at `time`. */
@@ -61,7 +62,11 @@ function applySourceFault(
   sourceFault: SourceFault,
   { equipment, now }: EvaluationInput,
 ): RuleState {
-  if (equipment.kind !== 'pump' || getRequestedAction(rule, state) !== 'on') return state;
+  // In manual mode a pump that the rule started runs on after the rule is released.
+  const isRunningByRule =
+    equipment.mode === 'manual' && getStartingRuleCause(equipment)?.ruleId === rule.id;
+  const isHoldingOn = getRequestedAction(rule, state) === 'on' || isRunningByRule;
+  if (equipment.kind !== 'pump' || !isHoldingOn) return state;
   return { status: 'idle', sourceFault, cooldownEndsAt: getCooldownEnd(rule, state, now) };
 }
 

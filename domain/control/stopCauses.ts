@@ -4,13 +4,13 @@ import type { EvaluationInput } from './evaluationInput';
 import { createRuleCause } from './ruleSettings';
 import { getRuleState } from './ruleStates';
 import { getRuleCause } from './switchRequests';
-import type { Equipment, RuleCause, SafetyCause, SwitchCause } from './types';
+import type { Equipment, RuleCause, SafetyCause } from './types';
 
-/** Why the equipment is on or about to be. Null when it is off or about to be. */
-function getStartCause(equipment: Equipment): SwitchCause | null {
+/** The rule by which the equipment is on or about to be, if there is one. */
+export function getStartingRuleCause(equipment: Equipment): RuleCause | null {
   const command = getPendingCommand(equipment);
-  if (command !== null) return command.action === 'on' ? command.cause : null;
-  return equipment.state === 'on' ? equipment.stateCause : null;
+  if (command !== null) return command.action === 'on' ? getRuleCause(command.cause) : null;
+  return equipment.state === 'on' ? getRuleCause(equipment.stateCause) : null;
 }
 
 /** Set when the rule that turned the equipment on can no longer turn it off. */
@@ -20,7 +20,7 @@ export function getInactiveRuleCause({
   timezone,
   now,
 }: EvaluationInput): RuleCause | null {
-  const startCause = getRuleCause(getStartCause(equipment));
+  const startCause = getStartingRuleCause(equipment);
   if (startCause === null) return null;
 
   // The fail-safe also applies in manual mode, until a user's own "on" replaces the rule's.

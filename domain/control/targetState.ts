@@ -15,14 +15,22 @@ function isRequestingOff({ rule, state }: ActiveRule): boolean {
   return getRequestedAction(rule, state) === 'off';
 }
 
-/** The most recently triggered rules decide, or else all released rules. Among them, off wins. */
-function selectDecidingRule(equipment: Equipment, rules: readonly Rule[]): ActiveRule | undefined {
-  const activeRules = rules
+function isRunningSchedule({ rule, state }: ActiveRule): boolean {
+  return rule.kind === 'schedule' && state.status === 'triggered';
+}
+
+/** The rules that are not idle, the most recently changed first. */
+function listActiveRules(equipment: Equipment, rules: readonly Rule[]): ActiveRule[] {
+  return rules
     .flatMap((rule) => {
       const state = getRuleState(equipment, rule.id);
       return state.status === 'idle' ? [] : [{ rule, state }];
     })
     .sort((a, b) => b.state.since - a.state.since || (a.rule.id < b.rule.id ? -1 : 1));
+}
+
+/** The most recently triggered rules decide, or else all released rules. Among them, off wins. */
+function selectDecidingRule(activeRules: ActiveRule[]): ActiveRule | undefined {
   const triggeredRules = activeRules.filter(({ state }) => state.status === 'triggered');
   const latestTriggerTime = triggeredRules[0]?.state.since;
   const candidates =
@@ -58,9 +66,12 @@ function createStartRequest(
 /** What the rules and schedules request of the equipment. Null means unchanged. */
 export function getTargetState({ equipment, rules, now }: EvaluationInput): SwitchRequest | null {
   if (equipment.mode === 'manual') return null;
-  const decidingRule = selectDecidingRule(equipment, rules);
+  const activeRules = listActiveRules(equipment, rules);
+  const decidingRule = selectDecidingRule(activeRules);
   if (decidingRule === undefined) return null;
-  return isRequestingOff(decidingRule)
-    ? createStopRequest(createCause(decidingRule))
-    : createStartRequest(decidingRule, equipment, now);
+  if (isRequestingOff(decidingRule)) return createStopRequest(createCause(decidingRule));
+
+  // A scheduled pump must not get a sensor rule's timer or offline timeout.
+  const pumpSchedule = equipment.kind === 'pump' ? activeRules.find(isRunningSchedule) : undefined;
+  return createStartRequest(pumpSchedule ?? decidingRule, equipment, now);
 }

@@ -7,10 +7,11 @@ import { resolveEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { idSchema } from '../core/schemas';
-import { runTransaction, type Transaction } from '../core/transaction';
+import type { Transaction } from '../core/transaction';
 import { authenticateDevice } from '../deviceApi/authenticateDevice';
 import { DeviceApiError } from '../deviceApi/errors';
 import { parseJsonBody } from '../deviceApi/requestParsing';
+import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { evaluateWithoutReading } from './evaluateWithoutReading';
 import { reportEquipmentFault, storeCommand } from './storeEquipmentUpdate';
@@ -60,6 +61,8 @@ export async function handleCommandResult(
     throw new DeviceApiError('notFound', `commandId ${commandId} does not exist`);
 
   await authenticateDevice(request, context, command.deviceId);
-  await runTransaction(context, (transaction) => storeCommandResult(transaction, command, result));
+  await runDeviceTransaction(context, command.deviceId, (transaction) =>
+    storeCommandResult(transaction, command, result),
+  );
   return {};
 }

@@ -5,19 +5,13 @@ import type { DeviceCredential } from '@/domain/devices/types';
 import type { PendingDeletion } from '@/domain/greenhouses/types';
 
 import type { AlertCollections } from '../alerts/collections';
-import type { ControlCollections } from '../control/collections';
 import type { ReadingCollections } from '../readings/collections';
 import type { TeamCollections } from '../teams/collections';
 import type { RequestResult } from './idempotency';
 
 /** Adds the collections that no client can read. */
 export interface ServerDocuments
-  extends
-    CollectionDocuments,
-    AlertCollections,
-    ControlCollections,
-    ReadingCollections,
-    TeamCollections {
+  extends CollectionDocuments, AlertCollections, ReadingCollections, TeamCollections {
   deviceCredentials: DeviceCredential;
   pendingDeletions: PendingDeletion;
   requestResults: RequestResult;

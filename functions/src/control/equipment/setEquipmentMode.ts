@@ -1,7 +1,6 @@
 import Joi from 'joi';
 
-import { returnToAutoMode } from '@/domain/control/controlSnapshot';
-import { enterManualMode } from '@/domain/control/manualControl';
+import { applyMode } from '@/domain/control/controlSnapshot';
 
 import { defineCallable } from '../../core/defineCallable';
 import { writeLogEntry } from '../../core/logEntries';
@@ -22,10 +21,8 @@ export const setEquipmentMode = defineCallable<'setEquipmentMode'>(
       );
       if (mode === equipment.mode) return null;
 
-      const update =
-        mode === 'auto'
-          ? returnToAutoMode(equipment, await loadControlSnapshot(transaction, access.greenhouse))
-          : enterManualMode(equipment, context.now);
+      const snapshot = await loadControlSnapshot(transaction, access.greenhouse);
+      const update = applyMode(equipment, snapshot, mode);
       await storeEquipmentUpdate(transaction, access.greenhouse, equipment, update);
       writeLogEntry(transaction, access, {
         ...getEquipmentLogTarget(equipment),
