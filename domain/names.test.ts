@@ -5,6 +5,7 @@ describe('normaliseName', () => {
     ['  Melon House ', 'Melon House'],
     ['Melon\r\n\tHouse', 'Melon House'],
     ['Melon\u00a0\u0000House', 'Melon House'],
+    ['Melon 🌱\ud83c', 'Melon 🌱'],
     ['โรงเรือนที่ ๑', 'โรงเรือนที่ ๑'],
   ])('converts %j to %j', (name, expected) => {
     expect(normaliseName(name)).toBe(expected);
