@@ -20,16 +20,17 @@ const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
 
 /** Runs `commands` in parallel. The first exit, or a signal, stops every process tree. */
 export async function runCommands(commands: Command[]): Promise<CommandOutcome> {
-  const outputStream = new PassThrough();
-  createInterface({ input: outputStream }).on('line', (line) => {
-    if (!line.includes(DEBUG_LOG_MARKER)) console.log(line);
-  });
-
   let isInterrupted = false;
   const markInterrupted = (): void => {
     isInterrupted = true;
   };
   for (const signal of STOP_SIGNALS) process.on(signal, markInterrupted);
+
+  const outputStream = new PassThrough();
+  createInterface({ input: outputStream }).on('line', (line) => {
+    // After Ctrl-C the Firebase CLI warns of running subprocesses, which have been signalled too.
+    if (!isInterrupted && !line.includes(DEBUG_LOG_MARKER)) console.log(line);
+  });
 
   const { result } = concurrently(
     // `exec` replaces the shell, so a command counts as stopped only when its program has exited.

@@ -21,7 +21,7 @@ export function startClimate(climate: ClimateModel, controllers: SimulatedContro
   setInterval(() => {
     const relayStates = controllers.map((controller) => controller.getRelayStates());
     climate.advanceTo(Date.now(), relayStates.flatMap(listRunningKinds));
-  }, LOOP_INTERVAL_MS).unref();
+  }, LOOP_INTERVAL_MS);
 }
 
 /** Runs until the server refuses the controller's credential. */
