@@ -37,7 +37,6 @@ it('removes the copies of another format version', async () => {
 });
 
 it('treats a corrupt copy as missing', async () => {
-  jest.spyOn(console, 'info').mockImplementation();
   await AsyncStorage.setItem('offline/v1/owner/devices', '[{"id":');
   expect(await new OfflineCache('owner').readDocuments('devices')).toBeNull();
 });

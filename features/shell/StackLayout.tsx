@@ -7,7 +7,7 @@ export function StackLayout(): ReactElement {
   return (
     <Stack
       screenOptions={({ route }) => {
-        const isTopLevel = route.name === 'index' || isTopLevelPath(`/${route.name}`);
+        const isTopLevel = isTopLevelPath(`/${route.name.replace(/\/?index$/, '')}`);
         // On a top-level screen, a swipe from the edge opens the drawer.
         return {
           headerShown: false,

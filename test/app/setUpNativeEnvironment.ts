@@ -37,3 +37,6 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-US' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'Asia/Bangkok' }]),
 }));
+
+// Offline tests make background requests fail on purpose.
+jest.mock('@/platform/logError');

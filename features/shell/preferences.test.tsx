@@ -1,0 +1,48 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { usePreferences } from '@/hooks/usePreferences';
+import { useTheme } from '@/hooks/useTheme';
+import { pressControl } from '@/test/app/interactions';
+import { renderAppHook, renderShell } from '@/test/app/renderShell';
+import { buildUser } from '@/test/builders/organisation';
+
+it.each([
+  ['th', 'th'],
+  ['ja', 'en'],
+])('starts a phone in language %s with locale %s', async (locale, expected) => {
+  const app = await renderAppHook(usePreferences, { locale });
+  expect(app.getResult().locale).toBe(expected);
+});
+
+it('keeps the language chosen on Sign in after a restart', async () => {
+  const app = await renderShell('/sign-in', { isSignedIn: false });
+  await pressControl('radio', 'ไทย');
+  await app.restart('/sign-in');
+  expect(screen.getByRole('button', { name: 'เข้าสู่ระบบ' })).toBeOnTheScreen();
+});
+
+it('saves the language to the User document', async () => {
+  const app = await renderAppHook(usePreferences);
+  await act(async () => app.getResult().setLocale('th'));
+  expect(app.backend.updateUserPreferences.mock.calls).toEqual([['owner', { locale: 'th' }]]);
+});
+
+it('queues no write when the language changes offline', async () => {
+  const app = await renderAppHook(usePreferences);
+  await app.setIsConnected(false);
+  await act(async () => app.getResult().setLocale('th'));
+  expect(app.backend.updateUserPreferences).not.toHaveBeenCalled();
+});
+
+it('does not undo a language that another phone saves', async () => {
+  const app = await renderShell('/');
+  await app.setDocuments({ users: [buildUser({ locale: 'th' })] });
+  expect(app.backend.updateUserPreferences).not.toHaveBeenCalled();
+});
+
+it('keeps the chosen appearance after a restart', async () => {
+  const app = await renderAppHook(() => ({ ...usePreferences(), theme: useTheme() }));
+  await act(async () => app.getResult().setAppearance('dark'));
+  await app.restart('/');
+  expect(app.getResult().theme.colorScheme).toBe('dark');
+});
