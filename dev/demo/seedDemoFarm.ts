@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import { OFFLINE_TIMEOUT_MS, READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
-import { HOUR_MS, SECOND_MS, type EpochMs, type TimeRange } from '@/domain/time';
+import { DAY_MS, HOUR_MS, SECOND_MS, type EpochMs, type TimeRange } from '@/domain/time';
 import type { ServerServices } from '@/functions/src/core/context';
 import { runScheduledJob } from '@/functions/src/scheduledJobs';
 
@@ -25,7 +25,8 @@ export interface DemoGreenhouse {
   climate: ClimateModel;
 }
 
-const HISTORY_DAY_COUNT = 92;
+/** One greenhouse is added per day, and the last one still has 90 days of history. */
+const FARM_AGE_DAYS = 94;
 /** Longer than the poll interval, so that the controller collects the action's command. */
 const USER_ACTION_DELAY_MS = 20 * SECOND_MS;
 
@@ -68,17 +69,17 @@ export async function seedDemoFarm(
   now: EpochMs,
 ): Promise<DemoGreenhouse[]> {
   const lastReadingTime = now - (now % READING_INTERVAL_MS);
-  // No schedule is on at half past a morning hour, so the set-up issues no command.
-  const foundingTime = DateTime.fromMillis(now, { zone: DEMO_TIMEZONE })
+  // No rule or schedule is on at 07:30, so the set-up issues no command.
+  const organisationCreatedAt = DateTime.fromMillis(now, { zone: DEMO_TIMEZONE })
     .startOf('day')
-    .plus({ days: -HISTORY_DAY_COUNT, hours: 8, minutes: 30 })
+    .plus({ days: -FARM_AGE_DAYS, hours: 7, minutes: 30 })
     .toMillis();
-  const server = new DemoServer(services, foundingTime);
+  const server = new DemoServer(services, organisationCreatedAt);
   const orgId = await seedTeam(server);
 
   const greenhouses: DemoGreenhouse[] = [];
   for (const [index, scenario] of buildScenarios(lastReadingTime).entries()) {
-    const startTime = foundingTime + (index + 1) * HOUR_MS;
+    const startTime = organisationCreatedAt + (index + 1) * DAY_MS;
     const range = { startTime, endTime: lastReadingTime + READING_INTERVAL_MS };
     greenhouses.push(await seedGreenhouse(server, orgId, scenario, range));
   }
