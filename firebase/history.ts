@@ -1,46 +1,57 @@
-import type { HistoryPlan } from '@/domain/history/plan';
+import type { DocumentSpan, HistoryPlan } from '@/domain/history/plan';
 import { getDayDocumentId } from '@/domain/readings/dayDocument';
 import type { DeviceScope } from '@/domain/readings/types';
 
 import type { DocumentQuery } from './documentQuery';
 
+type DayQuery = DocumentQuery<'readings'>;
+
 /** A query is null when the plan does not need it. */
 export interface HistoryQueries {
-  days: DocumentQuery<'readings'>;
-  markedDays: DocumentQuery<'readings'> | null;
+  days: DayQuery;
+  markedDays: DayQuery | null;
   months: DocumentQuery<'hourlyReadings'> | null;
 }
 
-/** The queries whose results `decodeHistory` needs for one device. They hold every metric. */
-export function buildHistoryQueries(
-  { orgId, greenhouseId, deviceId }: DeviceScope,
-  { dayStarts, markedDaySpan, monthSpan }: HistoryPlan,
-): HistoryQueries {
-  const scopeFilters: [keyof DeviceScope, '==', string][] = [
-    ['orgId', '==', orgId],
-    ['greenhouseId', '==', greenhouseId],
-    ['deviceId', '==', deviceId],
+function buildSpanFilters<Field extends 'dayStart' | 'monthStart'>(
+  field: Field,
+  { firstStart, lastStart }: DocumentSpan,
+): [Field, '>=' | '<=', number][] {
+  return [
+    [field, '>=', firstStart],
+    [field, '<=', lastStart],
   ];
-  const dayIds = dayStarts.map((dayStart) => getDayDocumentId(deviceId, dayStart));
+}
 
+/** The queries whose results `decodeHistory` needs for one device. They hold every metric. */
+export function buildHistoryQueries(scope: DeviceScope, plan: HistoryPlan): HistoryQueries {
+  const scopeFilters: [keyof DeviceScope, '==', string][] = [
+    ['orgId', '==', scope.orgId],
+    ['greenhouseId', '==', scope.greenhouseId],
+    ['deviceId', '==', scope.deviceId],
+  ];
+  const buildDayQuery = (filters: DayQuery['filters']): DayQuery => ({
+    collectionName: 'readings',
+    filters: [...scopeFilters, ...filters],
+  });
+  if (plan.resolution === 'raw') {
+    const days = buildDayQuery(buildSpanFilters('dayStart', plan.daySpan));
+    return { days, markedDays: null, months: null };
+  }
+
+  const { edgeDayStarts, markedDaySpan, monthSpan } = plan;
+  const edgeDayIds = edgeDayStarts.map((dayStart) => getDayDocumentId(scope.deviceId, dayStart));
   return {
-    days: { collectionName: 'readings', filters: [...scopeFilters, ['id', 'in', dayIds]] },
-    markedDays: markedDaySpan && {
-      collectionName: 'readings',
-      filters: [
-        ...scopeFilters,
+    days: buildDayQuery([['id', 'in', edgeDayIds]]),
+    markedDays:
+      markedDaySpan &&
+      buildDayQuery([
         ['needsAggregation', '==', true],
-        ['dayStart', '>=', markedDaySpan.firstStart],
-        ['dayStart', '<=', markedDaySpan.lastStart],
-      ],
-    },
-    months: monthSpan && {
+        ...buildSpanFilters('dayStart', markedDaySpan),
+      ]),
+    months: {
       collectionName: 'hourlyReadings',
-      filters: [
-        ...scopeFilters,
-        ['monthStart', '>=', monthSpan.firstStart],
-        ['monthStart', '<=', monthSpan.lastStart],
-      ],
+      filters: [...scopeFilters, ...buildSpanFilters('monthStart', monthSpan)],
     },
   };
 }

@@ -7,11 +7,12 @@ import { planHistory } from './plan';
 import { resolveRange } from './ranges';
 
 /** At most yesterday is marked in ordinary use, and a query without results is billed as one read. */
-function countReads({ dayStarts, markedDaySpan, monthSpan }) {
-  const monthCount = monthSpan
-    ? Math.round((monthSpan.lastStart - monthSpan.firstStart) / (30 * DAY_MS)) + 1
-    : 0;
-  return dayStarts.length + (markedDaySpan ? 1 : 0) + monthCount;
+function countReads(plan) {
+  const countPeriods = ({ firstStart, lastStart }, periodMs) =>
+    Math.round((lastStart - firstStart) / periodMs) + 1;
+  return plan.resolution === 'raw'
+    ? countPeriods(plan.daySpan, DAY_MS)
+    : countPeriods(plan.monthSpan, 30 * DAY_MS) + plan.edgeDayStarts.length + 1;
 }
 
 describe('planHistory', () => {
@@ -32,7 +33,7 @@ describe('planHistory', () => {
     const plan = planHistory({ startTime: NOW - 30 * DAY_MS, endTime: NOW }, NOW);
 
     expect(plan).toMatchObject({
-      dayStarts: [Date.parse('2026-12-12'), Date.parse('2027-01-11')],
+      edgeDayStarts: [Date.parse('2026-12-12'), Date.parse('2027-01-11')],
       markedDaySpan: { firstStart: Date.parse('2026-12-13'), lastStart: Date.parse('2027-01-10') },
       monthSpan: { firstStart: Date.parse('2026-12-01'), lastStart: Date.parse('2027-01-01') },
     });

@@ -15,15 +15,16 @@ export interface DocumentSpan {
 }
 
 /** The selected documents change only when an end of `range` moves to another UTC day. */
-export interface HistoryPlan {
-  range: TimeRange;
-  resolution: Resolution;
-  /** The days that are always read. */
-  dayStarts: EpochMs[];
-  /** The days that are read only if they have `needsAggregation`. */
-  markedDaySpan: DocumentSpan | null;
-  monthSpan: DocumentSpan | null;
-}
+export type HistoryPlan =
+  | { resolution: 'raw'; range: TimeRange; daySpan: DocumentSpan }
+  | {
+      resolution: 'hourly';
+      range: TimeRange;
+      monthSpan: DocumentSpan;
+      edgeDayStarts: EpochMs[];
+      /** The days between the edge days, which are read only if they have `needsAggregation`. */
+      markedDaySpan: DocumentSpan | null;
+    };
 
 /**
  * An hourly plan also reads raw days: the first and last, whose hours the range can cut, and any
@@ -35,14 +36,13 @@ export function planHistory(range: TimeRange, now: EpochMs): HistoryPlan {
   const dayCount = (lastDay - firstDay) / DAY_MS + 1;
   const isRetained = firstDay >= getDayStart(now - RAW_RETENTION_MS);
   if (isRetained && !isLongerThanDays(range, MAX_RAW_DAYS)) {
-    const dayStarts = Array.from({ length: dayCount }, (_, index) => firstDay + index * DAY_MS);
-    return { range, resolution: 'raw', dayStarts, markedDaySpan: null, monthSpan: null };
+    return { range, resolution: 'raw', daySpan: { firstStart: firstDay, lastStart: lastDay } };
   }
 
   return {
     range,
     resolution: 'hourly',
-    dayStarts: dayCount > 1 ? [firstDay, lastDay] : [firstDay],
+    edgeDayStarts: dayCount > 1 ? [firstDay, lastDay] : [firstDay],
     markedDaySpan:
       dayCount > 2 ? { firstStart: firstDay + DAY_MS, lastStart: lastDay - DAY_MS } : null,
     monthSpan: { firstStart: getMonthStart(firstDay), lastStart: getMonthStart(lastDay) },

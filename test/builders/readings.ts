@@ -46,14 +46,17 @@ export function buildHistoryData(
   { timezone = 'Asia/Bangkok', now = range.endTime } = {},
 ) {
   const plan = planHistory(range, now);
-  const { dayStarts, monthSpan } = plan;
   const allDays = buildDayDocuments(readings);
+  if (plan.resolution === 'raw')
+    return decodeHistory(plan, { days: allDays, months: [] }, timezone);
+
+  const { edgeDayStarts, monthSpan } = plan;
   const days = allDays.filter(
-    ({ dayStart }) => dayStarts.includes(dayStart) && dayStart >= getOldestRetainedDayStart(now),
+    ({ dayStart }) =>
+      edgeDayStarts.includes(dayStart) && dayStart >= getOldestRetainedDayStart(now),
   );
   const months = createMonthDocuments(allDays, timezone).filter(
-    ({ monthStart }) =>
-      monthSpan && monthStart >= monthSpan.firstStart && monthStart <= monthSpan.lastStart,
+    ({ monthStart }) => monthStart >= monthSpan.firstStart && monthStart <= monthSpan.lastStart,
   );
   return decodeHistory(plan, { days, months }, timezone);
 }
