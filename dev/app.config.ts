@@ -5,7 +5,11 @@ import type { ExpoConfig } from 'expo/config';
 
 import appConfig from '../app.config';
 
-/** The app's config, with its asset paths made relative to this directory. */
-export default JSON.parse(
-  JSON.stringify(appConfig).replaceAll('"./assets/', '"../assets/'),
-) as ExpoConfig;
+// Expo Go would request the launcher icons from this directory, where they do not exist.
+const config: ExpoConfig = {
+  ...appConfig,
+  icon: undefined,
+  android: { ...appConfig.android, adaptiveIcon: undefined },
+};
+
+export default config;

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import type { Metafile } from 'esbuild';
 
-import { EXPO_OFFLINE_VARIABLES } from './expoVariables';
+import { EXPO_EXPORT_ARGS, EXPO_OFFLINE_VARIABLES } from './expoCli';
 import { assertOnlyShippedModules } from './releaseModules';
 import { runCommandsInOrder, type Command } from './runCommands';
 import { runScript } from './runScript';
@@ -15,7 +15,7 @@ const BUILD_COMMANDS: Command[] = [
   {
     name: 'app',
     // Hermes has no bytecode compiler for Linux on Arm.
-    args: ['expo', 'export', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
+    args: [...EXPO_EXPORT_ARGS, '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
     variables: EXPO_OFFLINE_VARIABLES,
   },
   {

@@ -5,7 +5,7 @@ import { context as createBuildContext } from 'esbuild';
 
 import { DEV_ENVIRONMENT, listPorts, LOOPBACK_ADDRESS } from '../emulators/environments';
 import { wrapWithEmulators } from './emulatorCommand';
-import { getExpoVariables } from './expoVariables';
+import { getExpoVariables } from './expoCli';
 import { getFunctionsBuildOptions } from './functionsBundle';
 import { createLanEnvironment, selectLanAddress } from './lanAccess';
 import { assertEmulatorToolsInstalled, assertPortsFree } from './prerequisites';

@@ -6,7 +6,7 @@ import { WEB_BUILD_DIRECTORY } from '@/e2e/support/settings';
 
 import { listPorts, TEST_ENVIRONMENT } from '../emulators/environments';
 import { wrapWithEmulators } from './emulatorCommand';
-import { getExpoVariables } from './expoVariables';
+import { EXPO_EXPORT_ARGS, getExpoVariables } from './expoCli';
 import { getFunctionsBuildOptions } from './functionsBundle';
 import { assertEmulatorToolsInstalled, assertPortsFree, findChromiumPath } from './prerequisites';
 import type { Command } from './runCommands';
@@ -49,13 +49,12 @@ const prepareEndToEndSuite: PrepareSuite = async (runnerArgs, reportPath) => {
   const exportCommand = {
     name: 'expo',
     args: [
-      'expo',
-      'export',
-      'dev',
+      ...EXPO_EXPORT_ARGS,
       '--platform',
       'web',
       '--output-dir',
       `../${WEB_BUILD_DIRECTORY}`,
+      'dev',
     ],
     variables: getExpoVariables(TEST_ENVIRONMENT),
   };

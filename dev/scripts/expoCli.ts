@@ -1,4 +1,9 @@
+import { availableParallelism } from 'node:os';
+
 import { LOOPBACK_ADDRESS, type Environment } from '../emulators/environments';
+
+/** By default Metro uses one worker on a computer with two cores. */
+export const EXPO_EXPORT_ARGS = ['expo', 'export', '--max-workers', String(availableParallelism())];
 
 /** Turns off Expo's telemetry, version checks, DevTools download and LAN discovery. */
 export const EXPO_OFFLINE_VARIABLES = {
