@@ -56,7 +56,8 @@ export function Pill({
       >
         {icon && <Icon name={icon} size={16} color={content} />}
         <Text
-          variant={selected || shortcutColor ? 'label' : 'bodySmall'}
+          variant={shortcutColor ? 'caption' : 'bodySmall'}
+          weight={selected || shortcutColor ? 'semibold' : 'regular'}
           color={content}
           numberOfLines={1}
           style={styles.label}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -21,6 +21,11 @@ const SIZE_VARIANTS = {
   large: { value: 'display', unit: 'bodySmall' },
 } as const;
 
+/** A long value takes the next smaller size in a narrow window, where it would be cut off. */
+const SMALLER_SIZES = { small: 'small', medium: 'small', large: 'medium' } as const;
+const NARROW_WINDOW_WIDTH = 375;
+const LONG_TEXT_LENGTH = 6;
+
 export interface QuantityProps {
   /** A formatted number, or MISSING_VALUE. */
   text: string;
@@ -32,6 +37,7 @@ export interface QuantityProps {
 /** A bold value and its light unit on one line. It fades in when `text` changes. */
 export function Quantity({ text, unit, size = 'medium', color }: QuantityProps): ReactElement {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
   const unitColor = useContentColor('textSecondary');
   const opacity = useSharedValue(1);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -43,8 +49,9 @@ export function Quantity({ text, unit, size = 'medium', color }: QuantityProps):
     opacity.set(withSequence(withTiming(0.5, { duration: 0 }), withTiming(1, { duration: 400 })));
   }, [opacity, text]);
 
-  const variants = SIZE_VARIANTS[size];
-  // The unit sets no line height: on Android it would apply to the whole line and clip the value.
+  const isTooWide = windowWidth < NARROW_WINDOW_WIDTH && text.length >= LONG_TEXT_LENGTH;
+  const variants = SIZE_VARIANTS[isTooWide ? SMALLER_SIZES[size] : size];
+  const { lineHeight } = TEXT_VARIANTS[SIZE_VARIANTS[size].value];
   const { fontFamily, fontSize } = TEXT_VARIANTS[variants.unit];
   const isMissing = text === MISSING_VALUE;
   return (
@@ -56,10 +63,11 @@ export function Quantity({ text, unit, size = 'medium', color }: QuantityProps):
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={{ lineHeight }}
       >
         {text}
         {!isMissing && (
-          <NativeText style={{ fontFamily, fontSize, color: unitColor }}>
+          <NativeText style={[styles.unit, { fontFamily, fontSize, color: unitColor }]}>
             {appendUnit('', unit)}
           </NativeText>
         )}
@@ -70,4 +78,6 @@ export function Quantity({ text, unit, size = 'medium', color }: QuantityProps):
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, maxWidth: '100%' },
+  // An inherited line height makes the line taller on the web; a nested one clips it on Android.
+  unit: Platform.select({ web: { lineHeight: 0 }, default: {} }),
 });

@@ -43,7 +43,11 @@ export function SegmentedControl<Value extends OptionValue>({
             disabled={isDisabled}
             feedback="opacity"
             onPress={() => (isSelected ? onReselect?.(value) : onChange(option.value))}
-            style={[styles.target, isDisabled && styles.disabled]}
+            style={[
+              styles.target,
+              options.length === 2 && styles.half,
+              isDisabled && styles.disabled,
+            ]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text
@@ -71,8 +75,11 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: RADIUS.control,
   },
+  half: { flexBasis: '50%' },
   target: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: TOUCH_MARGIN + TRACK_PADDING,
     borderRadius: RADIUS.control,

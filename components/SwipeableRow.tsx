@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressSuppressedContext, Touchable } from './Touchable';
 
 interface SwipeableRowProps {
   /** Revealed by a swipe to the left. `children` must offer the same action as a visible control. */
@@ -65,7 +65,7 @@ export function SwipeableRow({
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
     >
-      {children}
+      <PressSuppressedContext value={isRevealed}>{children}</PressSuppressedContext>
     </Swipeable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -13,6 +13,9 @@ import { OPACITY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { getSpaceKeyProps } from './spaceKey';
+
+/** True inside a swiped row, where a browser reports the end of a mouse drag as a click. */
+export const PressSuppressedContext = createContext(false);
 
 interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'testID'> {
   onPress: () => void;
@@ -34,12 +37,15 @@ export function Touchable({
   ...otherProps
 }: TouchableProps): ReactElement {
   const { colors } = useTheme();
+  const isPressSuppressed = useContext(PressSuppressedContext);
   const isCheckable = otherProps['aria-checked'] !== undefined && !otherProps.disabled;
   const pressableProps = {
     ...otherProps,
     ...(isCheckable && getSpaceKeyProps(onPress)),
     role,
-    onPress: () => onPress(),
+    onPress: () => {
+      if (!isPressSuppressed) onPress();
+    },
   };
 
   if (feedback === 'opacity') {

@@ -1,10 +1,9 @@
-import { METRICS, type MetricKey } from '@/domain/metrics';
+import { METRICS, STORED_DECIMALS, type MetricKey } from '@/domain/metrics';
 
 export const MISSING_VALUE = '—';
 
 const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00A0';
-const STORED_DECIMALS = 3;
 
 /** Constructing an Intl.NumberFormat is slow on Hermes, so each precision is built once. */
 const numberFormats = new Map<number | undefined, Intl.NumberFormat>();

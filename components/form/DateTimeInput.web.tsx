@@ -1,7 +1,7 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
@@ -35,7 +35,7 @@ export function DateTimeInput({
   return (
     <FieldFrame {...fieldProps} focused={isFocused}>
       <View aria-hidden style={[styles.display, isFocused && styles.hidden]}>
-        <Text numberOfLines={1}>{formatInputValue(mode, value, formatters)}</Text>
+        <Text>{formatInputValue(mode, value, formatters)}</Text>
         <Icon name={MODE_ICONS[mode]} />
       </View>
       <input
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: FIELD_PADDING,
+    paddingVertical: SPACING.md,
   },
   hidden: { opacity: 0 },
 });
