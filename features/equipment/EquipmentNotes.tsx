@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { isPossiblyRunning } from '@/domain/control/commands';
+import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
+import type { Equipment } from '@/domain/control/types';
+import { getDeviceStatus } from '@/domain/devices/deviceStatus';
+
+import { StatusLine } from './StatusLine';
+import { isDeviceFailure, type SwitchProgress } from './useEquipmentSwitch';
+
+interface EquipmentNotesProps {
+  equipment: Equipment;
+  snapshot: ControlSnapshot;
+  progress: SwitchProgress;
+  /** Null when the user cannot switch. */
+  onTurnOff: (() => void) | null;
+}
+
+/** Says when the shown state cannot be trusted: after a failed command, or with the device offline. */
+export function EquipmentNotes({
+  equipment,
+  snapshot,
+  progress,
+  onTurnOff,
+}: EquipmentNotesProps): ReactElement {
+  const { t } = useTranslation();
+  const device = snapshot.devices.find(({ id }) => id === equipment.deviceId);
+  const deviceStatus = device && getDeviceStatus(device, snapshot.now);
+  const hasFailed = isDeviceFailure(progress);
+
+  return (
+    <>
+      {hasFailed && isPossiblyRunning(equipment) && (
+        <Notice
+          kind="warning"
+          message={t('equipment.mayBeRunning')}
+          action={onTurnOff ? { label: t('equipment.turnOff'), onPress: onTurnOff } : undefined}
+        />
+      )}
+      {hasFailed && equipment.mode === 'auto' && (
+        <StatusLine icon="refresh" text={t('equipment.retriesAutomatically')} />
+      )}
+      {deviceStatus !== undefined && deviceStatus !== 'online' && (
+        <StatusLine
+          icon="cloud-offline-outline"
+          color="warning"
+          text={t(`equipment.deviceStatus.${deviceStatus}`, { deviceName: device?.name })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
+import type { Equipment, Rule } from '@/domain/control/types';
+import type { Device } from '@/domain/devices/types';
+import type { Greenhouse } from '@/domain/greenhouses/types';
+import type { EpochMs } from '@/domain/time';
+
+/** The live documents from which the equipment and rule screens are drawn. */
+export interface GreenhouseControls {
+  greenhouse: Greenhouse;
+  equipmentList: Equipment[];
+  devices: Device[];
+  rules: Rule[];
+}
+
+export function createControlSnapshot(
+  { greenhouse, devices, rules }: GreenhouseControls,
+  now: EpochMs,
+): ControlSnapshot {
+  return { rules, devices, timezone: greenhouse.timezone, now };
+}
+
+export function joinEquipmentNames(equipmentList: readonly Equipment[]): string {
+  return equipmentList.map(({ name }) => name).join(', ');
+}

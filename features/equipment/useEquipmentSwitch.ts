@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+
+import {
+  getCommandProgress,
+  getToggleState,
+  type CommandProgress,
+} from '@/domain/control/commandProgress';
+import type { Equipment, SwitchState } from '@/domain/control/types';
+import type { EpochMs } from '@/domain/time';
+import type { FailureReason } from '@/firebase/backendError';
+import type { CallResult } from '@/hooks/useCallable';
+
+import { useSwitchCall, type ManualSwitch } from './useSwitchCall';
+
+export type SwitchProgress =
+  | CommandProgress
+  | { status: 'sending'; action: SwitchState }
+  | { status: 'refused'; request: ManualSwitch; reason: FailureReason };
+
+/** A tap whose command has not yet appeared in the Equipment document. */
+interface SwitchAttempt {
+  request: ManualSwitch;
+  expectedSequenceNumber: number;
+  result: CallResult<{ commandId: string }> | null;
+}
+
+interface EquipmentSwitch {
+  progress: SwitchProgress;
+  toggleState: SwitchState;
+  switchEquipment: (request: ManualSwitch) => void;
+}
+
+export function isSwitchPending({ status }: SwitchProgress): boolean {
+  return status === 'sending' || status === 'queued' || status === 'sent';
+}
+
+export function isDeviceFailure({ status }: SwitchProgress): boolean {
+  return status === 'failed' || status === 'noResponse';
+}
+
+function isAttemptStored(attempt: SwitchAttempt, { latestCommand }: Equipment): boolean {
+  if (latestCommand === null) return false;
+  const { result, expectedSequenceNumber } = attempt;
+  const isOwnCommand = result?.status === 'success' && result.output.commandId === latestCommand.id;
+  return isOwnCommand || latestCommand.sequenceNumber >= expectedSequenceNumber;
+}
+
+/** Shows a tap at once, and hands over to the stored command when the listener delivers it. */
+export function useEquipmentSwitch(equipment: Equipment, now: EpochMs): EquipmentSwitch {
+  const sendSwitch = useSwitchCall();
+  const latestCall = useRef<Promise<void> | null>(null);
+  const [attempt, setAttempt] = useState<SwitchAttempt | null>(null);
+  if (attempt !== null && isAttemptStored(attempt, equipment)) setAttempt(null);
+  const pendingAttempt = attempt?.result?.status === 'failure' ? null : attempt;
+
+  async function sendAttempt(request: ManualSwitch): Promise<void> {
+    const previousSequenceNumber =
+      pendingAttempt?.expectedSequenceNumber ?? equipment.latestCommand?.sequenceNumber ?? 0;
+    const nextAttempt = {
+      request,
+      expectedSequenceNumber: previousSequenceNumber + 1,
+      result: null,
+    };
+    setAttempt(nextAttempt);
+    // Concurrent calls can commit in either order, so an "on" could supersede the "off" after it.
+    if (pendingAttempt !== null) await latestCall.current;
+    const result = await sendSwitch(equipment.id, request);
+    setAttempt((current) => (current === nextAttempt ? { ...nextAttempt, result } : current));
+  }
+
+  function switchEquipment(request: ManualSwitch): void {
+    latestCall.current = sendAttempt(request);
+  }
+
+  function getProgress(): SwitchProgress {
+    if (attempt === null) return getCommandProgress(equipment, now);
+    const { request, result } = attempt;
+    return result?.status === 'failure'
+      ? { status: 'refused', request, reason: result.reason }
+      : { status: 'sending', action: request.action };
+  }
+
+  return {
+    progress: getProgress(),
+    toggleState: pendingAttempt?.request.action ?? getToggleState(equipment, now),
+    switchEquipment,
+  };
+}
