@@ -12,7 +12,7 @@ import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** After this time the same input is a new request: switching a pump on again must switch it on. */
-export const RETRY_WINDOW_MS = 5 * MINUTE_MS;
+const RETRY_WINDOW_MS = 5 * MINUTE_MS;
 
 export type CallResult<Output> =
   | { status: 'success'; output: Output }

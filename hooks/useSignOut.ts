@@ -6,7 +6,7 @@ import { logError } from '@/platform/logError';
 import { usePushRegistration } from './usePushRegistration';
 import { useServices } from './useServices';
 
-export const TOKEN_REMOVAL_TIMEOUT_MS = 5 * SECOND_MS;
+const TOKEN_REMOVAL_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function useSignOut(): { signOut: () => Promise<void>; isPending: boolean } {
   const { backend } = useServices();

@@ -1,4 +1,4 @@
-/** Records the failure of a background operation that the user cannot act on. */
+/** Records a failed background operation. It is not a warning, because it is usual offline. */
 export function logError(operation: string, error: unknown): void {
   console.info(`${operation} failed`, error);
 }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Account } from '@/firebase/backend';
 import { BackendError } from '@/firebase/backendError';
@@ -36,6 +37,13 @@ it('opens the deep link, with its parameters, after sign-in', async () => {
   await submitCredentials();
   expect(app.getPathname()).toBe('/greenhouses/melon-house');
   expect(app.getSearchParams()).toEqual({ greenhouseId: 'melon-house', metric: 'soilPh' });
+});
+
+it('opens a link that arrived while Sign in was open', async () => {
+  const app = await renderSignedOut();
+  await act(async () => router.navigate('/greenhouses/melon-house'));
+  await submitCredentials();
+  expect(app.getPathname()).toBe('/greenhouses/melon-house');
 });
 
 it('normalises the email and leaves the password as typed', async () => {

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { Unsubscribe } from '@/firebase/backend';
 
 /** The Firestore SDK waits this long before it, too, considers itself offline. */
-export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 type ConnectionStatus = 'connected' | 'connecting' | 'unreachable';
 

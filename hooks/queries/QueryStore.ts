@@ -9,7 +9,7 @@ import { ConnectionMonitor } from './ConnectionMonitor';
 import { SharedListener, type ListenerState } from './SharedListener';
 
 /** A listener outlives its last subscriber, so that reopening a screen costs no reads. */
-export const IDLE_LISTENER_TIMEOUT_MS = 30 * SECOND_MS;
+const IDLE_LISTENER_TIMEOUT_MS = 30 * SECOND_MS;
 
 const RESTORING_STATE = { status: 'restoring' } as const;
 

@@ -41,7 +41,10 @@ export function DrawerAccount({
       <Avatar
         name={user.displayName}
         size={72}
-        style={[styles.avatar, { borderColor: colors.drawerText }]}
+        style={[
+          styles.avatar,
+          { borderColor: colors.drawerText, backgroundColor: colors.shortcutGreen },
+        ]}
       />
       <Text variant="heading" color="drawerText" align="center" numberOfLines={2}>
         {user.displayName}
