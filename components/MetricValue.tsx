@@ -5,7 +5,7 @@ import { formatMetricValue } from '@/i18n/numberFormat';
 
 import { Quantity, type QuantityProps } from './Quantity';
 
-interface MetricValueProps extends Pick<QuantityProps, 'size' | 'color'> {
+interface MetricValueProps extends Pick<QuantityProps, 'size' | 'color' | 'animated'> {
   metric: MetricKey;
   value: number | null;
 }

@@ -32,10 +32,18 @@ export interface QuantityProps {
   unit: string;
   size?: keyof typeof SIZE_VARIANTS;
   color?: ColorName;
+  /** False for a value that follows the user's finger. */
+  animated?: boolean;
 }
 
 /** A bold value and its light unit on one line. It fades in when `text` changes. */
-export function Quantity({ text, unit, size = 'medium', color }: QuantityProps): ReactElement {
+export function Quantity({
+  text,
+  unit,
+  size = 'medium',
+  color,
+  animated = true,
+}: QuantityProps): ReactElement {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const unitColor = useContentColor('textSecondary');
@@ -44,10 +52,10 @@ export function Quantity({ text, unit, size = 'medium', color }: QuantityProps):
   const previousText = useRef(text);
 
   useEffect(() => {
-    if (previousText.current === text) return;
+    if (!animated || previousText.current === text) return;
     previousText.current = text;
     opacity.set(withSequence(withTiming(0.5, { duration: 0 }), withTiming(1, { duration: 400 })));
-  }, [opacity, text]);
+  }, [animated, opacity, text]);
 
   const isTooWide = windowWidth < NARROW_WINDOW_WIDTH && text.length >= LONG_TEXT_LENGTH;
   const variants = SIZE_VARIANTS[isTooWide ? SMALLER_SIZES[size] : size];
