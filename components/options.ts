@@ -21,16 +21,20 @@ export interface SingleChoiceProps<Value extends OptionValue> {
   disabled?: boolean;
 }
 
-/** Keeps the options that contain every word of `query`, ignoring case. */
+/** Whether `text` contains every word of `query`, ignoring case. */
+export function matchesSearch(text: string, query: string): boolean {
+  const searchText = text.toLowerCase();
+  const words = query.toLowerCase().split(/\s+/);
+  return words.every((word) => searchText.includes(word));
+}
+
 export function filterOptions<Value extends OptionValue>(
   options: readonly Option<Value>[],
   query: string,
 ): Option<Value>[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return options.filter(({ label, description = '', keywords = '' }) => {
-    const searchText = `${label} ${description} ${keywords}`.toLowerCase();
-    return words.every((word) => searchText.includes(word));
-  });
+  return options.filter(({ label, description = '', keywords = '' }) =>
+    matchesSearch(`${label} ${description} ${keywords}`, query),
+  );
 }
 
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
