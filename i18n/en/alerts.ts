@@ -1,1 +1,74 @@
-export const alerts = {};
+export const alerts = {
+  filters: {
+    status: 'Status',
+    active: 'Active',
+    activeWithCount: 'Active {{count}}',
+    resolved: 'Resolved',
+    greenhouse: 'Greenhouse',
+    allGreenhouses: 'All greenhouses',
+    kind: 'Kind',
+    allKinds: 'All kinds',
+    clear: 'Clear filters',
+  },
+  kinds: {
+    threshold: 'Outside limits',
+    offline: 'Device offline',
+    sensorFault: 'Sensor fault',
+    equipmentFault: 'Equipment fault',
+  },
+  advice: {
+    offline: 'Check the device’s power, then the WiFi router.',
+    wrongClock: 'Restart the device, then check its time and time zone.',
+    sensorFault: 'Look for a loose plug, a damaged cable or a wet connector.',
+    equipmentFault: {
+      on: 'Look at the breaker and the relay. Run it by hand if the crop needs it now.',
+      off: 'Go and look now. If it is running, cut its power by hand.',
+    },
+  },
+  acknowledge: 'Acknowledge',
+  acknowledgeAlert: 'Acknowledge: {{title}}',
+  acknowledged: 'Acknowledged',
+  acknowledgedBy: 'Acknowledged by {{name}}, {{time}}',
+  acknowledgeDone: 'Others can now see that you are on it',
+  you: 'You',
+  justOpened: 'Just opened',
+  openFor: 'Open for {{duration}}',
+  since: 'Since {{time}}',
+  currentValue: 'now {{value}}',
+  resolvedAt: 'Resolved {{time}}',
+  lasted: 'lasted {{duration}}',
+  ongoing: 'still active',
+  repeats: '{{count}} times since {{time}}',
+  showOlder: 'Show older alerts',
+  empty: {
+    active: {
+      title: 'No active alerts',
+      message: 'Tonkla checks every reading, day and night. Anything that needs you appears here.',
+    },
+    resolved: {
+      title: 'No resolved alerts yet',
+      message: 'An alert moves here by itself once things are back to normal.',
+    },
+    filtered: {
+      title: 'No alerts match',
+      message: 'There may be others in another greenhouse, or of another kind.',
+    },
+  },
+  announcement: {
+    multiple: '{{count}} new alerts',
+    view: 'View',
+    dismiss: 'Dismiss new alert',
+  },
+  missingLimits: {
+    title: 'No limit alerts for {{name}}',
+    titleWithOthers: 'No limit alerts for {{name}} and {{count}} more',
+    editorMessage: 'Nobody will be told if it gets too hot, too cold or too dry.',
+    readerMessage: 'Nobody will be told if it gets too hot or dry. Ask a Manager to set limits.',
+    action: 'Set limits',
+  },
+  pushPermission: {
+    title: 'Get alerts on this phone',
+    message: 'Without notifications, you see an alert only when you open Tonkla.',
+    action: 'Turn on notifications',
+  },
+};

@@ -3,6 +3,7 @@ import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlertAnnouncer } from '@/features/alerts/AlertAnnouncer';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -42,6 +43,7 @@ export function DrawerLayout(): ReactElement {
         }}
       />
       <MemberSubscriptions />
+      <AlertAnnouncer />
     </MemberGuard>
   );
 }
