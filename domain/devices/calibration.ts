@@ -1,5 +1,5 @@
 import { roundToStoredPrecision, type SensorMetricKey } from '../metrics';
-import type { Calibration } from './types';
+import type { Calibration, Device } from './types';
 
 export const MAX_CALIBRATION_SCALE = 1_000_000;
 /** Far outside every metric's range, because a raw ADC count needs a large offset. */
@@ -7,16 +7,25 @@ export const MAX_CALIBRATION_OFFSET = 1_000_000;
 
 export const IDENTITY_CALIBRATION: Calibration = { scale: 1, offset: 0 };
 
-export interface UnitConversion {
-  receivedUnit: string;
-  calibration: Calibration;
+/** Calibrations for sensors that commonly report in another unit: µS/cm and kilolux. */
+export const UNIT_CONVERSIONS = {
+  soilEcMsCm: { scale: 0.001, offset: 0 },
+  lightLux: { scale: 1000, offset: 0 },
+} satisfies Partial<Record<SensorMetricKey, Calibration>>;
+
+export function hasUnitConversion(
+  metric: SensorMetricKey,
+): metric is keyof typeof UNIT_CONVERSIONS {
+  return metric in UNIT_CONVERSIONS;
 }
 
-/** Calibrations for sensors that commonly report in another unit. */
-export const UNIT_CONVERSIONS: Partial<Record<SensorMetricKey, UnitConversion>> = {
-  soilEcMsCm: { receivedUnit: 'µS/cm', calibration: { scale: 0.001, offset: 0 } },
-  lightLux: { receivedUnit: 'klux', calibration: { scale: 1000, offset: 0 } },
-};
+/** False once EC has a calibration, because the fault remains until the next reading. */
+export function needsMicrosiemensConversion({ metricFaults, calibrations }: Device): boolean {
+  return (
+    metricFaults.soilEcMsCm?.reason === 'looksLikeMicrosiemens' &&
+    calibrations.soilEcMsCm === undefined
+  );
+}
 
 export interface CalibrationErrors {
   scale?: 'scaleIsZero' | 'scaleOutOfRange';
@@ -38,4 +47,12 @@ export function isSameCalibration(first: Calibration, second: Calibration): bool
 
 export function applyCalibration(receivedValue: number, { scale, offset }: Calibration): number {
   return roundToStoredPrecision(receivedValue * scale + offset);
+}
+
+/** The device's latest number before calibration, assuming that the calibration has not changed. */
+export function estimateReceivedValue(device: Device, metric: SensorMetricKey): number | null {
+  const storedValue = device.latestReading?.[metric] ?? null;
+  if (storedValue === null) return device.metricFaults[metric]?.receivedValue ?? null;
+  const { scale, offset } = device.calibrations[metric] ?? IDENTITY_CALIBRATION;
+  return roundToStoredPrecision((storedValue - offset) / scale);
 }

@@ -9,7 +9,7 @@ export interface DeviceCallables {
   >;
   renameDevice: Callable<{ deviceId: string; name: string }>;
   removeDevice: Callable<{ deviceId: string }>;
-  renewPairingCode: Callable<{ deviceId: string }, { pairingCode: string }>;
+  renewPairingCode: Callable<{ deviceId: string }, { pairingCode: string; issuedAt: string }>;
   rotateDeviceSecret: Callable<{ deviceId: string }, { deviceSecret: string }>;
   /** A null `calibration` removes the calibration. */
   calibrateDevice: Callable<{

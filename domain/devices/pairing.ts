@@ -21,6 +21,22 @@ export function getPairingState(device: Device, now: EpochMs): PairingState {
   return remainingMs > 0 ? { status: 'waitingForCode', remainingMs } : { status: 'timedOut' };
 }
 
+/**
+ * The app can receive a code before the device's updated document. Until then `device` is null or
+ * predates `codeIssuedAt`, and its state belongs to an earlier code.
+ */
+export function getIssuedCodeState(
+  device: Device | null,
+  codeIssuedAt: EpochMs,
+  now: EpochMs,
+): PairingState {
+  const isUpToDate =
+    device !== null &&
+    Math.max(device.pairingExpiresAt ?? 0, device.lastSeenAt ?? 0) >= codeIssuedAt;
+  if (isUpToDate) return getPairingState(device, now);
+  return { status: 'waitingForCode', remainingMs: PAIRING_TIMEOUT_MS };
+}
+
 export function isPairingCodeActive(pairingCode: PairingCode, now: EpochMs): boolean {
   return (
     now < pairingCode.expiresAt && pairingCode.failedAttemptCount < MAX_FAILED_PAIRING_ATTEMPTS

@@ -1,1 +1,31 @@
-export const dashboard = {};
+export const dashboard = {
+  attention_one: '{{count}} of {{total}} needs attention',
+  attention_other: '{{count}} of {{total}} need attention',
+  noAttention: 'Nothing needs attention',
+  offline: 'Showing the last loaded values',
+  shortcuts: { greenhouse: 'Greenhouse', alerts: 'Alerts', export: 'Export' },
+  alertCount_one: '{{count}} alert',
+  alertCount_other: '{{count}} alerts',
+  status: {
+    noDevices: 'No device',
+    noReadings: 'Waiting',
+    stale: 'No data',
+    outOfRange: 'Out of range',
+    sensorFault: 'Check sensors',
+    acknowledgedAlert: 'Acknowledged',
+    nearLimit: 'Near a limit',
+    inRange: 'In range',
+    noLimits: 'No limits',
+  },
+  firstGreenhouse: {
+    title: 'Add your first greenhouse',
+    message: 'Three steps to your first live reading.',
+    greenhouse: { title: 'Name the greenhouse', detail: 'Soil or hydroponic, and its time zone' },
+    device: { title: 'Connect a device', detail: 'Type its pairing code into your controller' },
+    limits: { title: 'Set your limits', detail: 'Start from a crop, then adjust' },
+  },
+  nothingShared: {
+    title: 'No greenhouse shared with you',
+    message: 'Ask an Owner of {{organisation}} to share one. It will appear here by itself.',
+  },
+};

@@ -1,1 +1,50 @@
-export const greenhouses = {};
+export const greenhouses = {
+  title: 'Greenhouse',
+  updated: '{{type}} · updated {{age}}',
+  actions: { history: 'History', rules: 'Rules', thresholds: 'Thresholds', export: 'Export' },
+  metricStatus: {
+    noLimits: 'No limits',
+    inRange: 'In range',
+    inRangeBetween: 'In range {{min}}–{{max}}',
+    inRangeFromNegative: 'In range {{min}} to {{max}}',
+    amber: { low: 'Near minimum {{limit}}', high: 'Near maximum {{limit}}' },
+    red: { low: 'Below {{limit}}', high: 'Above {{limit}}' },
+    noSensor: 'No sensor',
+    fault: {
+      missing: 'Sensor sent no value',
+      notANumber: 'Sensor is unreadable',
+      outOfRange: 'Impossible value: {{value}}',
+      looksLikeMicrosiemens: '{{value}} looks like µS/cm',
+    },
+  },
+  noDevices: {
+    title: 'No device yet',
+    ownerMessage: 'Connect a device to see live readings here.',
+    memberMessage: 'Readings appear once an Owner connects a device.',
+  },
+  noReadings: {
+    title: 'Waiting for the first reading',
+    ownerMessage: 'Check the power and WiFi, or open the device for a new pairing code.',
+    memberMessage: 'Readings appear as soon as the device connects.',
+  },
+  add: 'Add greenhouse',
+  added: 'Greenhouse added',
+  edit: 'Edit greenhouse',
+  editDetail: 'Name, growing type and time zone',
+  form: {
+    namePlaceholder: 'For example, Melon House',
+    unnamed: 'New greenhouse',
+    type: 'Growing type',
+    timezone: 'Time zone',
+    timezoneHint: 'It is {{time}} there now. Charts and rules follow this clock.',
+    timezonesFailed: 'The list of time zones could not be loaded.',
+  },
+  deletion: {
+    action: 'Delete greenhouse',
+    title: 'Delete {{name}}?',
+    message:
+      'Its devices, equipment, rules, thresholds, alerts and every reading will be deleted. This cannot be undone, so export any readings that you need first.',
+    devices: 'Disconnects at once: {{names}}',
+    done: 'Greenhouse deleted',
+  },
+};

@@ -28,6 +28,6 @@ export const renewPairingCode = defineCallable<'renewPairingCode'>(
         action: 'renewPairingCode',
         detail: {},
       });
-      return { pairingCode };
+      return { pairingCode, issuedAt: new Date(context.now).toISOString() };
     }),
 );

@@ -1,14 +1,9 @@
 import Joi from 'joi';
-import { IANAZone } from 'luxon';
 
+import { isIanaTimezone } from '@/domain/greenhouses/timezones';
 import { GREENHOUSE_TYPES } from '@/domain/greenhouses/types';
 
 import { nameSchema } from '../core/schemas';
-
-/** Node 22 also accepts an offset such as `+07:00`, which a phone may not be able to format. */
-function isIanaTimezone(timezone: string): boolean {
-  return /^[a-z]/i.test(timezone) && IANAZone.isValidZone(timezone);
-}
 
 export const greenhouseSettingsSchemas = {
   name: nameSchema,

@@ -1,0 +1,1 @@
+export { EditGreenhouseScreen as default } from '@/features/greenhouses/EditGreenhouseScreen';

@@ -1,0 +1,1 @@
+export { AddGreenhouseScreen as default } from '@/features/greenhouses/AddGreenhouseScreen';

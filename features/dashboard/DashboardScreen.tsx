@@ -1,0 +1,81 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GridCell } from '@/components/CardGrid';
+import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { ScreenList } from '@/components/navigation/ScreenBody';
+import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
+import { combineQueryStates, getQueryData, type QueryState } from '@/hooks/queries/queryState';
+import { useColumnCount } from '@/hooks/useColumnCount';
+import { useGreenhouses } from '@/hooks/useGreenhouseData';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRefreshQueries } from '@/hooks/useLiveQuery';
+
+import { DashboardShortcuts } from './DashboardShortcuts';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { GreenhouseCard } from './GreenhouseCard';
+import { NoGreenhouses } from './NoGreenhouses';
+import { useAttentionCount } from './useAttentionCount';
+
+/** Listeners deliver each reading at once. The refresh recovers a connection that has stalled. */
+function usePeriodicRefresh(): void {
+  const refreshQueries = useRefreshQueries();
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(refreshQueries, READING_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [refreshQueries]),
+  );
+}
+
+function EmptyListContent({ state }: { state: QueryState<unknown> }): ReactElement {
+  if (state.status === 'loading') return <DashboardSkeleton />;
+  return state.status === 'error' ? <QueryErrorState reason={state.reason} /> : <NoGreenhouses />;
+}
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const columnCount = useColumnCount();
+  const state = combineQueryStates({
+    greenhouses: useGreenhouses(),
+    attentionCount: useAttentionCount(),
+  });
+  const { greenhouses = [], attentionCount = 0 } = getQueryData(state) ?? {};
+  const hasShortcuts = isOnline && (state.status === 'loading' || greenhouses.length > 0);
+  usePeriodicRefresh();
+
+  function getSubtitle(): string | undefined {
+    if (state.status === 'loading') return t('common.loading');
+    if (greenhouses.length === 0) return undefined;
+    if (!isOnline) return t('dashboard.offline');
+    if (attentionCount === 0) return t('dashboard.noAttention');
+    return t('dashboard.attention', { count: attentionCount, total: greenhouses.length });
+  }
+
+  return (
+    <TopLevelScreen
+      title={t('navigation.greenhouses')}
+      subtitle={getSubtitle()}
+      shortcuts={hasShortcuts && <DashboardShortcuts />}
+    >
+      <ScreenList
+        key={columnCount}
+        testID="greenhouse-list"
+        refreshable
+        data={greenhouses}
+        numColumns={columnCount}
+        initialNumToRender={5}
+        windowSize={7}
+        renderItem={({ item, index }) => (
+          <GridCell index={index} columnCount={columnCount}>
+            <GreenhouseCard greenhouse={item} />
+          </GridCell>
+        )}
+        ListEmptyComponent={<EmptyListContent state={state} />}
+      />
+    </TopLevelScreen>
+  );
+}

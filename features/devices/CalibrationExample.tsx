@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { translateFieldError } from '@/components/form/fieldError';
+import { NumberField } from '@/components/form/NumberField';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Quantity } from '@/components/Quantity';
+import { Text } from '@/components/Text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { applyCalibration } from '@/domain/devices/calibration';
+import type { Calibration } from '@/domain/devices/types';
+import { METRICS, type SensorMetricKey } from '@/domain/metrics';
+import { formatNumberInput, getMetricInputRules, parseNumberInput } from '@/domain/numberInput';
+import { useTheme } from '@/hooks/useTheme';
+import { formatNumber, MISSING_VALUE } from '@/i18n/numberFormat';
+
+/** Covers the raw count of a 24-bit converter. */
+const MAX_RECEIVED_VALUE = 100_000_000;
+
+interface CalibrationExampleProps {
+  metric: SensorMetricKey;
+  initialValue: number | null;
+  /** Null while the scale or the offset is invalid. */
+  calibration: Calibration | null;
+}
+
+export function CalibrationExample({
+  metric,
+  initialValue,
+  calibration,
+}: CalibrationExampleProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { unit, min, max } = METRICS[metric];
+  const rules = {
+    ...getMetricInputRules(metric),
+    min: -MAX_RECEIVED_VALUE,
+    max: MAX_RECEIVED_VALUE,
+    optional: true,
+  };
+  const [text, setText] = useState(formatNumberInput(initialValue, rules));
+  const input = parseNumberInput(text, rules);
+  const storedValue =
+    input.isValid && input.value !== null && calibration !== null
+      ? applyCalibration(input.value, calibration)
+      : null;
+  const isOutOfRange = storedValue !== null && (storedValue < min || storedValue > max);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <NumberField
+          label={t('devices.calibration.exampleInput')}
+          rules={rules}
+          value={text}
+          error={input.isValid ? undefined : translateFieldError(t, input.error)}
+          onChangeText={setText}
+          style={styles.column}
+        />
+        <Icon name="arrow-forward" size={16} color="textSecondary" style={styles.arrow} />
+        <View
+          accessible
+          style={[styles.column, styles.result, { backgroundColor: colors.primaryContainer }]}
+        >
+          <Text variant="caption" color="textSecondary">
+            {t('devices.calibration.exampleResult')}
+          </Text>
+          <Quantity
+            size="small"
+            text={storedValue === null ? MISSING_VALUE : formatNumber(storedValue)}
+            unit={unit}
+          />
+        </View>
+      </View>
+      {isOutOfRange && (
+        <Notice
+          kind="warning"
+          message={t('devices.calibration.exampleOutOfRange', {
+            min: formatNumber(min),
+            max: formatNumber(max),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+// The top margins align the arrow and the result with the field's outline, below its label.
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  column: { flex: 1 },
+  arrow: { marginTop: SPACING.xxl },
+  result: {
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

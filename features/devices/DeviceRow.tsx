@@ -1,0 +1,87 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { ListRow } from '@/components/ListRow';
+import { StatusChip } from '@/components/StatusChip';
+import { SPACING, type Tone } from '@/constants/theme';
+import { getDeviceStatus } from '@/domain/devices/deviceStatus';
+import { getSignalQuality } from '@/domain/devices/signalQuality';
+import type { Device, DeviceStatus } from '@/domain/devices/types';
+import type { EpochMs } from '@/domain/time';
+import { StatusLine, type StatusLineProps } from '@/features/greenhouses/StatusLine';
+import { useNow } from '@/hooks/useNow';
+import { formatAge } from '@/i18n/durationFormat';
+import { appendUnit, formatNumber } from '@/i18n/numberFormat';
+
+const STATUS_TONES: Record<DeviceStatus, Tone> = {
+  pending: 'neutral',
+  online: 'success',
+  offline: 'error',
+};
+
+function describeSignal(t: TFunction, rssi: number): string {
+  return `${t(`devices.signal.${getSignalQuality(rssi)}`)} (${appendUnit(formatNumber(rssi), 'dBm')})`;
+}
+
+function listDetailLines(t: TFunction, device: Device, now: EpochMs): StatusLineProps[] {
+  const { ssid, rssi, lastSeenAt, clockWarning } = device;
+  const lines: StatusLineProps[] = [];
+
+  const networkParts = [ssid, rssi === null ? null : describeSignal(t, rssi)].filter(Boolean);
+  if (networkParts.length > 0) lines.push({ icon: 'wifi', text: networkParts.join(' · ') });
+
+  if (lastSeenAt === null) {
+    lines.push({ icon: 'hourglass-outline', text: t('devices.noReading') });
+  } else if (getDeviceStatus(device, now) === 'offline') {
+    const age = formatAge(t, now - lastSeenAt);
+    lines.push({ icon: 'cloud-offline', text: t('devices.lastSeen', { age }) });
+  }
+  if (clockWarning !== null) {
+    lines.push({ icon: 'time', tone: 'warning', text: t(`devices.clockWarning.${clockWarning}`) });
+  }
+  return lines;
+}
+
+interface DeviceRowProps {
+  device: Device;
+  onPress?: () => void;
+}
+
+export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const status = getDeviceStatus(device, now);
+  const statusText = t(`devices.status.${status}`);
+  const detailLines = listDetailLines(t, device, now);
+  return (
+    <ListRow
+      title={device.name}
+      subtitle={detailLines.map((line) => (
+        <StatusLine key={line.icon} {...line} />
+      ))}
+      aria-label={[device.name, statusText, ...detailLines.map(({ text }) => text)].join(', ')}
+      leading={
+        <IconBadge icon="hardware-chip" tone={status === 'online' ? 'primary' : 'neutral'} />
+      }
+      trailing={
+        <View style={styles.trailing}>
+          <StatusChip label={statusText} tone={STATUS_TONES[status]} />
+          {onPress && (
+            <Icon name="chevron-forward" size={16} color="textSecondary" style={styles.chevron} />
+          )}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+// The negative margins keep a usual network name and its signal on one line at 390 dp.
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -SPACING.sm },
+  chevron: { marginRight: -SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { getIssuedCodeState } from '@/domain/devices/pairing';
+import type { Greenhouse } from '@/domain/greenhouses/types';
+import { SECOND_MS } from '@/domain/time';
+import { getQueryData } from '@/hooks/queries/queryState';
+import { useDevicesIncludingRemoved } from '@/hooks/useGreenhouseData';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+
+import { MissingDeviceScreen } from './MissingDeviceScreen';
+import { PairingInstructions } from './PairingInstructions';
+import { PairingSuccess } from './PairingSuccess';
+import type { IssuedCode } from './usePairingCode';
+
+interface PairingScreenProps {
+  title: string;
+  greenhouse: Greenhouse;
+  issuedCode: IssuedCode;
+  renewCode: (deviceId: string) => Promise<void>;
+}
+
+/** Follows one pairing code from its issue to the first reading or the timeout. */
+export function PairingScreen({
+  title,
+  greenhouse,
+  issuedCode: { deviceId, pairingCode, issuedAt },
+  renewCode,
+}: PairingScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const devices = getQueryData(useDevicesIncludingRemoved(greenhouse.id)) ?? [];
+  const device = devices.find(({ id }) => id === deviceId) ?? null;
+  const state = getIssuedCodeState(device, issuedAt, useNow(SECOND_MS));
+  // A device waits for a reading after its secret was rotated, which also voids the code.
+  const isCodeVoid = state.status === 'timedOut' || state.status === 'waitingForReading';
+
+  if (device !== null && device.removedAt !== null) return <MissingDeviceScreen />;
+  return (
+    <PushedScreen title={title} subtitle={device?.name ?? greenhouse.name} action={null}>
+      <ScreenScrollView width="form">
+        {state.status === 'waitingForCode' && (
+          <PairingInstructions
+            deviceId={deviceId}
+            pairingCode={pairingCode}
+            remainingMs={state.remainingMs}
+          />
+        )}
+        {state.status === 'connected' && device !== null && (
+          <PairingSuccess greenhouse={greenhouse} device={device} />
+        )}
+        {isCodeVoid && (
+          <EmptyState
+            icon="time-outline"
+            tone="warning"
+            title={t('devices.pairing.timedOut.title')}
+            message={t('devices.pairing.timedOut.message')}
+            action={{
+              label: t('common.retry'),
+              disabled: !isOnline,
+              onPress: () => renewCode(deviceId),
+            }}
+          />
+        )}
+      </ScreenScrollView>
+    </PushedScreen>
+  );
+}

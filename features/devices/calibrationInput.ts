@@ -1,0 +1,45 @@
+import type { FieldError } from '@/components/form/fieldError';
+import {
+  MAX_CALIBRATION_OFFSET,
+  MAX_CALIBRATION_SCALE,
+  validateCalibration,
+} from '@/domain/devices/calibration';
+import type { Calibration } from '@/domain/devices/types';
+import {
+  formatNumberInput,
+  getNumberInputValue,
+  validateNumberInput,
+  type NumberInputRules,
+} from '@/domain/numberInput';
+
+type CalibrationInput = Record<keyof Calibration, string>;
+
+export const SCALE_RULES: NumberInputRules = {
+  min: -MAX_CALIBRATION_SCALE,
+  max: MAX_CALIBRATION_SCALE,
+};
+export const OFFSET_RULES: NumberInputRules = {
+  min: -MAX_CALIBRATION_OFFSET,
+  max: MAX_CALIBRATION_OFFSET,
+};
+
+export function formatCalibrationInput({ scale, offset }: Calibration): CalibrationInput {
+  return {
+    scale: formatNumberInput(scale, SCALE_RULES),
+    offset: formatNumberInput(offset, OFFSET_RULES),
+  };
+}
+
+/** Returns null unless both fields hold a number. */
+export function parseCalibrationInput(input: CalibrationInput): Calibration | null {
+  const scale = getNumberInputValue(input.scale, SCALE_RULES);
+  const offset = getNumberInputValue(input.offset, OFFSET_RULES);
+  return scale === null || offset === null ? null : { scale, offset };
+}
+
+export function validateScaleInput(text: string): FieldError | null {
+  const scale = getNumberInputValue(text, SCALE_RULES);
+  if (scale === null) return validateNumberInput(text, SCALE_RULES);
+  const isZero = validateCalibration({ scale, offset: 0 }).scale === 'scaleIsZero';
+  return isZero ? { key: 'devices.calibration.scaleIsZero' } : null;
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PermissionGuard } from '@/components/navigation/PermissionGuard';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { useCallable } from '@/hooks/useCallable';
+import { useMembership } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { getPhoneTimezone } from '@/platform/phoneTimezone';
+
+import { GreenhouseForm } from './GreenhouseForm';
+
+export function AddGreenhouseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { orgId } = useMembership();
+  const showToast = useToast();
+  const createGreenhouse = useCallable('createGreenhouse');
+
+  /** The greenhouse goes under Add device in the stack, so that Back and later steps end there. */
+  function openAddDevice({ greenhouseId }: { greenhouseId: string }): void {
+    showToast({ kind: 'success', message: t('greenhouses.added') });
+    router.replace(`/greenhouses/${greenhouseId}`);
+    router.push(`/greenhouses/${greenhouseId}/devices/new`);
+  }
+
+  return (
+    <PermissionGuard permission="manageGreenhouses" title={t('greenhouses.add')}>
+      <PushedScreen title={t('greenhouses.add')} action={null}>
+        <ScreenScrollView width="form">
+          <GreenhouseForm
+            initialSettings={{ name: '', type: 'soil', timezone: getPhoneTimezone() }}
+            saveSettings={(settings) => createGreenhouse.call({ orgId, ...settings })}
+            onSaved={openAddDevice}
+          />
+        </ScreenScrollView>
+      </PushedScreen>
+    </PermissionGuard>
+  );
+}
