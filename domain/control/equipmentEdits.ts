@@ -9,6 +9,15 @@ import {
 } from './commands';
 import { INITIAL_EQUIPMENT_CONTROL_STATE, type Equipment, type EquipmentSettings } from './types';
 
+export function getEquipmentSettings({
+  deviceId,
+  name,
+  kind,
+  channel,
+}: EquipmentSettings): EquipmentSettings {
+  return { deviceId, name, kind, channel };
+}
+
 export function isRelayChanged(equipment: Equipment, settings: EquipmentSettings): boolean {
   return settings.deviceId !== equipment.deviceId || settings.channel !== equipment.channel;
 }

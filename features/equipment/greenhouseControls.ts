@@ -22,3 +22,7 @@ export function createControlSnapshot(
 export function joinEquipmentNames(equipmentList: readonly Equipment[]): string {
   return equipmentList.map(({ name }) => name).join(', ');
 }
+
+export function findEquipment(controls: GreenhouseControls, equipmentId: string): Equipment | null {
+  return controls.equipmentList.find(({ id }) => id === equipmentId) ?? null;
+}

@@ -55,12 +55,15 @@ export const equipment = {
   },
   form: {
     kind: 'Kind',
-    namePlaceholders: { fan: 'Exhaust fan', pump: 'Drip pump', led: 'Grow lights' },
+    namePlaceholders: {
+      fan: 'Such as Exhaust fan',
+      pump: 'Such as Drip pump',
+      led: 'Such as Grow lights',
+    },
     wiring: 'Wiring',
     device: 'Device',
     channel: 'Relay channel',
     channelHint: 'The number of the relay that this equipment is wired to.',
-    channelFree: 'Free',
     freeChannelLabel: 'Channel {{channel}}',
     takenChannelLabel: 'Channel {{channel}}, used by {{name}}',
     noFreeChannel: 'Every channel of this device is in use. Choose another device.',

@@ -105,7 +105,7 @@ export const rules = {
     cooldown: 'Waiting until {{time}}',
     monitoring: 'Watching · now {{value}}',
     alwaysOn: 'Always on',
-    nextSwitch: 'Turns {{action}} at {{time}} · {{day}}',
+    nextSwitch: { on: 'Turns on at {{time}} · {{day}}', off: 'On now, until {{time}} · {{day}}' },
   },
   editor: {
     when: 'When',
@@ -117,7 +117,7 @@ export const rules = {
     hysteresis: 'Hysteresis',
     hysteresisHint: 'Hysteresis is how far the reading must come back before the rule reverses.',
     source: 'Read from',
-    defaultSource: 'First device with this sensor',
+    defaultSource: 'Default ({{name}})',
     equipment: 'Equipment',
     action: 'Action',
     actions: { on: 'Turn on', off: 'Turn off' },
@@ -134,7 +134,6 @@ export const rules = {
     cycleExample: 'Such as 15 min on, 45 min off',
     onDuration: 'On for',
     offDuration: 'Off for',
-    dayBar: 'Runs {{duration}} a day',
   },
   errors: {
     equipmentRequired: 'Choose the equipment to switch.',
@@ -152,6 +151,7 @@ export const rules = {
     noRuns: 'Last 7 days: would not have run',
     noReadings: 'No readings from the last 7 days to try this rule on',
     incomplete: 'Complete the rule to try it on the last 7 days',
+    incompleteSchedule: 'Complete the schedule to see when it runs',
     loading: 'Trying this rule on the last 7 days…',
     unavailable: 'The readings of the last 7 days could not be loaded',
     rangeStart: '7 days ago',
@@ -171,6 +171,7 @@ export const rules = {
     disabled: 'This is disabled. Enable it in the list of rules when you want it to run.',
     manualMode: '{{name}} is in manual mode, so it ignores rules and schedules.',
     setAutoOnSave: 'Set it to auto when saving',
+    savedInManualMode: 'Saved, but the equipment could not be set to auto.',
   },
   pumpWarning: {
     title: 'This will stop a running pump',

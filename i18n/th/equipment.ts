@@ -51,12 +51,11 @@ export const equipment: Translation<typeof english> = {
   },
   form: {
     kind: 'ประเภท',
-    namePlaceholders: { fan: 'พัดลมระบายอากาศ', pump: 'ปั๊มน้ำหยด', led: 'ไฟปลูกพืช' },
+    namePlaceholders: { fan: 'เช่น พัดลมระบายอากาศ', pump: 'เช่น ปั๊มน้ำหยด', led: 'เช่น ไฟปลูกพืช' },
     wiring: 'การต่อสาย',
     device: 'กล่องควบคุม',
     channel: 'ช่องรีเลย์',
     channelHint: 'หมายเลขรีเลย์ที่ต่อสายเข้ากับอุปกรณ์นี้',
-    channelFree: 'ว่าง',
     freeChannelLabel: 'ช่อง {{channel}}',
     takenChannelLabel: 'ช่อง {{channel}} ใช้กับ {{name}} อยู่',
     noFreeChannel: 'กล่องควบคุมนี้ไม่มีช่องว่างแล้ว โปรดเลือกกล่องอื่น',

@@ -108,7 +108,7 @@ export const rules: Translation<typeof english> = {
     cooldown: 'เว้นช่วงถึง {{time}}',
     monitoring: 'กำลังเฝ้าดู · ตอนนี้ {{value}}',
     alwaysOn: 'เปิดตลอดเวลา',
-    nextSwitch: 'จะ{{action}}{{day}} เวลา {{time}}',
+    nextSwitch: { on: 'จะเปิด{{day}} เวลา {{time}}', off: 'เปิดตอนนี้ ถึง{{day}} เวลา {{time}}' },
   },
   editor: {
     when: 'เมื่อไร',
@@ -120,7 +120,7 @@ export const rules: Translation<typeof english> = {
     hysteresis: 'ช่วงเผื่อ',
     hysteresisHint: 'ช่วงเผื่อคือระยะที่ค่าต้องกลับมาจากเกณฑ์ ก่อนที่กฎจะสั่งกลับ',
     source: 'อ่านค่าจาก',
-    defaultSource: 'กล่องแรกที่มีเซนเซอร์นี้',
+    defaultSource: 'ค่าเริ่มต้น ({{name}})',
     equipment: 'อุปกรณ์',
     action: 'คำสั่ง',
     actions: { on: 'สั่งเปิด', off: 'สั่งปิด' },
@@ -137,7 +137,6 @@ export const rules: Translation<typeof english> = {
     cycleExample: 'เช่น เปิด 15 นาที พัก 45 นาที',
     onDuration: 'เปิดนาน',
     offDuration: 'พักนาน',
-    dayBar: 'ทำงานวันละ {{duration}}',
   },
   errors: {
     equipmentRequired: 'โปรดเลือกอุปกรณ์ที่จะสั่ง',
@@ -154,6 +153,7 @@ export const rules: Translation<typeof english> = {
     noRuns: 'ลองกับ 7 วันที่ผ่านมา: จะไม่ทำงานเลย',
     noReadings: 'ไม่มีค่าที่วัดใน 7 วันที่ผ่านมาให้ลองกฎนี้',
     incomplete: 'กรอกกฎให้ครบเพื่อลองกับ 7 วันที่ผ่านมา',
+    incompleteSchedule: 'กรอกให้ครบเพื่อดูช่วงเวลาทำงาน',
     loading: 'กำลังลองกฎนี้กับ 7 วันที่ผ่านมา…',
     unavailable: 'โหลดค่าที่วัดใน 7 วันที่ผ่านมาไม่สำเร็จ',
     rangeStart: '7 วันก่อน',
@@ -171,6 +171,7 @@ export const rules: Translation<typeof english> = {
     disabled: 'รายการนี้ปิดใช้งานอยู่ เปิดใช้งานได้ที่หน้ากฎอัตโนมัติ',
     manualMode: '{{name}} อยู่ในโหมดสั่งเอง จึงไม่ทำตามกฎและตารางเวลา',
     setAutoOnSave: 'ใช้โหมดอัตโนมัติเมื่อบันทึก',
+    savedInManualMode: 'บันทึกแล้ว แต่เปลี่ยนอุปกรณ์เป็นโหมดอัตโนมัติไม่สำเร็จ',
   },
   pumpWarning: {
     title: 'ปั๊มที่ทำงานอยู่จะหยุด',

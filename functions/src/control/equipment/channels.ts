@@ -1,3 +1,4 @@
+import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
 import type { Equipment } from '@/domain/control/types';
 import { validateEquipment } from '@/domain/control/validation';
 
@@ -5,7 +6,6 @@ import { CallableError } from '../../core/errors';
 import type { Transaction } from '../../core/transaction';
 import { assertNoFieldErrors } from '../fieldErrors';
 import { buildPendingCommandsQuery, listEquipment } from '../queries';
-import { getEquipmentSettings } from './equipmentSettings';
 
 async function listOtherEquipment(
   transaction: Transaction,

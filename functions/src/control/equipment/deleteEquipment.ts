@@ -1,3 +1,4 @@
+import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
 import type { Equipment } from '@/domain/control/types';
 
 import { resolveEquipmentFaultAlert } from '../../alerts/equipmentFaultAlerts';
@@ -6,7 +7,6 @@ import { writeLogEntry } from '../../core/logEntries';
 import type { Transaction } from '../../core/transaction';
 import { getEquipmentLogTarget } from '../equipmentAccess';
 import { listRules } from '../queries';
-import { getEquipmentSettings } from './equipmentSettings';
 
 /** Deletes the equipment with its rules and schedules, and resolves its alert. */
 export async function deleteEquipment(

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { EQUIPMENT_KINDS, type EquipmentSettings } from '@/domain/control/types';
+import { EQUIPMENT_KINDS } from '@/domain/control/types';
 
 import { idSchema, nameSchema } from '../../core/schemas';
 
@@ -10,12 +10,3 @@ export const equipmentSettingsSchemas = {
   kind: Joi.valid(...EQUIPMENT_KINDS),
   channel: Joi.number(),
 };
-
-export function getEquipmentSettings({
-  deviceId,
-  name,
-  kind,
-  channel,
-}: EquipmentSettings): EquipmentSettings {
-  return { deviceId, name, kind, channel };
-}

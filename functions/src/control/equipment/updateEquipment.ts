@@ -1,6 +1,7 @@
 import { evaluateUserChange } from '@/domain/control/controlSnapshot';
 import {
   applyEquipmentSettings,
+  getEquipmentSettings,
   isRelayChanged,
   mustStopBeforeEdit,
 } from '@/domain/control/equipmentEdits';
@@ -21,7 +22,7 @@ import { loadControlSnapshot } from '../queries';
 import { storeCommand, storeEquipmentUpdate } from '../storeEquipmentUpdate';
 import { storeFinishedRun } from '../storeFinishedRun';
 import { allocateChannel, releaseChannel } from './channels';
-import { equipmentSettingsSchemas, getEquipmentSettings } from './equipmentSettings';
+import { equipmentSettingsSchemas } from './equipmentSettings';
 
 async function assertEditAllowed(
   transaction: Transaction,

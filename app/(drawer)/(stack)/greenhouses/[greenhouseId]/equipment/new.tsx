@@ -1,0 +1,1 @@
+export { AddEquipmentScreen as default } from '@/features/equipment/AddEquipmentScreen';

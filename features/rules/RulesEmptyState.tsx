@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SPACING } from '@/constants/theme';
+import type { Rule } from '@/domain/control/types';
+import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePermission } from '@/hooks/useSession';
+
+interface RulesEmptyStateProps {
+  controls: GreenhouseControls;
+  onAdd: (kind: Rule['kind']) => void;
+}
+
+export function RulesEmptyState({ controls, onAdd }: RulesEmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canAddEquipment = usePermission('manageEquipment');
+
+  if (controls.equipmentList.length === 0) {
+    const addEquipmentAction = {
+      label: t('equipment.add'),
+      disabled: !isOnline,
+      onPress: () => router.navigate(`/greenhouses/${controls.greenhouse.id}/equipment/new`),
+    };
+    return (
+      <EmptyState
+        icon="power-outline"
+        title={t('rules.noEquipment.title')}
+        message={t(canAddEquipment ? 'rules.noEquipment.owner' : 'rules.noEquipment.member')}
+        action={canAddEquipment ? addEquipmentAction : undefined}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="flash-outline"
+      title={t('rules.empty.title')}
+      message={t('rules.empty.message')}
+    >
+      <View style={styles.actions}>
+        <Button
+          label={t('rules.sensor.add')}
+          disabled={!isOnline}
+          onPress={() => onAdd('sensor')}
+        />
+        <Button
+          variant="outline"
+          label={t('rules.schedule.add')}
+          disabled={!isOnline}
+          onPress={() => onAdd('schedule')}
+        />
+      </View>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm },
+});

@@ -1,0 +1,106 @@
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { IconButton } from '@/components/IconButton';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { Notice } from '@/components/Notice';
+import { ToggleRow } from '@/components/ToggleRow';
+import type { Rule } from '@/domain/control/types';
+import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
+import { useFormExit } from '@/features/equipment/useFormExit';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { DeleteRuleDialog } from '../DeleteRuleDialog';
+import type { RuleSaver } from './useSaveRule';
+
+interface RuleEditorFrameProps {
+  controls: GreenhouseControls;
+  kind: Rule['kind'];
+  /** Null for a new rule. */
+  rule: Rule | null;
+  /** The equipment that the form has selected. */
+  equipmentId: string;
+  isDirty: boolean;
+  saver: RuleSaver;
+  children: ReactNode;
+}
+
+/** What both editors share: the header, saving, deleting and leaving. Belongs in `form.AppForm`. */
+export function RuleEditorFrame({
+  controls,
+  kind,
+  rule,
+  equipmentId,
+  isDirty,
+  saver,
+  children,
+}: RuleEditorFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { discardDialog, exitForm } = useFormExit(isDirty);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const equipment = findEquipment(controls, equipmentId);
+  const isSaved = saver.outcome !== null;
+
+  const handleSaved = useEffectEvent(() => {
+    if (saver.outcome === 'saved') exitForm(t(`rules.${kind}.saved`));
+    else exitForm(t('rules.notes.savedInManualMode'), 'error');
+  });
+  useEffect(() => {
+    if (isSaved) handleSaved();
+  }, [isSaved]);
+
+  const deleteButton = rule && (
+    <IconButton
+      icon="trash-outline"
+      color="error"
+      label={t(`rules.${kind}.delete`)}
+      disabled={!isOnline}
+      onPress={() => setIsDeleteDialogOpen(true)}
+    />
+  );
+  return (
+    <PushedScreen
+      title={t(`rules.${kind}.${rule === null ? 'new' : 'edit'}`)}
+      subtitle={controls.greenhouse.name}
+      action={deleteButton}
+    >
+      <ScreenScrollView width="form">
+        {children}
+        {equipment?.mode === 'manual' && (
+          <Card>
+            <Notice
+              kind="warning"
+              message={t('rules.notes.manualMode', { name: equipment.name })}
+            />
+            <ToggleRow
+              label={t('rules.notes.setAutoOnSave')}
+              value={saver.autoEquipmentId === equipmentId}
+              onChange={(isOn) => saver.setAutoEquipmentId(isOn ? equipmentId : null)}
+            />
+          </Card>
+        )}
+        {rule?.enabled === false && <Notice message={t('rules.notes.disabled')} />}
+        <SubmitButton
+          label={t(`rules.${kind}.save`)}
+          loading={saver.isSaving || isSaved}
+          disabled={!isOnline}
+          showInvalidNotice
+        />
+      </ScreenScrollView>
+      {saver.pumpWarningDialog}
+      {discardDialog}
+      {rule !== null && isDeleteDialogOpen && (
+        <DeleteRuleDialog
+          rule={rule}
+          controls={controls}
+          onDeleted={exitForm}
+          onDismiss={() => setIsDeleteDialogOpen(false)}
+        />
+      )}
+    </PushedScreen>
+  );
+}

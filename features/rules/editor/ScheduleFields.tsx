@@ -1,0 +1,68 @@
+import { useSelector } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { withForm } from '@/components/form/useAppForm';
+import type { Equipment } from '@/domain/control/types';
+import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
+import { FieldCard } from '@/features/equipment/FieldCard';
+
+import { EquipmentSelectField } from './EquipmentSelectField';
+import { FieldPair } from './FieldPair';
+import { DEFAULT_SCHEDULE_VALUES } from './scheduleValues';
+import { WeekdayPicker } from './WeekdayPicker';
+
+export const ScheduleFields = withForm({
+  defaultValues: DEFAULT_SCHEDULE_VALUES,
+  props: {} as { equipmentList: Equipment[] },
+  render: function Render({ form, equipmentList }) {
+    const { t } = useTranslation();
+    const hasCycle = useSelector(form.store, ({ values }) => values.hasCycle);
+    const minuteProps = { unit: t('equipment.timedRun.minuteUnit'), rules: DURATION_INPUT_RULES };
+
+    return (
+      <>
+        <Card>
+          <form.AppField name="equipmentId">
+            {() => <EquipmentSelectField equipmentList={equipmentList} />}
+          </form.AppField>
+        </Card>
+        <FieldCard title={t('rules.editor.when')}>
+          <FieldPair hint={t('rules.editor.hoursHint')}>
+            <form.AppField name="activeFrom">
+              {(field) => <field.TimeField label={t('rules.editor.from')} />}
+            </form.AppField>
+            <form.AppField name="activeTo">
+              {(field) => <field.TimeField label={t('rules.editor.to')} />}
+            </form.AppField>
+          </FieldPair>
+          <form.AppField name="weekdays">{() => <WeekdayPicker />}</form.AppField>
+          <Divider />
+          <form.AppField name="hasCycle">
+            {(field) => (
+              <field.ToggleRow
+                label={t('rules.editor.hasCycle')}
+                description={t('rules.editor.cycleExample')}
+              />
+            )}
+          </form.AppField>
+          {hasCycle && (
+            <FieldPair>
+              <form.AppField name="onMin">
+                {(field) => (
+                  <field.NumberField {...minuteProps} label={t('rules.editor.onDuration')} />
+                )}
+              </form.AppField>
+              <form.AppField name="offMin">
+                {(field) => (
+                  <field.NumberField {...minuteProps} label={t('rules.editor.offDuration')} />
+                )}
+              </form.AppField>
+            </FieldPair>
+          )}
+        </FieldCard>
+      </>
+    );
+  },
+});
