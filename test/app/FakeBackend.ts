@@ -31,6 +31,7 @@ export class FakeBackend implements Backend {
   private readonly calls: { name: CallableName; input: unknown }[] = [];
   private readonly callHandlers = new Map<CallableName, unknown>([
     ['getServerTime', () => ({ serverTime: new Date().toISOString() })],
+    ['listPendingInvites', () => ({ state: 'emailVerified', invites: [] })],
   ]);
 
   /** Adds the documents, replacing those with the same ID, and notifies the listeners. */
