@@ -1,6 +1,9 @@
+import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { DocumentSpan, HistoryPlan } from '@/domain/history/plan';
 import { getDayDocumentId } from '@/domain/readings/dayDocument';
+import { getMonthStart } from '@/domain/readings/monthDocument';
 import type { DeviceScope } from '@/domain/readings/types';
+import type { TimeRange } from '@/domain/time';
 
 import type { DocumentQuery } from './documentQuery';
 
@@ -53,5 +56,21 @@ export function buildHistoryQueries(scope: DeviceScope, plan: HistoryPlan): Hist
       collectionName: 'hourlyReadings',
       filters: [...scopeFilters, ...buildSpanFilters('monthStart', monthSpan)],
     },
+  };
+}
+
+/** The runs of all the greenhouse's equipment, in the months that overlap `range`. */
+export function buildEquipmentRunsQuery(
+  { orgId, id: greenhouseId }: Pick<Greenhouse, 'orgId' | 'id'>,
+  range: TimeRange,
+): DocumentQuery<'equipmentRuns'> {
+  return {
+    collectionName: 'equipmentRuns',
+    filters: [
+      ['orgId', '==', orgId],
+      ['greenhouseId', '==', greenhouseId],
+      ['monthStart', '>=', getMonthStart(range.startTime)],
+      ['monthStart', '<=', getMonthStart(range.endTime - 1)],
+    ],
   };
 }

@@ -103,3 +103,23 @@ export function listLocalDays(range: TimeRange, timezone: string): LocalDay[] {
   }
   return days;
 }
+
+/** The first and last local date of `selection`. A preset ends today. */
+export function getSelectionDates(
+  selection: RangeSelection,
+  timezone: string,
+  now: EpochMs,
+): DateRange {
+  if (selection.kind === 'custom') {
+    return { startDate: selection.startDate, endDate: selection.endDate };
+  }
+  const { startTime } = resolveRange(selection, timezone, now);
+  return { startDate: getLocalDate(startTime, timezone), endDate: getLocalDate(now, timezone) };
+}
+
+/** `dayCount` local days, of which today is the last. */
+export function getLastDays(dayCount: number, timezone: string, now: EpochMs): DateRange {
+  const endDate = getLocalDate(now, timezone);
+  const firstDay = parseLocalDate(endDate, timezone).minus({ days: dayCount - 1 });
+  return { startDate: firstDay.toFormat(DATE_FORMAT), endDate };
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+import { Skeleton } from '../Skeleton';
+import { SkeletonGroup } from '../SkeletonGroup';
+import { CHART_HEIGHTS } from './chartLayout';
+import { useChartModule } from './useChartModule';
+
+/** Stands in for a chart and its readout. The chart library loads alongside the readings. */
+export function ChartSkeleton(): ReactElement {
+  useChartModule();
+  return (
+    <SkeletonGroup>
+      <Skeleton width={112} height={35} />
+      <Skeleton width={88} height={16} />
+      <Skeleton height={CHART_HEIGHTS[useBreakpoint()]} />
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,1 @@
+export { VictoryArea, VictoryAxis, VictoryLine, VictoryScatter } from 'victory';

@@ -1,0 +1,91 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartReadout } from '@/components/charts/ChartReadout';
+import { formatPointTime } from '@/components/charts/pointTime';
+import { SeriesSwatch } from '@/components/charts/SeriesMarker';
+import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
+import { useChartCursor } from '@/components/charts/useChartCursor';
+import { MetricValue } from '@/components/MetricValue';
+import { Text } from '@/components/Text';
+import { MAX_WIDTH, SPACING } from '@/constants/theme';
+import type { HistoryPlan } from '@/domain/history/plan';
+import type { MetricKey } from '@/domain/metrics';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { formatMetricValueWithUnit } from '@/i18n/numberFormat';
+
+import type { ComparedGreenhouse } from './useComparison';
+
+interface CompareChartProps {
+  comparison: readonly ComparedGreenhouse[];
+  metric: MetricKey;
+  metricName: string;
+  plan: HistoryPlan;
+  timezone: string;
+}
+
+/** The overlaid lines, under a legend that gives each greenhouse's value at the shared cursor. */
+export function CompareChart({
+  comparison,
+  metric,
+  metricName,
+  plan: { range, resolution },
+  timezone,
+}: CompareChartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const now = useNow();
+  const data = useMemo(() => {
+    const seriesList = comparison.map(({ series }) => series);
+    return { metric, range, resolution, timezone, seriesList, limitPeriods: [] };
+  }, [comparison, metric, range, resolution, timezone]);
+  const cursor = useChartCursor(data);
+  if (cursor.point === null) return null;
+
+  const timeText = formatPointTime(cursor.point, { resolution, timezone, now }, formatters);
+  const legend = comparison.map(({ greenhouse: { id, name } }, index) => {
+    const value = cursor.seriesPoints[index]?.value ?? null;
+    const valueText =
+      value === null ? t('common.noValue') : formatMetricValueWithUnit(metric, value);
+    return { id, name, value, phrase: `${name} ${valueText}` };
+  });
+
+  return (
+    <>
+      <View>
+        <ChartReadout cursor={cursor}>
+          <Text variant="caption" color="textSecondary">
+            {timeText}
+          </Text>
+        </ChartReadout>
+        {legend.map(({ id, name, value, phrase }, index) => (
+          <View key={id} accessible role="group" aria-label={phrase} style={styles.legendRow}>
+            <SeriesSwatch seriesIndex={index} showsLine />
+            <Text variant="bodySmall" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <MetricValue metric={metric} value={value} size="small" animated={false} />
+          </View>
+        ))}
+      </View>
+      <TimeSeriesChart
+        data={data}
+        cursor={cursor}
+        label={t('history.chart.label', { metric: metricName })}
+        valueText={[timeText, ...legend.map(({ phrase }) => phrase)].join(', ')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendRow: {
+    maxWidth: MAX_WIDTH.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SeriesSwatch } from '@/components/charts/SeriesMarker';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+import { METRICS, type MetricKey } from '@/domain/metrics';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { formatMetricValue, formatMetricValueWithUnit } from '@/i18n/numberFormat';
+
+import type { ComparedGreenhouse } from './useComparison';
+
+const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
+const COLUMN_WIDTHS = { phone: 56, tablet: 112, desktop: 112 };
+
+interface StatisticsTableProps {
+  comparison: readonly ComparedGreenhouse[];
+  metric: MetricKey;
+}
+
+export function StatisticsTable({ comparison, metric }: StatisticsTableProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [styles.column, { width: COLUMN_WIDTHS[useBreakpoint()] * fontScale }];
+
+  return (
+    <View role="table" aria-label={t('compare.statistics')} style={styles.table}>
+      <View role="row" style={styles.row}>
+        <Text role="columnheader" variant="caption" color="textSecondary" style={styles.heading}>
+          {METRICS[metric].unit || t('compare.greenhouse')}
+        </Text>
+        {STATISTIC_KEYS.map((key) => (
+          <Text
+            key={key}
+            role="columnheader"
+            variant="caption"
+            color="textSecondary"
+            style={columnStyle}
+          >
+            {t(`history.statistics.${key}`)}
+          </Text>
+        ))}
+      </View>
+      {comparison.map(({ greenhouse, statistics }, index) => {
+        // VoiceOver and TalkBack have no table navigation here, so a row names its own columns.
+        const phrases = statistics
+          ? STATISTIC_KEYS.map(
+              (key) =>
+                `${t(`history.statistics.${key}`)} ${formatMetricValueWithUnit(metric, statistics[key])}`,
+            )
+          : [t('compare.noReadings')];
+        return (
+          <View
+            key={greenhouse.id}
+            accessible
+            role="row"
+            aria-label={`${greenhouse.name}: ${phrases.join(', ')}`}
+            style={styles.row}
+          >
+            <View role="rowheader" style={[styles.heading, styles.rowHeading]}>
+              <SeriesSwatch seriesIndex={index} />
+              <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
+                {greenhouse.name}
+              </Text>
+            </View>
+            {statistics ? (
+              STATISTIC_KEYS.map((key) => (
+                <Text
+                  key={key}
+                  role="cell"
+                  variant="bodySmall"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={columnStyle}
+                >
+                  {formatMetricValue(metric, statistics[key])}
+                </Text>
+              ))
+            ) : (
+              <Text role="cell" variant="bodySmall" color="textSecondary">
+                {t('compare.noReadings')}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
+  rowHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flex: 1 },
+  column: { maxWidth: '24%', textAlign: 'right' },
+});

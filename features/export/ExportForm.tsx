@@ -1,0 +1,112 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { RangePicker } from '@/components/charts/RangePicker';
+import { useTimezoneNote } from '@/components/charts/useTimezoneNote';
+import { SelectField } from '@/components/form/SelectField';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Greenhouse } from '@/domain/greenhouses/types';
+import { MAX_EXPORT_DAYS, resolveRange, type RangeSelection } from '@/domain/history/ranges';
+import { SENSOR_METRIC_KEYS, type MetricKey } from '@/domain/metrics';
+import { getOldestRetainedDayStart } from '@/domain/readings/retention';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+
+import { createExportRequest } from './exportRequest';
+import { ExportStatus } from './ExportStatus';
+import { MetricChoices } from './MetricChoices';
+import { useCsvExport } from './useCsvExport';
+
+const MAX_UNSEARCHABLE_COUNT = 8;
+
+interface ExportFormProps {
+  greenhouses: Greenhouse[];
+  /** Selected unless the URL names another of `greenhouses`. */
+  defaultGreenhouse: Greenhouse;
+  /** Called when the progress or the result appears, which can be below a small window. */
+  onStatusLayout: () => void;
+}
+
+export function ExportForm({
+  greenhouses,
+  defaultGreenhouse,
+  onStatusLayout,
+}: ExportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const { greenhouseId } = useLocalSearchParams();
+  const greenhouse = greenhouses.find(({ id }) => id === greenhouseId) ?? defaultGreenhouse;
+  const { timezone } = greenhouse;
+  const timezoneNote = useTimezoneNote(timezone);
+  const [selection, setSelection] = useState<RangeSelection>({ kind: '24h' });
+  const [metrics, setMetrics] = useState<MetricKey[]>([...SENSOR_METRIC_KEYS]);
+  const { state, startExport, cancelExport, deliverFile } = useCsvExport();
+
+  const isRunning = state.status === 'running';
+  const retentionStart = getOldestRetainedDayStart(now);
+  const exceedsRetention = resolveRange(selection, timezone, now).startTime < retentionStart;
+
+  return (
+    <>
+      <Card>
+        <SelectField
+          label={t('export.greenhouse')}
+          options={greenhouses.map(({ id, name }) => ({ value: id, label: name }))}
+          value={greenhouse.id}
+          onChange={(id) => router.setParams({ greenhouseId: id })}
+          searchable={greenhouses.length > MAX_UNSEARCHABLE_COUNT}
+          disabled={isRunning}
+        />
+        <RangePicker
+          value={selection}
+          onChange={setSelection}
+          timezone={timezone}
+          maxDayCount={MAX_EXPORT_DAYS}
+          disabled={isRunning}
+        />
+        <Text variant="caption" color="textSecondary">
+          {timezoneNote}
+        </Text>
+        {exceedsRetention && (
+          <Notice
+            kind="warning"
+            message={t('export.retentionWarning', { date: formatDate(retentionStart, timezone) })}
+          />
+        )}
+      </Card>
+      <Card>
+        <Text role="heading" aria-level={2} variant="subheading">
+          {t('export.metrics')}
+        </Text>
+        <MetricChoices
+          value={metrics}
+          onChange={setMetrics}
+          greenhouseType={greenhouse.type}
+          disabled={isRunning}
+        />
+      </Card>
+      <Button
+        label={t('export.submit')}
+        icon="download-outline"
+        loading={isRunning}
+        disabled={!isOnline || metrics.length === 0}
+        onPress={() =>
+          void startExport(createExportRequest({ greenhouse, selection, metrics }, now))
+        }
+      />
+      {state.status !== 'idle' && (
+        <View role="status" onLayout={onStatusLayout}>
+          <ExportStatus state={state} onCancel={cancelExport} onDeliver={deliverFile} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { PermissionGuard } from '@/components/navigation/PermissionGuard';
+import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { useGreenhouses } from '@/hooks/useGreenhouseData';
+import { usePermission } from '@/hooks/useSession';
+
+import { ExportForm } from './ExportForm';
+
+function NoGreenhouse(): ReactElement {
+  const { t } = useTranslation();
+  const canAddGreenhouse = usePermission('manageGreenhouses');
+  const addAction = {
+    label: t('export.noGreenhouse.addGreenhouse'),
+    onPress: () => router.navigate('/greenhouses/new'),
+  };
+  return (
+    <EmptyState
+      icon="download-outline"
+      title={t('export.noGreenhouse.title')}
+      message={t(`export.noGreenhouse.${canAddGreenhouse ? 'ownerMessage' : 'memberMessage'}`)}
+      action={canAddGreenhouse ? addAction : undefined}
+    />
+  );
+}
+
+function ExportBody(): ReactElement {
+  const state = useGreenhouses();
+  const scrollRef = useRef<ScrollView>(null);
+  return (
+    <ScreenScrollView ref={scrollRef} width="form">
+      {state.status === 'loading' && (
+        <SkeletonGroup>
+          <Skeleton height={172} radius={RADIUS.card} />
+          <Skeleton height={200} radius={RADIUS.card} />
+          <Skeleton height={MIN_TOUCH_SIZE} radius={RADIUS.control} />
+        </SkeletonGroup>
+      )}
+      {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+      {state.status === 'ready' && state.data.length === 0 && <NoGreenhouse />}
+      {state.status === 'ready' && state.data[0] && (
+        <ExportForm
+          greenhouses={state.data}
+          defaultGreenhouse={state.data[0]}
+          onStatusLayout={() => scrollRef.current?.scrollToEnd()}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PermissionGuard permission="exportReadings" title={t('export.title')}>
+      <TopLevelScreen title={t('export.title')} subtitle={t('export.subtitle')}>
+        <ExportBody />
+      </TopLevelScreen>
+    </PermissionGuard>
+  );
+}
