@@ -5,11 +5,6 @@ import { renderComponent } from '@/test/app/renderComponent';
 import { ListRow } from './ListRow';
 import { SwipeableRow } from './SwipeableRow';
 
-// Metro resolves this entry to its source. Jest resolves the compiled file, which has no worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 function renderRow(onRowPress = jest.fn()) {
   const onPress = jest.fn();
   renderComponent(

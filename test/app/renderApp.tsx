@@ -1,9 +1,7 @@
-import path from 'node:path';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import type { Role } from '@/domain/permissions';
 import { getMembershipId } from '@/domain/teams/types';
@@ -21,6 +19,7 @@ import {
 import { buildAccount } from './createFakeAuth';
 import { createFakePushGateway } from './createFakePushGateway';
 import { FakeBackend, type DocumentsByCollection } from './FakeBackend';
+import { listRouteModules, type RouteOverrides } from './listRouteModules';
 import { advanceTime, configurePhone, emitNetworkChange, type PhoneOptions } from './phone';
 
 // Routes load on first render, so with an empty cache the first test also transforms the app.
@@ -37,8 +36,7 @@ interface FakeServices {
 }
 
 interface LaunchOptions extends PhoneOptions {
-  /** Screens to add or replace, by their path under app/ without the extension. */
-  routes?: Record<string, () => ReactElement | null>;
+  routes?: RouteOverrides;
 }
 
 export interface RenderAppOptions extends LaunchOptions {
@@ -59,15 +57,12 @@ async function launchApp(url: string, fakeServices: FakeServices, options: Launc
   configurePhone(options);
   if (options.isConnected === false) backend.setIsReachable(false);
 
-  const view = renderRouter(
-    { appDir: path.resolve(__dirname, '../../app'), overrides: options.routes ?? {} },
-    {
-      initialUrl: url,
-      wrapper: ({ children }: PropsWithChildren) => (
-        <ServicesContext value={services}>{children}</ServicesContext>
-      ),
-    },
-  );
+  const view = renderRouter(listRouteModules(options.routes ?? {}), {
+    initialUrl: url,
+    wrapper: ({ children }: PropsWithChildren) => (
+      <ServicesContext value={services}>{children}</ServicesContext>
+    ),
+  });
   await advanceTime(0);
 
   return {
