@@ -22,5 +22,7 @@ export function getExpoVariables(
     EXPO_PUBLIC_TONKLA_ENVIRONMENT: environment.name,
     EXPO_PUBLIC_EMULATOR_HOST: host,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    // Metro cannot serve a lazily loaded module from outside the project root, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
   };
 }
