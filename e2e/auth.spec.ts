@@ -4,21 +4,12 @@ import { getAuthUrl } from '@/dev/emulators/environments';
 
 import { adminServices } from './support/adminServices';
 import { expect, test } from './support/fixtures';
+import { fillFields, getButton } from './support/locators';
 import { ENVIRONMENT } from './support/settings';
 import { createUniqueEmail } from './support/TestUser';
 
 /** Chromium logs each request that the Auth emulator refuses. */
 const REFUSED_AUTH_REQUEST = /status of 400.*identitytoolkit/;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function fillFields(page: Page, textsByLabel: Record<string, string>) {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
 
 async function submitCredentials(page: Page, email: string, password: string) {
   await fillFields(page, { Email: email, Password: password });
