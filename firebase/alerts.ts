@@ -1,3 +1,5 @@
+import type { AlertScope } from '@/domain/alerts/alertGroups';
+
 import type { DocumentQuery } from './documentQuery';
 import { buildMemberQueries, type MemberScope } from './memberQueries';
 
@@ -10,4 +12,19 @@ export function buildUnresolvedAlertQueries(member: MemberScope): DocumentQuery<
     collectionName: 'alerts',
     filters: [['resolvedAt', '==', null]],
   });
+}
+
+export function buildResolvedAlertQueries(
+  member: MemberScope,
+  { greenhouseId, kind }: AlertScope,
+): DocumentQuery<'alerts'>[] {
+  const query: DocumentQuery<'alerts'> = {
+    collectionName: 'alerts',
+    filters: [['status', '==', 'resolved']],
+  };
+  if (kind !== null) query.filters.push(['kind', '==', kind]);
+  if (greenhouseId === null) return buildMemberQueries(member, query);
+
+  query.filters.push(['orgId', '==', member.orgId], ['greenhouseId', '==', greenhouseId]);
+  return [query];
 }

@@ -16,7 +16,11 @@ export interface AlertText {
 /** An Alert, or the `detail` of its log entry together with the device's name. */
 type AlertSubject = AlertCause & Pick<Alert, 'deviceName'>;
 
-function formatViolatingValue({ metric, value, limit }: ThresholdCause): string {
+export function formatViolatingValue({
+  metric,
+  value,
+  limit,
+}: Pick<ThresholdCause, 'metric' | 'value' | 'limit'>): string {
   const decimals = getViolationDecimals(metric, value, limit);
   return appendUnit(formatNumber(value, decimals), METRICS[metric].unit);
 }

@@ -52,6 +52,25 @@ describe('applyLimitEdit', () => {
   it.each([{ max: 35 }, { max: null }])('leaves alerting off after the edit %j', (edit) => {
     expect(applyLimitEdit(disabledThreshold, edit).enabled).toBe(false);
   });
+
+  it('limits a new minimum for light to the day hours', () => {
+    const threshold = buildThreshold({ metric: 'lightLux', min: null, max: 90_000 });
+
+    expect(applyLimitEdit(threshold, { min: 5000 }).nightLimits).toEqual({
+      min: null,
+      max: 90_000,
+    });
+  });
+
+  it('keeps an all-day minimum for light when its value changes', () => {
+    const threshold = buildThreshold({ metric: 'lightLux', min: 4000, max: null });
+
+    expect(applyLimitEdit(threshold, { min: 5000 }).nightLimits).toBeNull();
+  });
+
+  it('adds no night limits for the minimum of another metric', () => {
+    expect(applyLimitEdit(disabledThreshold, { min: 18 }).nightLimits).toBeNull();
+  });
 });
 
 describe('canOpenAlert', () => {

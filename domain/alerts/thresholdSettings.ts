@@ -1,7 +1,7 @@
 import type { MetricKey } from '../metrics';
 import type { ThresholdInput } from './contract';
 import { areLimitsEqual } from './limits';
-import type { ThresholdSettings } from './types';
+import type { Limits, ThresholdSettings } from './types';
 import { roundLimits } from './validateThreshold';
 
 /** Returns only the settings fields. A metric without a threshold has no limits and no alerts. */
@@ -49,13 +49,30 @@ function countBounds({ min, max, nightLimits }: ThresholdSettings): number {
     .length;
 }
 
-/** Entering a bound turns alerting on. Editing or clearing one leaves the switch as it is. */
+/** True for a minimum that darkness would cross every night. */
+export function hasAllDayLightMinimum({ metric, min, nightLimits }: ThresholdSettings): boolean {
+  return metric === 'lightLux' && min !== null && min > 0 && nightLimits === null;
+}
+
+/** Night limits start as the day limits, so that turning them on removes no alert. */
+export function getInitialNightLimits({ metric, min, max }: ThresholdSettings): Limits {
+  return { min: metric === 'lightLux' ? null : min, max };
+}
+
+/**
+ * Entering a bound turns alerting on, and entering a minimum for light limits it to the day hours.
+ * Editing or clearing a bound changes nothing else.
+ */
 export function applyLimitEdit(
   threshold: ThresholdSettings,
   edit: Partial<Pick<ThresholdSettings, 'min' | 'max' | 'nightLimits'>>,
 ): ThresholdSettings {
   const edited = { ...threshold, ...edit };
-  return countBounds(edited) > countBounds(threshold) ? { ...edited, enabled: true } : edited;
+  if (countBounds(edited) > countBounds(threshold)) edited.enabled = true;
+  if (hasAllDayLightMinimum(edited) && !hasAllDayLightMinimum(threshold)) {
+    edited.nightLimits = getInitialNightLimits(edited);
+  }
+  return edited;
 }
 
 export function canOpenAlert(threshold: ThresholdSettings): boolean {

@@ -1,6 +1,5 @@
 export const alerts = {
   filters: {
-    status: 'Status',
     active: 'Active',
     activeWithCount: 'Active {{count}}',
     resolved: 'Resolved',
@@ -9,6 +8,7 @@ export const alerts = {
     kind: 'Kind',
     allKinds: 'All kinds',
     clear: 'Clear filters',
+    showHidden: 'Show {{count}} hidden by filters',
   },
   kinds: {
     threshold: 'Outside limits',
@@ -35,8 +35,7 @@ export const alerts = {
   openFor: 'Open for {{duration}}',
   since: 'Since {{time}}',
   currentValue: 'now {{value}}',
-  resolvedAt: 'Resolved {{time}}',
-  lasted: 'lasted {{duration}}',
+  resolvedAfter: 'Resolved {{time}} · lasted {{duration}}',
   ongoing: 'still active',
   repeats: '{{count}} times since {{time}}',
   showOlder: 'Show older alerts',

@@ -1,1 +1,70 @@
-export const thresholds = {};
+export const thresholds = {
+  title: 'Thresholds',
+  controlName: '{{metric}}: {{label}}',
+  alerting: 'Alerts',
+  fields: {
+    min: 'Minimum',
+    max: 'Maximum',
+    nightMin: 'Night minimum',
+    nightMax: 'Night maximum',
+    delayMin: 'Alert only after',
+  },
+  errors: {
+    minNotBelowMax: 'Must be below the maximum.',
+    maxNotAboveMin: 'Must be above the minimum.',
+    timesEqual: 'Choose two different times.',
+  },
+  gauge: {
+    neutral: 'Now {{value}} · no limits',
+    green: 'Now {{value}} · in range',
+    amber: { low: 'Now {{value}} · near the minimum', high: 'Now {{value}} · near the maximum' },
+    red: { low: 'Now {{value}} · too low', high: 'Now {{value}} · too high' },
+    atNight: '{{label}} at night',
+    noSensor: 'No sensor for this yet',
+    fault: 'The sensor gives no value',
+  },
+  needsBound: 'Enter a minimum or a maximum to get alerts.',
+  allDayLightMinimum: 'Without night limits, this minimum alerts every night.',
+  options: {
+    title: 'Night limits and delay',
+    nightRange: 'Night {{min}} to {{max}}',
+    nightMin: 'Night at least {{min}}',
+    nightMax: 'Night up to {{max}}',
+    noNightLimits: 'No limits at night',
+    delay: '{{duration}} delay',
+  },
+  night: {
+    toggle: 'Other limits at night',
+    hours: 'Night is {{from}}–{{to}}',
+    hint: 'Empty means no limit at night.',
+  },
+  delay: {
+    unit: 'min',
+    hint: 'How long the value must stay outside. Empty alerts at once.',
+  },
+  dayHours: {
+    change: 'Change hours',
+    title: 'Day and night',
+    message: 'These hours apply to every night limit of this greenhouse, in its time zone.',
+    from: 'Day starts',
+    to: 'Night starts',
+  },
+  presets: {
+    title: 'Start from a crop',
+    setupTitle: 'What do you grow here?',
+    setupMessage: 'Choose a crop to fill in starting limits, or type your own below.',
+    crops: {
+      lettuce: 'Lettuce',
+      tomato: 'Tomato',
+      melon: 'Melon',
+      strawberry: 'Strawberry',
+      orchid: 'Orchid',
+    },
+    applied:
+      'These limits are a starting point, set wide for Thai weather. Check them against your variety and season, then save.',
+    undo: 'Undo',
+  },
+  save: 'Save limits',
+  saved: 'Limits saved',
+  skip: 'Not now',
+};

@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const alerts: Translation<typeof english> = {
   filters: {
-    status: 'สถานะ',
     active: 'ยังผิดปกติ',
     activeWithCount: 'ยังผิดปกติ {{count}}',
     resolved: 'ปกติแล้ว',
@@ -12,6 +11,7 @@ export const alerts: Translation<typeof english> = {
     kind: 'ประเภท',
     allKinds: 'ทุกประเภท',
     clear: 'ล้างตัวกรอง',
+    showHidden: 'ดูอีก {{count}} รายการที่ตัวกรองซ่อนไว้',
   },
   kinds: {
     threshold: 'ค่าอยู่นอกเกณฑ์',
@@ -38,8 +38,7 @@ export const alerts: Translation<typeof english> = {
   openFor: 'ผ่านมา {{duration}}',
   since: 'ตั้งแต่ {{time}} น.',
   currentValue: 'ตอนนี้ {{value}}',
-  resolvedAt: 'ปกติเมื่อ {{time}} น.',
-  lasted: 'เป็นอยู่ {{duration}}',
+  resolvedAfter: 'กลับเป็นปกติ {{time}} น. · เป็นอยู่ {{duration}}',
   ongoing: 'ยังผิดปกติ',
   repeats: 'เกิด {{count}} ครั้ง ตั้งแต่ {{time}} น.',
   showOlder: 'ดูรายการก่อนหน้า',
