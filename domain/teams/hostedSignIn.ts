@@ -33,9 +33,13 @@ export function buildSignInRedirectUrl(state: string, code: string): string {
   return `${SIGN_IN_REDIRECT_URI}?${new URLSearchParams({ state, code }).toString()}`;
 }
 
+export function isSignInRedirectUrl(url: string): boolean {
+  return url.startsWith(`${SIGN_IN_REDIRECT_URI}?`);
+}
+
 /** Returns null unless `redirectUrl` answers the request that had `expectedState`. */
 export function parseSignInCode(redirectUrl: string, expectedState: string): string | null {
-  if (!redirectUrl.startsWith(`${SIGN_IN_REDIRECT_URI}?`)) return null;
+  if (!isSignInRedirectUrl(redirectUrl)) return null;
   const { searchParams } = new URL(redirectUrl);
   return searchParams.get('state') === expectedState ? searchParams.get('code') : null;
 }

@@ -3,13 +3,19 @@ import type { EpochMs } from '../time';
 import { isSameEmail } from './emails';
 import { MAX_GREENHOUSES_PER_MEMBER } from './limits';
 import { includesAccess, normaliseAccess } from './memberships';
-import type { Invite, InviteState } from './types';
+import type { Invite, InviteState, PendingInvites } from './types';
 
 export function getInviteState(
   { status, expiresAt }: Pick<Invite, 'status' | 'expiresAt'>,
   now: EpochMs,
 ): InviteState {
   return status === 'pending' && now >= expiresAt ? 'expired' : status;
+}
+
+export function hasPendingInvites(pendingInvites: PendingInvites): boolean {
+  return pendingInvites.state === 'emailVerified'
+    ? pendingInvites.invites.length > 0
+    : pendingInvites.hasInvites;
 }
 
 export function validateRecipient(

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { Notice } from '@/components/Notice';
 
+import { AttemptNotice } from './AttemptNotice';
 import type { AttemptState } from './useAuthAttempt';
 
 /** The form's submit button, under the reason of the last failure. */
@@ -17,8 +17,7 @@ export function AttemptButton({
   const { t } = useTranslation();
   return (
     <>
-      {state.status === 'failed' && <Notice kind="error" message={t(`errors.${state.reason}`)} />}
-      {state.status === 'timedOut' && <Notice kind="error" message={t('auth.timedOut')} />}
+      <AttemptNotice state={state} />
       <SubmitButton
         label={state.status === 'timedOut' ? t('common.retry') : label}
         loading={state.status === 'pending' || state.status === 'succeeded'}

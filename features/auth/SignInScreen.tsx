@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useAppForm } from '@/components/form/useAppForm';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { SPACING } from '@/constants/theme';
 import { normaliseEmail, validateEmail } from '@/domain/teams/emails';
+import { HostedSignInButton } from '@/features/hostedSignIn/HostedSignInButton';
 import { useServices } from '@/hooks/useServices';
 
 import { AttemptButton } from './AttemptButton';
@@ -73,6 +74,7 @@ export function SignInScreen(): ReactElement {
               label={t('auth.createAccount')}
               onPress={() => router.navigate({ pathname: '/sign-up', params: { returnTo } })}
             />
+            {Platform.OS !== 'web' && <HostedSignInButton />}
           </FormCard>
         </form.AppForm>
       </EntryScreen>

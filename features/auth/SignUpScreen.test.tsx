@@ -60,6 +60,29 @@ it('opens /welcome when the organisation could not be created', async () => {
   expect(app.getPathname()).toBe('/welcome');
 });
 
+describe('when the address has a pending invite', () => {
+  async function signUpWithInvite() {
+    const app = await renderSignUp();
+    app.backend.setCallResult('listPendingInvites', {
+      state: 'emailNotVerified',
+      hasInvites: true,
+    });
+    await submitForm();
+    return app;
+  }
+
+  it('creates no organisation', async () => {
+    const app = await signUpWithInvite();
+    expect(app.backend.listCallInputs('createOrganisation')).toEqual([]);
+  });
+
+  it('opens /welcome with the typed organisation name', async () => {
+    const app = await signUpWithInvite();
+    expect(app.getPathname()).toBe('/welcome');
+    expect(app.getSearchParams()).toEqual({ organisationName: 'Test Farm' });
+  });
+});
+
 it('rejects a password of seven characters beside its field', async () => {
   await renderSignUp();
   await submitForm({ Password: '1234567' });

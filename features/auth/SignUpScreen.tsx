@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -6,6 +7,8 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { validateName } from '@/domain/names';
 import { validateEmail } from '@/domain/teams/emails';
+import { isInvitePath } from '@/features/invites/invitePaths';
+import { useSession } from '@/hooks/useSession';
 
 import { AttemptButton } from './AttemptButton';
 import { BackToSignInButton } from './BackToSignInButton';
@@ -13,11 +16,15 @@ import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import { FormCard } from './FormCard';
 import { validateNewPassword } from './passwords';
 import { SignedOutGuard } from './SignedOutGuard';
+import { useReturnPath } from './useReturnPath';
 import { useSignUp } from './useSignUp';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
-  const { state, signUp } = useSignUp();
+  const session = useSession();
+  const returnPath = useReturnPath();
+  const isFromInviteLink = returnPath !== undefined && isInvitePath(returnPath);
+  const { state, isAwaitingMembership, signUp } = useSignUp(isFromInviteLink);
   const organisationRef = useRef<TextInput>(null);
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
@@ -26,11 +33,17 @@ export function SignUpScreen(): ReactElement {
     onSubmit: ({ value }) => signUp(value),
   });
 
+  if (session.status === 'noOrganisation' && !isAwaitingMembership && returnPath === undefined) {
+    const organisationName = form.getFieldValue('organisationName');
+    return <Redirect href={{ pathname: '/welcome', params: { organisationName } }} />;
+  }
+
+  const message = t(isFromInviteLink ? 'invites.intro.signUpMessage' : 'auth.signUpMessage');
   return (
-    <SignedOutGuard awaitingMembership={state.status !== 'idle' && state.status !== 'failed'}>
+    <SignedOutGuard awaitingMembership={isAwaitingMembership}>
       <EntryScreen title={t('auth.createAccount')}>
         <form.AppForm>
-          <FormCard heading={{ title: t('auth.signUpTitle'), message: t('auth.signUpMessage') }}>
+          <FormCard heading={{ title: t('auth.signUpTitle'), message }}>
             <form.AppField
               name="displayName"
               validators={{ onChange: ({ value }) => validateName(value) }}
@@ -40,23 +53,25 @@ export function SignUpScreen(): ReactElement {
                   label={t('auth.displayName')}
                   autoCapitalize="words"
                   autoComplete="name"
-                  nextInputRef={organisationRef}
+                  nextInputRef={isFromInviteLink ? emailRef : organisationRef}
                 />
               )}
             </form.AppField>
-            <form.AppField
-              name="organisationName"
-              validators={{ onChange: ({ value }) => validateName(value) }}
-            >
-              {(field) => (
-                <field.TextField
-                  ref={organisationRef}
-                  label={t('auth.organisationName')}
-                  autoCapitalize="words"
-                  nextInputRef={emailRef}
-                />
-              )}
-            </form.AppField>
+            {!isFromInviteLink && (
+              <form.AppField
+                name="organisationName"
+                validators={{ onChange: ({ value }) => validateName(value) }}
+              >
+                {(field) => (
+                  <field.TextField
+                    ref={organisationRef}
+                    label={t('auth.organisationName')}
+                    autoCapitalize="words"
+                    nextInputRef={emailRef}
+                  />
+                )}
+              </form.AppField>
+            )}
             <form.AppField
               name="email"
               validators={{ onChange: ({ value }) => validateEmail(value) }}

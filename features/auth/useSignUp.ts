@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { normaliseName } from '@/domain/names';
 import { normaliseEmail } from '@/domain/teams/emails';
+import { hasPendingInvites } from '@/domain/teams/invites';
 import { getFailureReason } from '@/firebase/backendError';
 import { buildOwnMembershipsQuery } from '@/firebase/session';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -21,12 +22,21 @@ function isUnanswered(state: AttemptState): boolean {
   return state.status === 'timedOut' || (state.status === 'failed' && state.reason === 'offline');
 }
 
-export function useSignUp(): { state: AttemptState; signUp: (values: SignUpValues) => void } {
+interface SignUp {
+  state: AttemptState;
+  /** True while an attempt is in progress, and after one that created an organisation. */
+  isAwaitingMembership: boolean;
+  signUp: (values: SignUpValues) => void;
+}
+
+/** Creates no organisation if `isFromInviteLink` is set, or if the address has a pending invite. */
+export function useSignUp(isFromInviteLink: boolean): SignUp {
   const { backend } = useServices();
   const { locale } = usePreferences();
   const { state, startAttempt } = useAuthAttempt();
   // A late first attempt and its retry share this ID, so together they create one organisation.
   const [requestId] = useState(randomUUID);
+  const [isInvited, setIsInvited] = useState(false);
 
   async function createAccountAndOrganisation(values: SignUpValues): Promise<void> {
     const email = normaliseEmail(values.email);
@@ -42,9 +52,20 @@ export function useSignUp(): { state: AttemptState; signUp: (values: SignUpValue
       const memberships = await backend.fetchDocuments(buildOwnMembershipsQuery(userId));
       if (memberships.length > 0) return;
     }
+
+    if (
+      isFromInviteLink ||
+      hasPendingInvites(await backend.callFunction('listPendingInvites', {}))
+    ) {
+      return setIsInvited(true);
+    }
     const name = normaliseName(values.organisationName);
     await backend.callFunction('createOrganisation', { name, displayName, locale, requestId });
   }
 
-  return { state, signUp: (values) => startAttempt(() => createAccountAndOrganisation(values)) };
+  return {
+    state,
+    isAwaitingMembership: state.status !== 'idle' && state.status !== 'failed' && !isInvited,
+    signUp: (values) => startAttempt(() => createAccountAndOrganisation(values)),
+  };
 }

@@ -10,6 +10,7 @@ export const auth = {
   signUpTitle: 'Create your account',
   signUpMessage: 'You become the Owner, and can invite others later.',
   backToSignIn: 'Back to sign in',
+  useAnotherAccount: 'Use another account',
   forgotPassword: 'Forgot password?',
   timedOut: 'This is taking longer than usual. Check your connection.',
   reset: {

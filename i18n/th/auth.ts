@@ -13,6 +13,7 @@ export const auth: Translation<typeof english> = {
   signUpTitle: 'สร้างบัญชีใหม่',
   signUpMessage: 'คุณจะเป็นเจ้าของ และเชิญคนอื่นเข้าร่วมได้ภายหลัง',
   backToSignIn: 'กลับไปหน้าเข้าสู่ระบบ',
+  useAnotherAccount: 'ใช้บัญชีอื่น',
   forgotPassword: 'ลืมรหัสผ่าน?',
   timedOut: 'ใช้เวลานานกว่าปกติ โปรดตรวจสอบการเชื่อมต่อ',
   reset: {

@@ -9,6 +9,7 @@ import { errors } from './errors';
 import { csvExport } from './export';
 import { greenhouses } from './greenhouses';
 import { history } from './history';
+import { hostedSignIn } from './hostedSignIn';
 import { invites } from './invites';
 import { members } from './members';
 import { metrics } from './metrics';
@@ -31,6 +32,7 @@ export const th = {
   export: csvExport,
   greenhouses,
   history,
+  hostedSignIn,
   invites,
   members,
   metrics,

@@ -1,0 +1,1 @@
+export { InvitePeopleScreen as default } from '@/features/members/invitePeople/InvitePeopleScreen';

@@ -1,0 +1,1 @@
+export { HostedSignInScreen as default } from '@/features/hostedSignIn/HostedSignInScreen';

@@ -1,0 +1,1 @@
+export { PendingInvitesScreen as default } from '@/features/invites/PendingInvitesScreen';

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { useAppForm } from '@/components/form/useAppForm';
+import { RowText } from '@/components/RowText';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { AttemptButton } from '@/features/auth/AttemptButton';
+import { FormCard } from '@/features/auth/FormCard';
+import { validateCurrentPassword } from '@/features/auth/passwords';
+import { useAccountName } from '@/features/auth/useAccountName';
+import { useAuthAttempt } from '@/features/auth/useAuthAttempt';
+import type { Account } from '@/firebase/backend';
+import { useServices } from '@/hooks/useServices';
+import { useSignOut } from '@/hooks/useSignOut';
+import { useTheme } from '@/hooks/useTheme';
+
+interface ConfirmSignInFormProps {
+  account: Account;
+  codeChallenge: string;
+  onCodeCreated: (code: string) => Promise<void>;
+}
+
+export function ConfirmSignInForm({
+  account,
+  codeChallenge,
+  onCodeCreated,
+}: ConfirmSignInFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { backend } = useServices();
+  const { signOut } = useSignOut();
+  const name = useAccountName(account);
+  const { state, startAttempt } = useAuthAttempt();
+  const [isPasswordRequired, setIsPasswordRequired] = useState(false);
+  if (state.status === 'failed' && state.reason === 'recentSignInRequired' && !isPasswordRequired) {
+    setIsPasswordRequired(true);
+  }
+
+  async function createCode(password: string): Promise<void> {
+    if (isPasswordRequired) await backend.auth.reauthenticate(password);
+    const { code } = await backend.callFunction('createSignInCode', { codeChallenge });
+    await onCodeCreated(code);
+  }
+
+  const form = useAppForm({
+    defaultValues: { password: '' },
+    onSubmit: ({ value }) => startAttempt(() => createCode(value.password)),
+  });
+
+  return (
+    <form.AppForm>
+      <FormCard heading={{ title: t('hostedSignIn.title'), message: t('hostedSignIn.warning') }}>
+        <View style={[styles.account, { backgroundColor: colors.primaryContainer }]}>
+          <Avatar name={name} />
+          <RowText title={name} titleWeight="semibold" subtitle={account.email} />
+        </View>
+        {isPasswordRequired && (
+          <form.AppField
+            name="password"
+            validators={{ onChange: ({ value }) => validateCurrentPassword(value) }}
+          >
+            {(field) => <field.PasswordField label={t('auth.password')} autoFocus submitOnReturn />}
+          </form.AppField>
+        )}
+        <AttemptButton label={t('hostedSignIn.confirm')} state={state} />
+        <Button variant="outline" label={t('auth.useAnotherAccount')} onPress={signOut} />
+      </FormCard>
+    </form.AppForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  account: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.row,
+  },
+});

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { EntryScreen } from '@/components/navigation/EntryScreen';
+import { useSession, useSwitchOrganisation } from '@/hooks/useSession';
+
+import { AccountCard } from './AccountCard';
+import { InviteIntro } from './InviteIntro';
+import { InviteSkeleton } from './InviteSkeleton';
+import { JoinContext } from './useJoinContext';
+
+interface JoinScreenProps {
+  title: string;
+  /** Mounted only while a user is signed in. */
+  children: ReactNode;
+}
+
+/** The scaffold of the screens on which a user joins or creates an organisation. */
+export function JoinScreen({ title, children }: JoinScreenProps): ReactElement {
+  const session = useSession();
+  const switchOrganisation = useSwitchOrganisation();
+  const [targetOrgId, setTargetOrgId] = useState<string | null>(null);
+  const { account } = session;
+
+  // The Dashboard's route shows a session error, with Retry.
+  const isTargetSettled =
+    (session.status === 'member' && session.membership.orgId === targetOrgId) ||
+    (session.status === 'error' && targetOrgId !== null);
+  useEffect(() => {
+    if (isTargetSettled) router.dismissTo('/');
+  }, [isTargetSettled]);
+
+  function openOrganisation(orgId: string): void {
+    switchOrganisation(orgId);
+    setTargetOrgId(orgId);
+  }
+
+  function renderContent(): ReactElement {
+    if (session.status === 'signedOut') return <InviteIntro />;
+    if (account === null || targetOrgId !== null) return <InviteSkeleton />;
+    return (
+      <JoinContext key={account.userId} value={{ account, openOrganisation }}>
+        {children}
+        <AccountCard />
+      </JoinContext>
+    );
+  }
+
+  return <EntryScreen title={title}>{renderContent()}</EntryScreen>;
+}

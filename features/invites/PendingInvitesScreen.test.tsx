@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/test/app/interactions';
+import { renderShell } from '@/test/app/renderShell';
+import { buildInviteSummary } from '@/test/builders/teams';
+
+it('names the address that has no invite', async () => {
+  await renderShell('/invite');
+  expect(screen.getByText(/no open invite for owner@example\.com/)).toBeOnTheScreen();
+});
+
+it('offers each invite that Check again finds', async () => {
+  const app = await renderShell('/invite');
+  const invites = [buildInviteSummary(), buildInviteSummary({ inviteId: 'second-invite' })];
+  app.backend.setCallResult('listPendingInvites', { state: 'emailVerified', invites });
+  await pressButton('Check again');
+  expect(screen.getAllByRole('button', { name: 'Accept invite' })).toHaveLength(2);
+});

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { CallableInput, CallableOutput } from '@/domain/callables';
+import { BackendError, getFailureReason } from '@/firebase/backendError';
+import { LOADING_STATE, type QueryState } from '@/hooks/queries/queryState';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
+import { subscribeToAppResume } from '@/platform/appResume';
+
+interface InviteQuery<Data> {
+  state: QueryState<Data>;
+  /** Keeps the loaded data while it runs, and if it fails. */
+  refreshData: () => Promise<void>;
+  /** Starts again from the loading state. */
+  reloadData: () => void;
+}
+
+/**
+ * A recipient cannot listen to `invites`, so this calls the server on mount, on reconnection and on
+ * each return to the app. `input` must not change while the component is mounted.
+ */
+export function useInviteQuery<Name extends 'getInvite' | 'listPendingInvites'>(
+  name: Name,
+  input: CallableInput<Name>,
+): InviteQuery<CallableOutput<Name>> {
+  const { backend } = useServices();
+  const isOnline = useIsOnline();
+  const [state, setState] = useState<QueryState<CallableOutput<Name>>>(LOADING_STATE);
+  const latestRequestId = useRef(0);
+
+  function refreshData(): Promise<void> {
+    const requestId = ++latestRequestId.current;
+    const response = isOnline
+      ? backend.callFunction(name, input)
+      : Promise.reject(new BackendError('offline'));
+    return response.then(
+      (data) => {
+        if (requestId === latestRequestId.current) setState({ status: 'ready', data });
+      },
+      (error: unknown) => {
+        if (requestId !== latestRequestId.current) return;
+        const errorState = { status: 'error', reason: getFailureReason(error) } as const;
+        setState((current) => (current.status === 'ready' ? current : errorState));
+      },
+    );
+  }
+
+  function reloadData(): void {
+    setState(LOADING_STATE);
+    void refreshData();
+  }
+
+  const refreshInBackground = useEffectEvent(() => void refreshData());
+  useEffect(() => {
+    refreshInBackground();
+    return subscribeToAppResume(() => refreshInBackground());
+  }, [isOnline]);
+
+  return { state, refreshData, reloadData };
+}

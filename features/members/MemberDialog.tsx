@@ -1,0 +1,159 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Dialog } from '@/components/Dialog';
+import { Divider } from '@/components/Divider';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { getInviteState } from '@/domain/teams/invites';
+import { isLastOwner } from '@/domain/teams/memberships';
+import type { Membership } from '@/domain/teams/types';
+import { useCallable, type CallResult } from '@/hooks/useCallable';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { useMemberSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+
+import { createAccessDraft, parseAccessDraft, type AccessDraft } from './accessDraft';
+import { GreenhouseAccessField, RoleField } from './AccessFields';
+import { formatAccessError } from './accessText';
+import type { Team } from './useTeam';
+
+export type MemberDialogStep = 'edit' | 'remove';
+
+interface MemberDialogProps {
+  member: Membership;
+  team: Team;
+  initialStep: MemberDialogStep;
+  onDismiss: () => void;
+}
+
+/** The server revokes the pending invites of an Owner who is demoted or removed. */
+function RevokedInvitesNotice({
+  member,
+  team,
+}: Pick<MemberDialogProps, 'member' | 'team'>): ReactElement | null {
+  const { t } = useTranslation();
+  const now = useNow();
+  const count = team.invites.filter(
+    (invite) => invite.invitedBy === member.userId && getInviteState(invite, now) === 'pending',
+  ).length;
+  if (count === 0) return null;
+  const message = t('members.edit.revokedInvites', { count, name: member.displayName });
+  return <Notice kind="warning" message={message} />;
+}
+
+/** Both steps render a ConfirmDialog at the root, so that iOS presents a single modal. */
+export function MemberDialog({
+  member,
+  team,
+  initialStep,
+  onDismiss,
+}: MemberDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const { membership, organisation } = useMemberSession();
+  const updateMember = useCallable('updateMember', { showsErrorToast: false });
+  const removeMember = useCallable('removeMember', { showsErrorToast: false });
+  const [step, setStep] = useState(initialStep);
+  const [draft, setDraft] = useState(() => createAccessDraft(member));
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { orgId, userId, displayName: name } = member;
+  const isCurrentUser = member.id === membership.id;
+
+  function changeStep(nextStep: MemberDialogStep): void {
+    setErrorMessage(undefined);
+    setStep(nextStep);
+  }
+
+  function changeDraft(nextDraft: AccessDraft): void {
+    setErrorMessage(undefined);
+    setDraft(nextDraft);
+  }
+
+  function handleResult(result: CallResult<null>, successMessage: string): void {
+    if (result.status === 'failure') setErrorMessage(t(`errors.${result.reason}`));
+    if (result.status !== 'success') return;
+    onDismiss();
+    showToast({ message: successMessage });
+  }
+
+  async function saveAccess(): Promise<void> {
+    const parsed = parseAccessDraft(draft, team.greenhouses);
+    if (parsed.status === 'invalid') return setErrorMessage(formatAccessError(t, parsed.error));
+    const result = await updateMember.call({ orgId, userId, ...parsed.access });
+    handleResult(result, t('members.edit.saved', { name }));
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    handleResult(await removeMember.call({ orgId, userId }), t('members.removal.done', { name }));
+  }
+
+  if (isLastOwner(member, team.members)) {
+    return (
+      <Dialog
+        visible
+        title={t('members.edit.lastOwnerTitle')}
+        onDismiss={onDismiss}
+        dismissOnBackdropPress
+        actions={[{ label: t('common.close'), onPress: onDismiss }]}
+      >
+        <Text color="textSecondary">{t('members.edit.lastOwnerMessage')}</Text>
+      </Dialog>
+    );
+  }
+
+  const commonProps = {
+    visible: true,
+    confirmDisabled: !isOnline,
+    error: isOnline ? errorMessage : t('errors.offline'),
+  };
+
+  if (step === 'remove') {
+    return (
+      <ConfirmDialog
+        {...commonProps}
+        destructive
+        title={t('members.removal.title', { name })}
+        message={t(isCurrentUser ? 'members.removal.ownMessage' : 'members.removal.message', {
+          organisation: organisation.name,
+        })}
+        confirmLabel={t('common.remove')}
+        onConfirm={confirmRemoval}
+        onDismiss={initialStep === 'remove' ? onDismiss : () => changeStep('edit')}
+      >
+        <RevokedInvitesNotice member={member} team={team} />
+      </ConfirmDialog>
+    );
+  }
+
+  const isDemotion = member.role === 'owner' && draft.role !== 'owner';
+  return (
+    <ConfirmDialog
+      {...commonProps}
+      title={name}
+      message={member.email}
+      confirmLabel={t('common.save')}
+      onConfirm={saveAccess}
+      onDismiss={onDismiss}
+    >
+      <RoleField value={draft} onChange={changeDraft} />
+      {isDemotion && isCurrentUser && (
+        <Notice kind="warning" message={t('members.edit.ownDemotion')} />
+      )}
+      {isDemotion && <RevokedInvitesNotice member={member} team={team} />}
+      <GreenhouseAccessField value={draft} onChange={changeDraft} greenhouses={team.greenhouses} />
+      <Divider />
+      <Button
+        variant="destructiveOutline"
+        icon="person-remove-outline"
+        label={t('members.removal.open')}
+        disabled={!isOnline || updateMember.isPending}
+        onPress={() => changeStep('remove')}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/Button';
+import { PermissionGuard } from '@/components/navigation/PermissionGuard';
+import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { SkeletonList } from '@/components/SkeletonList';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMemberSession } from '@/hooks/useSession';
+
+import { TeamList } from './TeamList';
+import { useTeam } from './useTeam';
+
+function UsersContent(): ReactElement {
+  const { t } = useTranslation();
+  const { organisation } = useMemberSession();
+  const isOnline = useIsOnline();
+  const state = useTeam();
+  const subtitle =
+    state.status === 'ready'
+      ? `${organisation.name} · ${t('members.memberCount', { count: state.data.members.length })}`
+      : organisation.name;
+  const inviteAction: ButtonProps = {
+    label: t('members.invitePeople'),
+    icon: 'person-add',
+    disabled: !isOnline,
+    onPress: () => router.navigate('/users/invite'),
+  };
+
+  return (
+    <TopLevelScreen
+      title={t('navigation.users')}
+      subtitle={subtitle}
+      action={<Button {...inviteAction} compact label={t('members.invite')} />}
+    >
+      {state.status === 'ready' ? (
+        <TeamList team={state.data} inviteAction={inviteAction} />
+      ) : (
+        <ScreenScrollView width="list">
+          {state.status === 'loading' ? (
+            <SkeletonList />
+          ) : (
+            <QueryErrorState reason={state.reason} />
+          )}
+        </ScreenScrollView>
+      )}
+    </TopLevelScreen>
+  );
+}
+
+export function UsersScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PermissionGuard permission="manageMembers" title={t('navigation.users')}>
+      <UsersContent />
+    </PermissionGuard>
+  );
+}

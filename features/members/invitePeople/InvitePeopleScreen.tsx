@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { PermissionGuard } from '@/components/navigation/PermissionGuard';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { SkeletonList } from '@/components/SkeletonList';
+import type { MemberAccess } from '@/domain/permissions';
+import type { EmailList } from '@/domain/teams/emailList';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useGreenhouses } from '@/hooks/useGreenhouseData';
+import { useMemberSession } from '@/hooks/useSession';
+
+import { InviteForm } from './InviteForm';
+import { InviteProgress } from './InviteProgress';
+import { InviteResultList } from './InviteResultList';
+import { useInviteBatch } from './useInviteBatch';
+
+const DEFAULT_ACCESS: MemberAccess = { role: 'viewer', greenhouseIds: [] };
+
+function InvitePeopleContent(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { organisation } = useMemberSession();
+  const greenhouses = useGreenhouses();
+  const { state, createInvites, resetBatch } = useInviteBatch();
+  const [initialAccess, setInitialAccess] = useState(DEFAULT_ACCESS);
+  const [initialEmailText, setInitialEmailText] = useState('');
+
+  function submitInvites(emailList: EmailList, access: MemberAccess): void {
+    setInitialAccess(access);
+    void createInvites(emailList, access);
+  }
+
+  function editEntries(entries: string[]): void {
+    setInitialEmailText(entries.join('\n'));
+    resetBatch();
+  }
+
+  function renderForm(): ReactElement {
+    if (greenhouses.status === 'loading') return <SkeletonList />;
+    if (greenhouses.status === 'error') return <QueryErrorState reason={greenhouses.reason} />;
+    return (
+      <InviteForm
+        initialEmailText={initialEmailText}
+        initialAccess={initialAccess}
+        greenhouses={greenhouses.data}
+        onSubmit={submitInvites}
+      />
+    );
+  }
+
+  return (
+    <PushedScreen
+      title={t('members.invitePeople')}
+      subtitle={organisation.name}
+      action={
+        state.status === 'done' ? (
+          <Button variant="text" compact label={t('common.done')} onPress={goBack} />
+        ) : null
+      }
+    >
+      {state.status === 'done' ? (
+        <InviteResultList results={state.results} onEditEntries={editEntries} />
+      ) : (
+        <ScreenScrollView width="form">
+          {state.status === 'sending' ? <InviteProgress {...state} /> : renderForm()}
+        </ScreenScrollView>
+      )}
+    </PushedScreen>
+  );
+}
+
+export function InvitePeopleScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PermissionGuard permission="manageMembers" title={t('members.invitePeople')}>
+      <InvitePeopleContent />
+    </PermissionGuard>
+  );
+}
