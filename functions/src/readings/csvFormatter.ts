@@ -43,7 +43,7 @@ export function createCsvFormatter(
   function formatRow({ deviceId, ts, valueCells }: ExportRow): string {
     const nameCells = nameCellsByDevice.get(deviceId);
     if (nameCells === undefined) throw new Error(`devices/${deviceId} does not exist`);
-    return `${nameCells},${formatTimestamp(ts)},${valueCells}${LINE_END}`;
+    return [nameCells, formatTimestamp(ts), valueCells + LINE_END].join(',');
   }
 
   return {
