@@ -10,7 +10,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'outline' | 'text' | 'destructive' | 'destructiveOutline';
+type ButtonVariant =
+  'primary' | 'outline' | 'text' | 'destructive' | 'destructiveOutline' | 'destructiveText';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -21,6 +22,7 @@ const VARIANT_COLORS: Record<
   text: { content: 'primary' },
   destructive: { content: 'onPrimary', fill: 'error' },
   destructiveOutline: { content: 'error', fill: 'surface', border: 'error' },
+  destructiveText: { content: 'error' },
 };
 
 export interface ButtonProps {

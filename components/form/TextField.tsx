@@ -84,5 +84,12 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: MIN_TOUCH_SIZE * 2, textAlignVertical: 'top' },
+  // Text scrolls through padding, where it would run into the label, but not through a margin.
+  multiline: {
+    minHeight: MIN_TOUCH_SIZE * 1.5,
+    marginVertical: SPACING.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+    textAlignVertical: 'top',
+  },
 });
