@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { TONES, type Tone } from '@/constants/theme';
 import type { RuleStatus } from '@/domain/control/ruleStatus';
+import { getLocalDate } from '@/domain/history/ranges';
 import type { EpochMs } from '@/domain/time';
 import { StatusLine } from '@/features/equipment/StatusLine';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -51,7 +52,7 @@ export function RuleStatusLine({
   style,
 }: RuleStatusLineProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRecentTime, formatTime, formatDayHeading } = useFormatters();
+  const { formatRecentTime, formatTime, formatWeekday } = useFormatters();
 
   function describeStatus(): string {
     switch (status.kind) {
@@ -64,11 +65,14 @@ export function RuleStatusLine({
         return t('rules.status.monitoring', {
           value: formatMetricValueWithUnit(status.metric, status.value),
         });
-      case 'nextSwitch':
-        return t(`rules.status.nextSwitch.${status.action}`, {
+      case 'nextSwitch': {
+        const isToday = getLocalDate(status.time, timezone) === getLocalDate(now, timezone);
+        return t(`rules.status.nextSwitch.${isToday ? 'today' : 'later'}`, {
+          action: t(`rules.actions.${status.action}`),
           time: formatTime(status.time, timezone),
-          day: formatDayHeading(status.time, timezone, now),
+          weekday: formatWeekday(status.time, timezone),
         });
+      }
       default:
         return t(`rules.status.${status.kind}`);
     }

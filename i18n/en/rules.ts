@@ -105,7 +105,10 @@ export const rules = {
     cooldown: 'Waiting until {{time}}',
     monitoring: 'Watching · now {{value}}',
     alwaysOn: 'Always on',
-    nextSwitch: { on: 'Turns on at {{time}} · {{day}}', off: 'On now, until {{time}} · {{day}}' },
+    nextSwitch: {
+      today: 'Turns {{action}} at {{time}}',
+      later: 'Turns {{action}} {{weekday}} at {{time}}',
+    },
   },
   editor: {
     when: 'When',
@@ -128,7 +131,7 @@ export const rules = {
     hasActiveHours: 'Only during set hours',
     from: 'From',
     to: 'To',
-    hoursHint: 'In the greenhouse’s time zone. The same time twice means all day.',
+    hoursHint: '{{city}} time. Equal times mean all day.',
     weekdays: 'Days',
     hasCycle: 'Run in cycles',
     cycleExample: 'Such as 15 min on, 45 min off',

@@ -108,7 +108,10 @@ export const rules: Translation<typeof english> = {
     cooldown: 'เว้นช่วงถึง {{time}}',
     monitoring: 'กำลังเฝ้าดู · ตอนนี้ {{value}}',
     alwaysOn: 'เปิดตลอดเวลา',
-    nextSwitch: { on: 'จะเปิด{{day}} เวลา {{time}}', off: 'เปิดตอนนี้ ถึง{{day}} เวลา {{time}}' },
+    nextSwitch: {
+      today: 'จะ{{action}}เวลา {{time}}',
+      later: 'จะ{{action}}วัน {{weekday}} เวลา {{time}}',
+    },
   },
   editor: {
     when: 'เมื่อไร',
@@ -131,7 +134,7 @@ export const rules: Translation<typeof english> = {
     hasActiveHours: 'ทำงานเฉพาะช่วงเวลา',
     from: 'ตั้งแต่',
     to: 'ถึง',
-    hoursHint: 'ใช้เขตเวลาของโรงเรือน หากตั้งเวลาเท่ากันจะทำงานตลอดวัน',
+    hoursHint: 'ตามเวลา {{city}} หากตั้งเวลาเท่ากันจะทำงานตลอดวัน',
     weekdays: 'วัน',
     hasCycle: 'เปิดสลับพักเป็นรอบ',
     cycleExample: 'เช่น เปิด 15 นาที พัก 45 นาที',

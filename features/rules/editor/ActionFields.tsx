@@ -10,6 +10,7 @@ import { findEquipment, type GreenhouseControls } from '@/features/equipment/gre
 import { EquipmentSelectField } from './EquipmentSelectField';
 import { FieldPair } from './FieldPair';
 import { COOLDOWN_INPUT_RULES, DEFAULT_SENSOR_RULE_VALUES } from './sensorRuleValues';
+import { useHoursHint } from './useHoursHint';
 
 const ACTIONS = ['on', 'off'] as const;
 
@@ -18,6 +19,7 @@ export const ActionFields = withForm({
   props: {} as { controls: GreenhouseControls },
   render: function Render({ form, controls }) {
     const { t } = useTranslation();
+    const hoursHint = useHoursHint(controls.greenhouse.timezone);
     const values = useSelector(form.store, (state) => state.values);
     const startsPump =
       values.action === 'on' && findEquipment(controls, values.equipmentId)?.kind === 'pump';
@@ -73,7 +75,7 @@ export const ActionFields = withForm({
           {(field) => <field.ToggleRow label={t('rules.editor.hasActiveHours')} />}
         </form.AppField>
         {values.hasActiveHours && (
-          <FieldPair hint={t('rules.editor.hoursHint')}>
+          <FieldPair hint={hoursHint}>
             <form.AppField name="activeFrom">
               {(field) => <field.TimeField label={t('rules.editor.from')} />}
             </form.AppField>

@@ -57,7 +57,7 @@ export function ScheduleEditor({ controls, schedule }: ScheduleEditorProps): Rea
         <SentenceCard settings={draft} controls={controls}>
           <SchedulePreview schedule={validDraft} timezone={greenhouse.timezone} />
         </SentenceCard>
-        <ScheduleFields form={form} equipmentList={equipmentList} />
+        <ScheduleFields form={form} controls={controls} />
         {validDraft !== null && (
           <ConflictNotices controls={controls} ruleId={schedule?.id} settings={validDraft} />
         )}

@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { withForm } from '@/components/form/useAppForm';
-import type { Equipment } from '@/domain/control/types';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 import { FieldCard } from '@/features/equipment/FieldCard';
+import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { EquipmentSelectField } from './EquipmentSelectField';
 import { FieldPair } from './FieldPair';
 import { DEFAULT_SCHEDULE_VALUES } from './scheduleValues';
+import { useHoursHint } from './useHoursHint';
 import { WeekdayPicker } from './WeekdayPicker';
 
 export const ScheduleFields = withForm({
   defaultValues: DEFAULT_SCHEDULE_VALUES,
-  props: {} as { equipmentList: Equipment[] },
-  render: function Render({ form, equipmentList }) {
+  props: {} as { controls: GreenhouseControls },
+  render: function Render({ form, controls: { equipmentList, greenhouse } }) {
     const { t } = useTranslation();
+    const hoursHint = useHoursHint(greenhouse.timezone);
     const hasCycle = useSelector(form.store, ({ values }) => values.hasCycle);
     const minuteProps = { unit: t('equipment.timedRun.minuteUnit'), rules: DURATION_INPUT_RULES };
 
@@ -29,7 +31,7 @@ export const ScheduleFields = withForm({
           </form.AppField>
         </Card>
         <FieldCard title={t('rules.editor.when')}>
-          <FieldPair hint={t('rules.editor.hoursHint')}>
+          <FieldPair hint={hoursHint}>
             <form.AppField name="activeFrom">
               {(field) => <field.TimeField label={t('rules.editor.from')} />}
             </form.AppField>
