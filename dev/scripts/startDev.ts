@@ -1,8 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { context as createBuildContext } from 'esbuild';
-
 import { DEV_ENVIRONMENT, listPorts, LOOPBACK_ADDRESS } from '../emulators/environments';
 import { wrapWithEmulators } from './emulatorCommand';
 import { getExpoVariables } from './expoCli';
@@ -11,6 +9,7 @@ import { createLanEnvironment, selectLanAddress } from './lanAccess';
 import { assertEmulatorToolsInstalled, assertPortsFree } from './prerequisites';
 import { runCommands, type Command } from './runCommands';
 import { runScript } from './runScript';
+import { watchBundle } from './watchBundle';
 
 function buildCommands(isLanEnabled: boolean): Command[] {
   const host = isLanEnabled ? selectLanAddress(networkInterfaces()) : LOOPBACK_ADDRESS;
@@ -34,10 +33,7 @@ runScript(async () => {
   assertEmulatorToolsInstalled();
   await assertPortsFree(listPorts(DEV_ENVIRONMENT));
   const commands = buildCommands(values.lan);
-
-  const functionsBuild = await createBuildContext(getFunctionsBuildOptions(DEV_ENVIRONMENT));
-  await functionsBuild.rebuild();
-  await functionsBuild.watch();
+  await watchBundle(getFunctionsBuildOptions(DEV_ENVIRONMENT));
 
   console.log('Starting the emulators and Expo. The first start takes a minute or two.');
   const outcome = await runCommands(commands);
