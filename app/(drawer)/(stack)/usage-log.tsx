@@ -1,0 +1,1 @@
+export { UsageLogScreen as default } from '@/features/usageLog/UsageLogScreen';
