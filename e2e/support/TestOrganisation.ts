@@ -24,10 +24,15 @@ export class TestOrganisation {
     readonly owner: TestUser,
   ) {}
 
+  async addInvite(email: string, role: Role, greenhouseIds: string[] = []) {
+    const invite = { orgId: this.orgId, email, role, greenhouseIds };
+    const { inviteId } = await this.owner.callFunction('createInvite', invite);
+    return inviteId;
+  }
+
   async addMember(role: Role, greenhouseIds: string[] = []) {
     const user = await createTestUser({ displayName: DISPLAY_NAMES[role] });
-    const invite = { orgId: this.orgId, email: user.email, role, greenhouseIds };
-    const { inviteId } = await this.owner.callFunction('createInvite', invite);
+    const inviteId = await this.addInvite(user.email, role, greenhouseIds);
     await user.callFunction('acceptInvite', { inviteId, displayName: user.displayName });
     await user.registerPushToken();
     return user;

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type User } from 'firebase/auth';
+import {
+  connectAuthEmulator,
+  getAuth,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  type User,
+} from 'firebase/auth';
 
 import { callDevFunction, postCallable } from '@/dev/emulators/callableClient';
-import { EMULATOR_API_KEY, getAuthUrl } from '@/dev/emulators/environments';
+import { EMULATOR_API_KEY, getAuthUrl, LOOPBACK_ADDRESS } from '@/dev/emulators/environments';
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
 
 import { adminServices } from './adminServices';
@@ -39,6 +45,17 @@ export class TestUser {
     return postCallable<CallableOutput<Name>>(ENVIRONMENT, callableName, input, idToken);
   }
 
+  /** Writes through Firestore's REST API, to which the security rules apply. */
+  async writeField(documentPath: string, fieldName: string, stringValue: string) {
+    const { config, projectId } = ENVIRONMENT;
+    const databaseUrl = `http://${LOOPBACK_ADDRESS}:${config.emulators.firestore.port}/v1/projects/${projectId}/databases/(default)`;
+    return fetch(`${databaseUrl}/documents/${documentPath}?updateMask.fieldPaths=${fieldName}`, {
+      method: 'PATCH',
+      headers: { Authorization: `Bearer ${await this.authUser.getIdToken()}` },
+      body: JSON.stringify({ fields: { [fieldName]: { stringValue } } }),
+    });
+  }
+
   /** The token is the user ID, by which `listPushes` finds this user's messages. */
   registerPushToken() {
     return this.callFunction('registerPushToken', { platform: 'android', token: this.userId });
@@ -56,6 +73,12 @@ export class TestUser {
     const name = `firebase:authUser:${EMULATOR_API_KEY}:[DEFAULT]`;
     return { name, value: JSON.stringify(this.authUser) };
   }
+}
+
+/** Signs in with `customToken` and returns the address of that account. */
+export async function getCustomTokenEmail(customToken: string) {
+  const { user } = await signInWithCustomToken(clientAuth, customToken);
+  return user.email;
 }
 
 /** Creates an account that belongs to no organisation. */
