@@ -1,6 +1,9 @@
+import { buildDevice, buildDeviceWithFault } from '@/test/builders/devices';
+
 import {
   applyCalibration,
-  IDENTITY_CALIBRATION,
+  estimateReceivedValue,
+  needsMicrosiemensConversion,
   UNIT_CONVERSIONS,
   validateCalibration,
 } from './calibration';
@@ -32,5 +35,31 @@ describe('applyCalibration', () => {
     const calibration = UNIT_CONVERSIONS[metric];
 
     expect(applyCalibration(receivedValue, calibration)).toBe(expected);
+  });
+});
+
+const microsiemensDevice = buildDeviceWithFault('soilEcMsCm', 'looksLikeMicrosiemens', 1400);
+
+describe('needsMicrosiemensConversion', () => {
+  it('is true when an uncalibrated EC looks like µS/cm', () => {
+    expect(needsMicrosiemensConversion(microsiemensDevice)).toBe(true);
+  });
+
+  it('is false between the calibration and the next reading', () => {
+    const calibrations = { soilEcMsCm: { scale: 0.001, offset: 0 } };
+
+    expect(needsMicrosiemensConversion({ ...microsiemensDevice, calibrations })).toBe(false);
+  });
+});
+
+describe('estimateReceivedValue', () => {
+  it('reverses the calibration of a stored value', () => {
+    const device = buildDevice({ calibrations: { soilPh: { scale: 2, offset: 0.4 } } });
+
+    expect(estimateReceivedValue(device, 'soilPh')).toBe(3);
+  });
+
+  it('returns the number of a rejected value', () => {
+    expect(estimateReceivedValue(microsiemensDevice, 'soilEcMsCm')).toBe(1400);
   });
 });

@@ -1,7 +1,7 @@
 import { buildDevice, buildPendingDevice } from '@/test/builders/devices';
 import { NOW } from '@/test/builders/organisation';
 
-import { getPairingState } from './pairing';
+import { getIssuedCodeState, getPairingState } from './pairing';
 
 describe('getPairingState', () => {
   it('waits until just before 10 minutes', () => {
@@ -29,5 +29,24 @@ describe('getPairingState', () => {
     const device = buildPendingDevice({ pairingExpiresAt: null });
 
     expect(getPairingState(device, NOW).status).toBe('waitingForReading');
+  });
+});
+
+describe('getIssuedCodeState', () => {
+  const issuedAt = NOW + 700_000;
+
+  it.each([
+    ['no document', null, 'waitingForCode'],
+    ['the document of the previous pairing', buildDevice(), 'waitingForCode'],
+    ['the document of the expired code', buildPendingDevice(), 'waitingForCode'],
+    [
+      'a reading from the previous controller',
+      buildDevice({ lastSeenAt: issuedAt + 1, pairingExpiresAt: issuedAt + 600_000 }),
+      'waitingForCode',
+    ],
+    ['a reading sent with the code', buildDevice({ lastSeenAt: issuedAt + 1 }), 'connected'],
+    ['a voided code', buildPendingDevice({ pairingExpiresAt: issuedAt + 1 }), 'timedOut'],
+  ])('handles %s', (_description, device, expected) => {
+    expect(getIssuedCodeState(device, issuedAt, issuedAt + 1000).status).toBe(expected);
   });
 });

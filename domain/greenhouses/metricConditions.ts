@@ -3,13 +3,13 @@ import { getMetricStatus, type MetricStatus } from '../alerts/metricStatus';
 import type { Limits, ThresholdSettings } from '../alerts/types';
 import { getMetricTileState, type TileFault } from '../devices/metricSources';
 import type { Device } from '../devices/types';
-import { isSensorMetric, METRIC_KEYS, type SensorMetricKey } from '../metrics';
+import { isSensorMetric, METRIC_KEYS, type MetricKey } from '../metrics';
 import type { EpochMs } from '../time';
 
 /** The six sensor metrics, in display order. */
 export const TILE_METRICS = METRIC_KEYS.filter(isSensorMetric);
 
-export type MetricCondition = { metric: SensorMetricKey } & (
+export type MetricCondition = { metric: MetricKey } & (
   | { kind: 'noSensor'; deviceId: null; value: null }
   | { kind: 'stale'; deviceId: string; value: number | null; ageMs: number }
   | { kind: 'fault'; deviceId: string; value: null; fault: TileFault }
@@ -23,9 +23,9 @@ export interface MetricConditionInput {
   thresholds: readonly ThresholdSettings[];
 }
 
-function getMetricCondition(
+export function getMetricCondition(
   { greenhouse, devices, thresholds }: MetricConditionInput,
-  metric: SensorMetricKey,
+  metric: MetricKey,
   now: EpochMs,
 ): MetricCondition {
   const tile = getMetricTileState(devices, metric, now);

@@ -58,8 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.sm,
+    marginVertical: -SPACING.xs,
   },
   pill: { flexGrow: 1, minWidth: '28%' },
 });

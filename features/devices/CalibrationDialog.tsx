@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     marginVertical: -SPACING.xs,
   },
-  fields: { flexDirection: 'row', gap: SPACING.xxl },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl, rowGap: SPACING.md },
+  field: { flexGrow: 1, flexBasis: 128 },
 });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Quantity } from '@/components/Quantity';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { applyCalibration } from '@/domain/devices/calibration';
 import type { Calibration } from '@/domain/devices/types';
 import { METRICS, type SensorMetricKey } from '@/domain/metrics';
@@ -50,6 +50,9 @@ export function CalibrationExample({
 
   return (
     <>
+      <Text variant="label" style={styles.title}>
+        {t('devices.calibration.example')}
+      </Text>
       <View style={styles.row}>
         <NumberField
           label={t('devices.calibration.exampleInput')}
@@ -89,14 +92,15 @@ export function CalibrationExample({
 
 // The top margins align the arrow and the result with the field's outline, below its label.
 const styles = StyleSheet.create({
+  title: { marginBottom: -SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
   column: { flex: 1 },
-  arrow: { marginTop: SPACING.xxl },
+  arrow: { marginTop: SPACING.xl },
   result: {
-    minHeight: 50,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: SPACING.sm,
+    marginTop: SPACING.xs,
     borderRadius: RADIUS.control,
   },
 });

@@ -17,15 +17,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CalibrationDialog } from './CalibrationDialog';
+import { formatCalibration } from './calibrationInput';
 import type { DeviceProps } from './LatestValues';
-
-/** `× 0.0244 − 2`. `formatNumber` is not used, because it would round a small scale. */
-function formatCalibration({ scale, offset }: Calibration): string {
-  const terms: string[] = [];
-  if (scale !== 1) terms.push(`× ${String(scale).replace('-', '−')}`);
-  if (offset !== 0) terms.push(`${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`);
-  return terms.join(' ');
-}
 
 interface CalibrationRowProps {
   metric: SensorMetricKey;

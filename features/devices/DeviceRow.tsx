@@ -13,11 +13,13 @@ import { getSignalQuality } from '@/domain/devices/signalQuality';
 import type { Device, DeviceStatus } from '@/domain/devices/types';
 import type { EpochMs } from '@/domain/time';
 import { StatusLine, type StatusLineProps } from '@/features/greenhouses/StatusLine';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/i18n/durationFormat';
 import { appendUnit, formatNumber } from '@/i18n/numberFormat';
 
-const STATUS_TONES: Record<DeviceStatus, Tone> = {
+const STATUS_TONES: Record<DeviceStatus | 'unknown', Tone> = {
+  unknown: 'neutral',
   pending: 'neutral',
   online: 'success',
   offline: 'error',
@@ -32,7 +34,14 @@ function listDetailLines(t: TFunction, device: Device, now: EpochMs): StatusLine
   const lines: StatusLineProps[] = [];
 
   const networkParts = [ssid, rssi === null ? null : describeSignal(t, rssi)].filter(Boolean);
-  if (networkParts.length > 0) lines.push({ icon: 'wifi', text: networkParts.join(' · ') });
+  if (networkParts.length > 0) {
+    const isWeak = rssi !== null && getSignalQuality(rssi) === 'weak';
+    lines.push({
+      icon: 'wifi',
+      tone: isWeak ? 'warning' : 'neutral',
+      text: networkParts.join(' · '),
+    });
+  }
 
   if (lastSeenAt === null) {
     lines.push({ icon: 'hourglass-outline', text: t('devices.noReading') });
@@ -54,7 +63,10 @@ interface DeviceRowProps {
 export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const status = getDeviceStatus(device, now);
+  const isPhoneOnline = useIsOnline();
+  const derivedStatus = getDeviceStatus(device, now);
+  // An offline phone receives no readings, so their absence says nothing about the device.
+  const status = isPhoneOnline || derivedStatus === device.status ? derivedStatus : 'unknown';
   const statusText = t(`devices.status.${status}`);
   const detailLines = listDetailLines(t, device, now);
   return (

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { useAppForm } from '@/components/form/useAppForm';
+import { RenameDialog } from '@/components/RenameDialog';
 import type { Device } from '@/domain/devices/types';
-import { normaliseName, validateName } from '@/domain/names';
 import { useCallable } from '@/hooks/useCallable';
-import { useToast } from '@/hooks/useToast';
 
 interface RenameDeviceDialogProps {
   device: Device;
@@ -15,33 +12,15 @@ interface RenameDeviceDialogProps {
 
 export function RenameDeviceDialog({ device, onDismiss }: RenameDeviceDialogProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
   const renameDevice = useCallable('renameDevice', { showsErrorToast: false });
-  const form = useAppForm({
-    defaultValues: { name: device.name },
-    onSubmit: async ({ value }) => {
-      const result = await renameDevice.call({
-        deviceId: device.id,
-        name: normaliseName(value.name),
-      });
-      if (result.status !== 'success') return;
-      onDismiss();
-      showToast({ kind: 'success', message: t('common.saved') });
-    },
-  });
-
   return (
-    <ConfirmDialog
-      visible
+    <RenameDialog
       title={t('devices.manage.renameTitle')}
-      confirmLabel={t('common.save')}
-      error={renameDevice.errorMessage ?? undefined}
-      onConfirm={() => form.handleSubmit()}
+      label={t('devices.name')}
+      initialName={device.name}
+      error={renameDevice.errorMessage}
+      onSave={(name) => renameDevice.call({ deviceId: device.id, name })}
       onDismiss={onDismiss}
-    >
-      <form.AppField name="name" validators={{ onChange: ({ value }) => validateName(value) }}>
-        {(field) => <field.TextField label={t('devices.name')} autoComplete="off" submitOnReturn />}
-      </form.AppField>
-    </ConfirmDialog>
+    />
   );
 }

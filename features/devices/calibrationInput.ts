@@ -43,3 +43,11 @@ export function validateScaleInput(text: string): FieldError | null {
   const isZero = validateCalibration({ scale, offset: 0 }).scale === 'scaleIsZero';
   return isZero ? { key: 'devices.calibration.scaleIsZero' } : null;
 }
+
+/** `× 0.0244 − 2`. `formatNumber` is not used, because it would round a small scale. */
+export function formatCalibration({ scale, offset }: Calibration): string {
+  const terms: string[] = [];
+  if (scale !== 1) terms.push(`× ${String(scale).replace('-', '−')}`);
+  if (offset !== 0) terms.push(`${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`);
+  return terms.join(' ');
+}

@@ -46,11 +46,11 @@ export function GreenhouseReadings(props: GreenhouseReadingsProps): ReactElement
   if (devices.every((device) => device.latestReading === null)) return <SetupState {...props} />;
   return (
     <>
+      <AlertSetupNotice greenhouse={greenhouse} />
       <MetricTiles {...props} />
       {devices.map((device) => (
         <MicrosiemensNotice key={device.id} device={device} />
       ))}
-      <AlertSetupNotice greenhouse={greenhouse} />
       <ClimateCard greenhouse={greenhouse} />
     </>
   );

@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/form/SelectField';
 import { Notice } from '@/components/Notice';
-import type { Option } from '@/components/options';
-import { getQueryData, LOADING_STATE, type QueryState } from '@/hooks/queries/queryState';
+import { createImportHook } from '@/hooks/createImportHook';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getTimezoneCity } from '@/i18n/timezoneNames';
-import { logError } from '@/platform/logError';
+
+const useTimezoneOptionsModule = createImportHook(() => import('./timezoneOptions'));
 
 interface TimezoneFieldProps {
   value: string;
@@ -19,21 +19,13 @@ export function TimezoneField({ value, onChange }: TimezoneFieldProps): ReactEle
   const { t } = useTranslation();
   const { locale, formatTime } = useFormatters();
   const now = useNow();
-  const [state, setState] = useState<QueryState<Option<string>[]>>(LOADING_STATE);
-
-  useEffect(() => {
-    if (state.status !== 'loading') return;
-    import('./timezoneOptions').then(
-      ({ listTimezoneOptions }) => setState({ status: 'ready', data: listTimezoneOptions(locale) }),
-      (error) => {
-        logError('import timezoneOptions', error);
-        setState({ status: 'error', reason: 'unknown' });
-      },
-    );
-  }, [locale, state.status]);
+  const importState = useTimezoneOptionsModule();
+  const listedOptions = useMemo(
+    () => (importState.status === 'ready' ? importState.module.listTimezoneOptions(locale) : []),
+    [importState, locale],
+  );
 
   // The list omits `UTC` and aliases such as `Asia/Calcutta`, which a phone can report.
-  const listedOptions = getQueryData(state) ?? [];
   const options = listedOptions.some((option) => option.value === value)
     ? listedOptions
     : [{ value, label: getTimezoneCity(value, locale) }, ...listedOptions];
@@ -48,11 +40,11 @@ export function TimezoneField({ value, onChange }: TimezoneFieldProps): ReactEle
         value={value}
         onChange={onChange}
       />
-      {state.status === 'error' && (
+      {importState.status === 'error' && (
         <Notice
           kind="error"
           message={t('greenhouses.form.timezonesFailed')}
-          action={{ label: t('common.retry'), onPress: () => setState(LOADING_STATE) }}
+          action={{ label: t('common.retry'), onPress: importState.retry }}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { getName, registerLocale } from 'i18n-iso-countries';
 import thaiCountryNames from 'i18n-iso-countries/langs/th.json';
-import { FixedOffsetZone } from 'luxon';
+import { DateTime, FixedOffsetZone } from 'luxon';
 
 import type { Option } from '@/components/options';
 import type { Locale } from '@/domain/teams/types';
@@ -41,7 +41,15 @@ function createOption(zone: RawTimeZone, locale: Locale): Option<string> {
   };
 }
 
-/** Import this module dynamically, to keep its data out of the website's first load. */
+/**
+ * Lists the zones nearest to the phone's UTC offset first. Import this module dynamically, to keep
+ * its data out of the website's first load.
+ */
 export function listTimezoneOptions(locale: Locale): Option<string>[] {
-  return rawTimeZones.map((zone) => createOption(zone, locale));
+  const phoneOffsetMin = DateTime.local().offset;
+  const getDistanceMin = (zone: RawTimeZone): number =>
+    Math.abs(zone.rawOffsetInMinutes - phoneOffsetMin);
+  return [...rawTimeZones]
+    .sort((first, second) => getDistanceMin(first) - getDistanceMin(second))
+    .map((zone) => createOption(zone, locale));
 }

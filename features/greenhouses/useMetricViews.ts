@@ -75,7 +75,7 @@ function describeLiveStatus(
   }
 }
 
-function describeStatus(t: TFunction, condition: MetricCondition): StatusView {
+export function describeMetricStatus(t: TFunction, condition: MetricCondition): StatusView {
   const greyStyle = { tone: 'neutral', valueColor: 'textSecondary' } as const;
   switch (condition.kind) {
     case 'live':
@@ -94,7 +94,7 @@ function describeStatus(t: TFunction, condition: MetricCondition): StatusView {
 }
 
 /** A value just past its limit gets more decimals, so that it never reads as equal to the limit. */
-function formatValue(condition: MetricCondition): string {
+export function formatConditionValue(condition: MetricCondition): string {
   if (condition.kind !== 'live' || condition.status.level !== 'red') {
     return formatMetricValue(condition.metric, condition.value);
   }
@@ -112,8 +112,8 @@ export function useMetricViews(
     const { metric, deviceId } = condition;
     const { unit } = METRICS[metric];
     const name = getMetricName(metric, input.greenhouse.type);
-    const valueText = formatValue(condition);
-    const status = describeStatus(t, condition);
+    const valueText = formatConditionValue(condition);
+    const status = describeMetricStatus(t, condition);
     const label = condition.value === null ? name : `${name} ${appendUnit(valueText, unit)}`;
     const accessibleName = `${label}, ${status.text}`;
     return { metric, deviceId, name, valueText, unit, status, accessibleName };

@@ -1,7 +1,7 @@
 import { OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
 import { createPendingDevice } from '@/domain/devices/pendingDevice';
-import type { Device } from '@/domain/devices/types';
-import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
+import type { Device, MetricFault } from '@/domain/devices/types';
+import { SENSOR_METRIC_KEYS, type SensorMetricKey } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';
 
 import { GREENHOUSE_ID, NOW, ORG_ID } from './organisation';
@@ -42,5 +42,17 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     reportedMetrics: [...SENSOR_METRIC_KEYS],
     pairingExpiresAt: null,
     ...overrides,
+  });
+}
+
+/** An online device whose latest reading has null for `metric`. */
+export function buildDeviceWithFault(
+  metric: SensorMetricKey,
+  reason: MetricFault['reason'],
+  receivedValue: number | null = null,
+): Device {
+  return buildDevice({
+    latestReading: buildReading({ [metric]: null }),
+    metricFaults: { [metric]: { reason, receivedValue, consecutiveCount: 1 } },
   });
 }

@@ -17,6 +17,15 @@ describe('renewPairingCode', () => {
     expect(await device.withToken(pairingCode).sendReading()).toMatchObject({ status: 200 });
   });
 
+  it('returns the server time at which it issued the code', async () => {
+    const context = await createTestContext();
+    await addPendingDevice(context);
+
+    const { issuedAt } = await context.callFunction('renewPairingCode', input);
+
+    expect(issuedAt).toBe('2027-01-11T05:00:00.000Z');
+  });
+
   it('revokes the previous code', async () => {
     const context = await createTestContext();
     const device = await addPendingDevice(context);
