@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Leaves Paper's unused components out of a production bundle.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Leaves Paper's unused components out of a production bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, in which `import()` rejects.
+    test: { exclude: /node_modules/, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
