@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,12 +9,28 @@ import { Divider } from '@/components/Divider';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { useAccountName } from '@/features/auth/useAccountName';
+import { DeleteAccountDialog } from '@/features/settings/DeleteAccountDialog';
+import { DeleteRow } from '@/features/settings/DeleteRow';
 import { useSession } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
 import { useJoinContext } from './useJoinContext';
 
-export function AccountCard(): ReactElement {
+function DeleteAccountRow(): ReactElement {
+  const { t } = useTranslation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      <DeleteRow
+        title={t('settings.deleteAccount.action')}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <DeleteAccountDialog visible={isDialogVisible} onDismiss={() => setIsDialogVisible(false)} />
+    </>
+  );
+}
+
+export function AccountCard({ showsDeletion }: { showsDeletion: boolean }): ReactElement {
   const { t } = useTranslation();
   const { account } = useJoinContext();
   const name = useAccountName(account);
@@ -40,6 +56,7 @@ export function AccountCard(): ReactElement {
           />
         </>
       )}
+      {showsDeletion && <DeleteAccountRow />}
     </Card>
   );
 }

@@ -11,12 +11,17 @@ import { JoinContext } from './useJoinContext';
 
 interface JoinScreenProps {
   title: string;
+  showsAccountDeletion?: boolean;
   /** Mounted only while a user is signed in. */
   children: ReactNode;
 }
 
 /** The scaffold of the screens on which a user joins or creates an organisation. */
-export function JoinScreen({ title, children }: JoinScreenProps): ReactElement {
+export function JoinScreen({
+  title,
+  showsAccountDeletion = false,
+  children,
+}: JoinScreenProps): ReactElement {
   const session = useSession();
   const switchOrganisation = useSwitchOrganisation();
   const [targetOrgId, setTargetOrgId] = useState<string | null>(null);
@@ -41,7 +46,7 @@ export function JoinScreen({ title, children }: JoinScreenProps): ReactElement {
     return (
       <JoinContext key={account.userId} value={{ account, openOrganisation }}>
         {children}
-        <AccountCard />
+        <AccountCard showsDeletion={showsAccountDeletion} />
       </JoinContext>
     );
   }

@@ -5,8 +5,13 @@ import { renderShell } from '@/test/app/renderShell';
 import { buildInviteSummary } from '@/test/builders/teams';
 
 it('names the address that has no invite', async () => {
-  await renderShell('/invite');
+  await renderShell('/invite', { documents: { memberships: [] } });
   expect(screen.getByText(/no open invite for owner@example\.com/)).toBeOnTheScreen();
+});
+
+it('tells a member who opens the link again that they have joined', async () => {
+  await renderShell('/invite');
+  expect(screen.getByText(/already a member of Test Farm/)).toBeOnTheScreen();
 });
 
 it('offers each invite that Check again finds', async () => {

@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { hasPendingInvites } from '@/domain/teams/invites';
 
-import { ButtonStack } from './ButtonStack';
 import { InviteOffers } from './InviteOffers';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinScreen } from './JoinScreen';
-import { useExitActions } from './useExitActions';
+import { NoPendingInvites } from './NoPendingInvites';
 import { useInviteQuery } from './useInviteQuery';
-import { useJoinContext } from './useJoinContext';
 
 function PendingInvitesContent(): ReactElement {
   const { t } = useTranslation();
-  const { email } = useJoinContext().account;
-  const { switchAccountAction } = useExitActions();
   const { state, refreshData, reloadData } = useInviteQuery('listPendingInvites', {});
 
   if (state.status === 'loading') return <InviteSkeleton />;
@@ -26,21 +21,7 @@ function PendingInvitesContent(): ReactElement {
   if (hasPendingInvites(state.data)) {
     return <InviteOffers pendingInvites={state.data} onStale={refreshData} />;
   }
-  return (
-    <EmptyState
-      icon="mail-outline"
-      tone="neutral"
-      title={t('invites.none.title')}
-      message={t('invites.none.message', { email })}
-    >
-      <ButtonStack
-        actions={[
-          { label: t('invites.none.checkAgain'), onPress: reloadData },
-          switchAccountAction,
-        ]}
-      />
-    </EmptyState>
-  );
+  return <NoPendingInvites onCheckAgain={reloadData} />;
 }
 
 /** The target of the link that an Owner shares with a whole group. */

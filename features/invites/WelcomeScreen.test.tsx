@@ -64,10 +64,23 @@ it('says when it could not check for invites', async () => {
   expect(screen.getByText('Could not check for invites')).toBeOnTheScreen();
 });
 
+it('tells a removed member why the Dashboard is gone', async () => {
+  await renderApp('/', { documents: { memberships: [] } });
+  expect(screen.getByText(/no longer a member/)).toBeOnTheScreen();
+});
+
 it('signs out', async () => {
   const app = await renderWelcome();
   await pressButton('Sign out');
   expect(app.getPathname()).toBe('/sign-in');
+});
+
+it('offers account deletion to a user with no organisation', async () => {
+  const app = await renderWelcome();
+  await pressButton(/Delete account/);
+  fillFields({ 'Your password': '12345678' });
+  await pressButton('Delete');
+  expect(app.backend.listCallInputs('deleteAccount')).toEqual([{}]);
 });
 
 it('leads a member back to the Dashboard', async () => {

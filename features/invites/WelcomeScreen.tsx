@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { hasPendingInvites } from '@/domain/teams/invites';
-import { useSession } from '@/hooks/useSession';
+import { useSession, useUser } from '@/hooks/useSession';
 
 import { CreateOrganisationForm } from './CreateOrganisationForm';
 import { InviteOffers } from './InviteOffers';
@@ -61,14 +61,21 @@ function WelcomeContent(): ReactElement {
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { status } = useSession();
+  const user = useUser();
   const [hadNoOrganisation, setHadNoOrganisation] = useState(false);
-  if (status === 'noOrganisation' && !hadNoOrganisation) setHadNoOrganisation(true);
+  const [isFormerMember, setIsFormerMember] = useState(false);
+  if (status === 'noOrganisation' && !hadNoOrganisation) {
+    setHadNoOrganisation(true);
+    // The User document is created together with the first membership.
+    setIsFormerMember(user !== null);
+  }
 
   if (status === 'signedOut') return <Redirect href="/sign-in" />;
   // The first membership can also come from another device, or from a request whose reply was lost.
   if (status === 'member' && hadNoOrganisation) return <Redirect href="/" />;
   return (
-    <JoinScreen title={t('invites.welcome.title')}>
+    <JoinScreen title={t('invites.welcome.title')} showsAccountDeletion={hadNoOrganisation}>
+      {isFormerMember && <Notice message={t('invites.welcome.formerMember')} />}
       <WelcomeContent />
     </JoinScreen>
   );

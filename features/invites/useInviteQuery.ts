@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { CallableInput, CallableOutput } from '@/domain/callables';
@@ -16,7 +17,7 @@ interface InviteQuery<Data> {
 }
 
 /**
- * A recipient cannot listen to `invites`, so this calls the server on mount, on reconnection and on
+ * A recipient cannot listen to `invites`, so this calls the server on focus, on reconnection and on
  * each return to the app. `input` must not change while the component is mounted.
  */
 export function useInviteQuery<Name extends 'getInvite' | 'listPendingInvites'>(
@@ -25,6 +26,7 @@ export function useInviteQuery<Name extends 'getInvite' | 'listPendingInvites'>(
 ): InviteQuery<CallableOutput<Name>> {
   const { backend } = useServices();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [state, setState] = useState<QueryState<CallableOutput<Name>>>(LOADING_STATE);
   const latestRequestId = useRef(0);
 
@@ -52,9 +54,10 @@ export function useInviteQuery<Name extends 'getInvite' | 'listPendingInvites'>(
 
   const refreshInBackground = useEffectEvent(() => void refreshData());
   useEffect(() => {
+    if (!isFocused) return;
     refreshInBackground();
     return subscribeToAppResume(() => refreshInBackground());
-  }, [isOnline]);
+  }, [isFocused, isOnline]);
 
   return { state, refreshData, reloadData };
 }

@@ -73,17 +73,6 @@ export const InviteRow = memo(function InviteRow({
         leading={<IconBadge {...STATE_STYLES[state]} />}
         title={invite.email}
         subtitle={<AccessSummary access={invite} greenhouses={greenhouses} />}
-        control={
-          state === 'pending' && (
-            <IconButton
-              icon={sharing.icon}
-              color="primary"
-              label={getActionLabel(sharing.getLabel('link'))}
-              onPress={sharing.shareMessage}
-            />
-          )
-        }
-        style={styles.summary}
       />
       <Divider inset />
       <View style={styles.footer}>
@@ -100,13 +89,22 @@ export const InviteRow = memo(function InviteRow({
         {state === 'pending'
           ? renderAction(t('members.invites.revoke'), () => onRevoke(invite))
           : renderAction(t('common.remove'), () => revokeInvite.call({ inviteId: invite.id }))}
+        {state === 'pending' && (
+          <IconButton
+            icon={sharing.icon}
+            size={20}
+            color="primary"
+            label={getActionLabel(sharing.getLabel('link'))}
+            onPress={sharing.shareMessage}
+            style={styles.shareButton}
+          />
+        )}
       </View>
     </AccentCard>
   );
 });
 
 const styles = StyleSheet.create({
-  summary: { paddingRight: SPACING.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -115,4 +113,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   state: { flexGrow: 1 },
+  shareButton: { marginHorizontal: -SPACING.md },
 });

@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Dialog } from '@/components/Dialog';
-import { Divider } from '@/components/Divider';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { getInviteState } from '@/domain/teams/invites';
+import { SPACING } from '@/constants/theme';
 import { isLastOwner } from '@/domain/teams/memberships';
 import type { Membership } from '@/domain/teams/types';
 import { useCallable, type CallResult } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNow } from '@/hooks/useNow';
 import { useMemberSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 
 import { createAccessDraft, parseAccessDraft, type AccessDraft } from './accessDraft';
 import { GreenhouseAccessField, RoleField } from './AccessFields';
 import { formatAccessError } from './accessText';
+import { LastOwnerDialog } from './LastOwnerDialog';
+import { RevokedInvitesNotice } from './RevokedInvitesNotice';
 import type { Team } from './useTeam';
 
 export type MemberDialogStep = 'edit' | 'remove';
@@ -28,21 +28,6 @@ interface MemberDialogProps {
   team: Team;
   initialStep: MemberDialogStep;
   onDismiss: () => void;
-}
-
-/** The server revokes the pending invites of an Owner who is demoted or removed. */
-function RevokedInvitesNotice({
-  member,
-  team,
-}: Pick<MemberDialogProps, 'member' | 'team'>): ReactElement | null {
-  const { t } = useTranslation();
-  const now = useNow();
-  const count = team.invites.filter(
-    (invite) => invite.invitedBy === member.userId && getInviteState(invite, now) === 'pending',
-  ).length;
-  if (count === 0) return null;
-  const message = t('members.edit.revokedInvites', { count, name: member.displayName });
-  return <Notice kind="warning" message={message} />;
 }
 
 /** Both steps render a ConfirmDialog at the root, so that iOS presents a single modal. */
@@ -92,19 +77,7 @@ export function MemberDialog({
     handleResult(await removeMember.call({ orgId, userId }), t('members.removal.done', { name }));
   }
 
-  if (isLastOwner(member, team.members)) {
-    return (
-      <Dialog
-        visible
-        title={t('members.edit.lastOwnerTitle')}
-        onDismiss={onDismiss}
-        dismissOnBackdropPress
-        actions={[{ label: t('common.close'), onPress: onDismiss }]}
-      >
-        <Text color="textSecondary">{t('members.edit.lastOwnerMessage')}</Text>
-      </Dialog>
-    );
-  }
+  if (isLastOwner(member, team.members)) return <LastOwnerDialog onDismiss={onDismiss} />;
 
   const commonProps = {
     visible: true,
@@ -125,7 +98,7 @@ export function MemberDialog({
         onConfirm={confirmRemoval}
         onDismiss={initialStep === 'remove' ? onDismiss : () => changeStep('edit')}
       >
-        <RevokedInvitesNotice member={member} team={team} />
+        <RevokedInvitesNotice member={member} invites={team.invites} />
       </ConfirmDialog>
     );
   }
@@ -135,25 +108,41 @@ export function MemberDialog({
     <ConfirmDialog
       {...commonProps}
       title={name}
-      message={member.email}
       confirmLabel={t('common.save')}
       onConfirm={saveAccess}
       onDismiss={onDismiss}
     >
+      <View style={styles.identity}>
+        <Text selectable variant="bodySmall" color="textSecondary" style={styles.email}>
+          {member.email}
+        </Text>
+        <Button
+          variant="destructiveText"
+          compact
+          icon="person-remove"
+          label={t('common.remove')}
+          aria-label={t('members.removal.open')}
+          disabled={!isOnline || updateMember.isPending}
+          onPress={() => changeStep('remove')}
+        />
+      </View>
       <RoleField value={draft} onChange={changeDraft} />
       {isDemotion && isCurrentUser && (
         <Notice kind="warning" message={t('members.edit.ownDemotion')} />
       )}
-      {isDemotion && <RevokedInvitesNotice member={member} team={team} />}
+      {isDemotion && <RevokedInvitesNotice member={member} invites={team.invites} />}
       <GreenhouseAccessField value={draft} onChange={changeDraft} greenhouses={team.greenhouses} />
-      <Divider />
-      <Button
-        variant="destructiveOutline"
-        icon="person-remove-outline"
-        label={t('members.removal.open')}
-        disabled={!isOnline || updateMember.isPending}
-        onPress={() => changeStep('remove')}
-      />
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
+  email: { flex: 1 },
+});

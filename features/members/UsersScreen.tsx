@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { Pill } from '@/components/Pill';
 import { SkeletonList } from '@/components/SkeletonList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemberSession } from '@/hooks/useSession';
@@ -34,7 +35,7 @@ function UsersContent(): ReactElement {
     <TopLevelScreen
       title={t('navigation.users')}
       subtitle={subtitle}
-      action={<Button {...inviteAction} compact label={t('members.invite')} />}
+      action={<Pill {...inviteAction} selected label={t('members.invite')} />}
     >
       {state.status === 'ready' ? (
         <TeamList team={state.data} inviteAction={inviteAction} />

@@ -9,7 +9,7 @@ export const invites = {
   offer: {
     title: 'Join {{organisation}}',
     sender: '{{name}} invited you · expires {{date}}',
-    greenhouses: 'What you will see',
+    greenhouses: 'Shared with you',
     accept: 'Accept invite',
     decline: 'Decline',
     confirmDecline: 'Decline invite',
@@ -62,15 +62,18 @@ export const invites = {
     title: 'No invite is waiting',
     message:
       'There is no open invite for {{email}}. Ask the sender to invite this address, or to renew your invite.',
+    memberMessage:
+      'You are already a member of {{organisations}}. There is no other invite for {{email}}.',
     checkAgain: 'Check again',
   },
   welcome: {
     title: 'Welcome',
+    formerMember: 'You are no longer a member of any organisation.',
     createTitle: 'Set up your farm or school',
     create: 'Create organisation',
     createInstead: 'Create my own organisation',
     noInviteTitle: 'Joining a team or a class?',
-    noInviteMessage: 'No invite is waiting yet. Ask its Owner to invite {{email}}.',
+    noInviteMessage: 'No invite is waiting yet. Ask the Owner to invite {{email}}.',
     lookupFailed: 'Could not check for invites',
   },
 };

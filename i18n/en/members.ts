@@ -83,7 +83,6 @@ export const members = {
       'You are invited to {{organisation}} on Tonkla. Open this link, and sign in or create an account with the email address that was invited:\n{{link}}',
   },
   form: {
-    people: 'Who',
     emails: 'Email addresses',
     emailsHint: 'Type one, or paste a list from a spreadsheet or a chat.',
     emailCount_one: '{{count}} address',

@@ -23,8 +23,8 @@ export const members: Translation<typeof english> = {
   access: {
     role: 'บทบาท',
     roleDescriptions: {
-      owner: 'ทำได้ทุกอย่าง รวมถึงจัดการผู้ใช้และกล่องควบคุม',
-      manager: 'เปิดปิดอุปกรณ์ ตั้งกฎและเกณฑ์ ส่งออกข้อมูล',
+      owner: 'ทำได้ทุกอย่าง รวมถึงจัดการผู้ใช้',
+      manager: 'คุมอุปกรณ์ ตั้งกฎและเกณฑ์ ส่งออกข้อมูล',
       operator: 'เปิดปิดอุปกรณ์และรับทราบการแจ้งเตือน',
       viewer: 'ดูค่าที่วัดได้ กราฟ และการแจ้งเตือนเท่านั้น',
     },
@@ -80,7 +80,6 @@ export const members: Translation<typeof english> = {
       'ขอเชิญเข้าร่วม {{organisation}} ใน Tonkla เปิดลิงก์นี้ แล้วเข้าสู่ระบบหรือสร้างบัญชีด้วยอีเมลที่ได้รับเชิญ\n{{link}}',
   },
   form: {
-    people: 'ผู้รับคำเชิญ',
     emails: 'อีเมล',
     emailsHint: 'พิมพ์อีเมล หรือวางรายชื่อจากตารางหรือแชต',
     emailCount_other: '{{count}} อีเมล',

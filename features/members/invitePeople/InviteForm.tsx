@@ -7,7 +7,6 @@ import { Card } from '@/components/Card';
 import type { FieldError } from '@/components/form/fieldError';
 import { useAppForm } from '@/components/form/useAppForm';
 import { useUnsavedChangesGuard } from '@/components/navigation/useUnsavedChangesGuard';
-import { Text } from '@/components/Text';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { MemberAccess } from '@/domain/permissions';
 import { parseEmailList, validateEmailList, type EmailList } from '@/domain/teams/emailList';
@@ -18,6 +17,8 @@ import { createAccessDraft, parseAccessDraft, type AccessDraft } from '../access
 import { GreenhouseAccessField, RoleField } from '../AccessFields';
 import { formatAccessError } from '../accessText';
 
+const MIN_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 8;
 const MAX_PREVIEW_LENGTH = 80;
 
 interface InviteFormProps {
@@ -73,7 +74,6 @@ export function InviteForm({
   return (
     <form.AppForm>
       <Card>
-        <Text variant="subheading">{t('members.form.people')}</Text>
         <form.AppField
           name="emailText"
           validators={{ onChange: ({ value }) => validateEmailText(value) }}
@@ -83,7 +83,7 @@ export function InviteForm({
               label={t('members.form.emails')}
               hint={formatEmailHint(t, emailList)}
               multiline
-              numberOfLines={4}
+              numberOfLines={Math.min(Math.max(count + 1, MIN_LINE_COUNT), MAX_LINE_COUNT)}
               inputMode="email"
               autoCapitalize="none"
               autoComplete="off"

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useSession } from '@/hooks/useSession';
+
+import { ButtonStack } from './ButtonStack';
+import { useExitActions } from './useExitActions';
+import { useJoinContext } from './useJoinContext';
+
+export function NoPendingInvites({ onCheckAgain }: { onCheckAgain: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { email } = useJoinContext().account;
+  const { continueAction, switchAccountAction } = useExitActions();
+  const checkAgainAction = { label: t('invites.none.checkAgain'), onPress: onCheckAgain };
+  // A member has usually opened the same link again after joining.
+  const isMember = session.status === 'member';
+  const message = isMember
+    ? t('invites.none.memberMessage', {
+        email,
+        organisations: session.organisations.map(({ name }) => name).join(', '),
+      })
+    : t('invites.none.message', { email });
+
+  return (
+    <EmptyState
+      icon="mail-outline"
+      tone="neutral"
+      title={t('invites.none.title')}
+      message={message}
+    >
+      <ButtonStack
+        actions={
+          isMember ? [continueAction, checkAgainAction] : [checkAgainAction, switchAccountAction]
+        }
+      />
+    </EmptyState>
+  );
+}
