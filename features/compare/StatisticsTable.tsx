@@ -12,7 +12,7 @@ import { formatMetricValue, formatMetricValueWithUnit } from '@/i18n/numberForma
 import type { ComparedGreenhouse } from './useComparison';
 
 const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
-const COLUMN_WIDTHS = { phone: 56, tablet: 112, desktop: 112 };
+const COLUMN_WIDTHS = { phone: 64, tablet: 112, desktop: 112 };
 
 interface StatisticsTableProps {
   comparison: readonly ComparedGreenhouse[];
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   heading: { flex: 1 },
   rowHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flex: 1 },
-  column: { maxWidth: '24%', textAlign: 'right' },
+  column: { maxWidth: '21%', textAlign: 'right' },
 });

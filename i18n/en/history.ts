@@ -46,7 +46,7 @@ export const history = {
     timezone: 'Times are in {{city}} time',
     gaps: 'no readings {{periods}}',
     gapTotal: '{{gapCount}} gaps without readings, {{duration}} in all',
-    hourly: 'Lines show hourly averages. Shading spans the lowest and highest readings.',
+    hourly: 'Hourly averages, shaded from lowest to highest reading',
   },
   empty: {
     title: 'No readings in this period',

@@ -49,7 +49,7 @@ export const history: Translation<typeof english> = {
     timezone: 'แสดงตามเวลา {{city}}',
     gaps: 'ไม่มีข้อมูลช่วง {{periods}}',
     gapTotal: 'ข้อมูลขาดหาย {{gapCount}} ช่วง รวม {{duration}}',
-    hourly: 'เส้นกราฟคือค่าเฉลี่ยรายชั่วโมง แถบสีจางคือช่วงค่าต่ำสุดถึงสูงสุด',
+    hourly: 'เส้นคือค่าเฉลี่ยรายชั่วโมง แถบจางคือค่าต่ำสุดถึงสูงสุด',
   },
   empty: {
     title: 'ไม่มีข้อมูลในช่วงเวลานี้',
