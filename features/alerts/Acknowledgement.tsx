@@ -45,6 +45,6 @@ export function Acknowledgement({
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1 },
 });

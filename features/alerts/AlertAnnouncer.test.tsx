@@ -60,6 +60,14 @@ describe('AlertAnnouncer', () => {
     expect(app.getPathname()).toBe('/greenhouses/melon-house');
   });
 
+  it('opens Alerts when the greenhouse is already on the screen', async () => {
+    const app = await renderWithNewAlert('/greenhouses/melon-house');
+
+    await pressButton('View');
+
+    expect(app.getPathname()).toBe('/alerts');
+  });
+
   it('opens Alerts for several new alerts', async () => {
     const app = await renderWithNewAlert();
     await app.setDocuments({ alerts: [buildOfflineAlert({ openedAt: NOW + 2 * SECOND_MS })] });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,32 +13,31 @@ import { useNewAlerts } from './useNewAlerts';
 
 function NewAlertsBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const pathname = usePathname();
   const greenhouses = getQueryData(useGreenhouses()) ?? [];
   const { newAlerts, markAsSeen } = useNewAlerts();
   const [latestAlert] = newAlerts;
   const greenhouse = greenhouses.find(({ id }) => id === latestAlert?.greenhouseId);
   if (latestAlert === undefined || greenhouse === undefined) return null;
 
-  function openPath(path: string): void {
+  const isSingleAlert = newAlerts.length === 1;
+  const greenhousePath = `/greenhouses/${greenhouse.id}`;
+
+  function openAlerts(): void {
     markAsSeen();
-    router.navigate(path);
+    router.navigate(isSingleAlert && pathname !== greenhousePath ? greenhousePath : '/alerts');
   }
 
-  const { title, body } = formatAlertText(t, latestAlert, greenhouse);
-  return newAlerts.length === 1 ? (
+  const alertText = formatAlertText(t, latestAlert, greenhouse);
+  const summaryText = {
+    title: t('alerts.announcement.multiple', { count: newAlerts.length }),
+    body: `${greenhouse.name} · ${alertText.title}`,
+  };
+  return (
     <AlertBanner
-      icon={getAlertIcon(latestAlert)}
-      title={title}
-      body={body}
-      onPress={() => openPath(`/greenhouses/${greenhouse.id}`)}
-      onDismiss={markAsSeen}
-    />
-  ) : (
-    <AlertBanner
-      icon="notifications"
-      title={t('alerts.announcement.multiple', { count: newAlerts.length })}
-      body={`${greenhouse.name} · ${title}`}
-      onPress={() => openPath('/alerts')}
+      {...(isSingleAlert ? alertText : summaryText)}
+      icon={isSingleAlert ? getAlertIcon(latestAlert) : 'notifications'}
+      onPress={openAlerts}
       onDismiss={markAsSeen}
     />
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Alert } from '@/domain/alerts/types';
 import { MINUTE_MS } from '@/domain/time';
@@ -70,6 +70,19 @@ describe('an alert card', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Melon House · maximum was 34 °C', buildAlert()],
+    ['North controller was offline', buildOfflineAlert()],
+    ['The soil moisture sensor gave no value', buildSensorFaultAlert()],
+    ['Melon House · North controller', buildEquipmentFaultAlert()],
+  ])('reads %j once resolved', async (expected, alert) => {
+    const alerts: Alert[] = [{ ...alert, status: 'resolved', resolvedAt: NOW }];
+
+    await renderApp('/alerts?status=resolved', { documents: { alerts } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('lists its repeats on request', async () => {
     const earlierAlert = buildAlert({
       id: 'earlier',
@@ -100,13 +113,10 @@ describe('acknowledging', () => {
   it('works by swipe', async () => {
     const app = await renderAlerts([buildAlert()]);
     fireEvent(screen.getByText('Just opened'), 'swipeableOpenStartDrag');
-    const visibleButton = screen.getByRole('button', { name: ACKNOWLEDGE_BUTTON });
 
-    screen
-      .getAllByRole('button', { name: 'Acknowledge' })
-      .filter((button) => button !== visibleButton)
-      .forEach((swipeButton) => fireEvent.press(swipeButton));
-    await advanceTime(0);
+    // The revealed action precedes the card, whose own button has the same text.
+    const [swipeAction] = screen.getAllByText('Acknowledge');
+    await fireEventAsync.press(swipeAction);
 
     expect(app.backend.listCallInputs('acknowledgeAlert')).toEqual([
       { alertId: 'threshold-alert' },

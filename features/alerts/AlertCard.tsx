@@ -25,6 +25,7 @@ import { AlertAdvice } from './AlertAdvice';
 import { getAlertIcon, getAlertTone } from './alertAppearance';
 import { AlertRepeats } from './AlertRepeats';
 import { AlertTiming } from './AlertTiming';
+import { formatResolvedAlertText } from './formatResolvedAlertText';
 
 interface AlertCardProps {
   group: AlertGroup;
@@ -50,7 +51,8 @@ export const AlertCard = memo(function AlertCard({
 
   const { timezone } = greenhouse;
   const tone = getAlertTone(alert);
-  const { title, body } = formatAlertText(t, alert, greenhouse);
+  const formatText = alert.status === 'resolved' ? formatResolvedAlertText : formatAlertText;
+  const { title, body } = formatText(t, alert, greenhouse);
   const needsDeviceName = alert.kind === 'threshold' && devices.length > 1;
   const card = (
     <AccentCard tone={tone} padded={false}>
@@ -63,7 +65,7 @@ export const AlertCard = memo(function AlertCard({
       <View style={styles.details}>
         <AlertAdvice alert={alert} />
         <Divider />
-        <View style={styles.footer}>
+        <View style={[styles.footer, !canAcknowledge && styles.wrappingFooter]}>
           <AlertTiming
             alert={alert}
             device={devices.find(({ id }) => id === alert.deviceId)}
@@ -109,8 +111,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingVertical: SPACING.md,
   },
+  wrappingFooter: { flexWrap: 'wrap' },
   button: { marginVertical: -SPACING.md },
 });

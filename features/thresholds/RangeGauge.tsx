@@ -13,7 +13,7 @@ const TRACK_HEIGHT = 6;
 const MARKER_WIDTH = 8;
 const MARKER_HEIGHT = 20;
 
-export interface RangeGaugeProps {
+interface RangeGaugeProps {
   limits: Limits;
   value: number | null;
   /** States in words what the drawing shows. */

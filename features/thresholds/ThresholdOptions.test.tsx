@@ -61,7 +61,7 @@ describe('night limits and delay', () => {
       documents: { greenhouses: [buildGreenhouse({ dayHours: { from: '20:00', to: '08:00' } })] },
     });
 
-    expect(screen.getByText('Now 28.5 °C · too high at night')).toBeOnTheScreen();
+    expect(screen.getByText('Now 28.5 °C · Above 25 °C at night')).toBeOnTheScreen();
   });
 });
 

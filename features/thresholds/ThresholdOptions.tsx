@@ -74,7 +74,7 @@ export const ThresholdOptions = withForm({
 });
 
 const styles = StyleSheet.create({
-  // The button's 48 dp target takes the place of the card's gap and bottom padding.
+  // The button's 48 dp target replaces the card's gap and bottom padding.
   section: { marginTop: -SPACING.md, marginBottom: -SPACING.lg },
   fields: { gap: SPACING.md, paddingBottom: SPACING.lg },
 });

@@ -36,9 +36,9 @@ describe('editing limits', () => {
   });
 
   it.each([
-    ['40', 'Now 28.5 °C · in range'],
-    ['29', 'Now 28.5 °C · near the maximum'],
-    ['25', 'Now 28.5 °C · too high'],
+    ['40', 'Now 28.5 °C · In range 18–40'],
+    ['29', 'Now 28.5 °C · Near maximum 29'],
+    ['25', 'Now 28.5 °C · Above 25 °C'],
   ])('compares the current value with a typed maximum of %s', async (max, expected) => {
     await renderThresholds();
 

@@ -26,7 +26,7 @@ describe('getGaugeLayout', () => {
     [{ min: 20, max: 30 }, 70, 1],
     [{ min: 20, max: 30 }, -20, 0],
     [{ min: 0, max: null }, 0, 0.2],
-    [{ min: null, max: -10 }, -15, 0.5],
+    [{ min: null, max: -10 }, -20, 0.5],
   ])('with the limits %j puts %d at %d', (limits, value, expected) => {
     expect(getGaugeLayout(limits, value).valuePosition).toBeCloseTo(expected);
   });

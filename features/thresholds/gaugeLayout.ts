@@ -12,11 +12,15 @@ export interface GaugeLayout {
   valuePosition: number;
 }
 
-/** A lone limit is paired with a value one magnitude away, only to give the track a scale. */
+/** A lone limit has no span of its own, so the scale comes from its size. */
+function estimateSpan(limit: number): number {
+  return Math.max(Math.abs(limit) * 2, 1);
+}
+
 function getScaleDomain({ min, max }: Limits): [number, number] | null {
   if (min !== null && max !== null) return min < max ? [min, max] : null;
-  if (min !== null) return [min, min + Math.max(Math.abs(min), 1)];
-  if (max !== null) return [max - Math.max(Math.abs(max), 1), max];
+  if (min !== null) return [min, min + estimateSpan(min)];
+  if (max !== null) return [max - estimateSpan(max), max];
   return null;
 }
 

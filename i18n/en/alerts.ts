@@ -25,6 +25,12 @@ export const alerts = {
       off: 'Go and look now. If it is running, cut its power by hand.',
     },
   },
+  resolved: {
+    limit: { high: 'maximum was {{limit}}', low: 'minimum was {{limit}}' },
+    offline: '{{deviceName}} was offline',
+    wrongClock: '{{deviceName}} had the wrong time',
+    sensorFault: 'The {{metric}} sensor gave no value',
+  },
   acknowledge: 'Acknowledge',
   acknowledgeAlert: 'Acknowledge: {{title}}',
   acknowledged: 'Acknowledged',

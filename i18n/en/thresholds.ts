@@ -14,14 +14,9 @@ export const thresholds = {
     maxNotAboveMin: 'Must be above the minimum.',
     timesEqual: 'Choose two different times.',
   },
-  gauge: {
-    neutral: 'Now {{value}} · no limits',
-    green: 'Now {{value}} · in range',
-    amber: { low: 'Now {{value}} · near the minimum', high: 'Now {{value}} · near the maximum' },
-    red: { low: 'Now {{value}} · too low', high: 'Now {{value}} · too high' },
-    atNight: '{{label}} at night',
-    noSensor: 'No sensor for this yet',
-    fault: 'The sensor gives no value',
+  currentValue: {
+    day: 'Now {{value}} · {{status}}',
+    night: 'Now {{value}} · {{status}} at night',
   },
   needsBound: 'Enter a minimum or a maximum to get alerts.',
   allDayLightMinimum: 'Without night limits, this minimum alerts every night.',
@@ -36,7 +31,7 @@ export const thresholds = {
   night: {
     toggle: 'Other limits at night',
     hours: 'Night is {{from}}–{{to}}',
-    hint: 'Empty means no limit at night.',
+    hint: 'Empty means no limit.',
   },
   delay: {
     unit: 'min',

@@ -28,6 +28,12 @@ export const alerts: Translation<typeof english> = {
       off: 'โปรดไปดูที่เครื่องทันที หากยังทำงานอยู่ให้ตัดไฟ',
     },
   },
+  resolved: {
+    limit: { high: 'เกณฑ์สูงสุดขณะนั้น {{limit}}', low: 'เกณฑ์ต่ำสุดขณะนั้น {{limit}}' },
+    offline: '{{deviceName}} เคยขาดการเชื่อมต่อ',
+    wrongClock: 'นาฬิกาของ {{deviceName}} เคยไม่ตรง',
+    sensorFault: 'เซนเซอร์วัด{{metric}} เคยขัดข้อง',
+  },
   acknowledge: 'รับทราบ',
   acknowledgeAlert: 'รับทราบ: {{title}}',
   acknowledged: 'รับทราบแล้ว',

@@ -17,14 +17,9 @@ export const thresholds: Translation<typeof english> = {
     maxNotAboveMin: 'ต้องมากกว่าค่าต่ำสุด',
     timesEqual: 'โปรดเลือกเวลาที่ไม่ซ้ำกัน',
   },
-  gauge: {
-    neutral: 'ตอนนี้ {{value}} · ไม่มีเกณฑ์',
-    green: 'ตอนนี้ {{value}} · อยู่ในเกณฑ์',
-    amber: { low: 'ตอนนี้ {{value}} · ใกล้ค่าต่ำสุด', high: 'ตอนนี้ {{value}} · ใกล้ค่าสูงสุด' },
-    red: { low: 'ตอนนี้ {{value}} · ต่ำกว่าเกณฑ์', high: 'ตอนนี้ {{value}} · สูงกว่าเกณฑ์' },
-    atNight: '{{label}}กลางคืน',
-    noSensor: 'ยังไม่มีเซนเซอร์วัดค่านี้',
-    fault: 'เซนเซอร์ไม่ส่งค่า',
+  currentValue: {
+    day: 'ตอนนี้ {{value}} · {{status}}',
+    night: 'ตอนนี้ {{value}} · {{status}} (กลางคืน)',
   },
   needsBound: 'ใส่ค่าต่ำสุดหรือสูงสุดก่อน จึงจะแจ้งเตือนได้',
   allDayLightMinimum: 'หากไม่แยกเกณฑ์กลางคืน ค่าต่ำสุดนี้จะแจ้งเตือนทุกคืน',
