@@ -134,10 +134,19 @@ describe('a timed run', () => {
     ]);
   });
 
+  it('sends one command for a double tap', async () => {
+    const app = await renderPump(new ControlScenario('pump'));
+    await pressButton('Turn on Drip pump for 15 min');
+
+    await pressButton('Turn on Drip pump for 15 min');
+
+    expect(app.backend.listCallInputs('switchEquipment')).toHaveLength(1);
+  });
+
   it('takes a typed duration', async () => {
     const app = await renderEquipment();
     await pressButton('Run Exhaust fan for a set time');
-    fillFields({ 'Run time': ' ๔๕ ' });
+    fillFields({ 'Other run time': ' ๔๕ ' });
 
     await pressButton('Turn on');
 
@@ -147,7 +156,7 @@ describe('a timed run', () => {
   it('does not start without a duration', async () => {
     const app = await renderEquipment();
     await pressButton('Run Exhaust fan for a set time');
-    fillFields({ 'Run time': '' });
+    fillFields({ 'Other run time': '' });
 
     await pressButton('Turn on');
 
@@ -192,7 +201,7 @@ describe('a timed run', () => {
 
     await pressButton('Retry Drip pump');
 
-    expect(screen.getByLabelText('Run time')).toBeVisible();
+    expect(screen.getByLabelText('Other run time')).toBeVisible();
   });
 });
 

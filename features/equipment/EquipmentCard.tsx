@@ -87,7 +87,7 @@ export function EquipmentCard({ equipment, controls }: EquipmentCardProps): Reac
         equipment={equipment}
         snapshot={snapshot}
         progress={progress}
-        onTurnOff={canSwitch ? () => switchEquipment(SWITCH_OFF) : null}
+        onTurnOff={canSwitch && toggleState === 'off' ? () => switchEquipment(SWITCH_OFF) : null}
       />
       {hasSwitchPermission && kind === 'pump' && (
         <TimedRunPresets equipment={equipment} onStart={startTimedRun} />
@@ -111,6 +111,6 @@ export function EquipmentCard({ equipment, controls }: EquipmentCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: SPACING.md },
+  card: { paddingVertical: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

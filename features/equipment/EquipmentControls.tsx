@@ -47,7 +47,7 @@ export function EquipmentControls({
           style={styles.modeControl}
         />
         <IconButton
-          icon="timer-outline"
+          icon="stopwatch-outline"
           color="primary"
           label={t('equipment.timedRun.open', { name })}
           disabled={!isOnline}

@@ -14,7 +14,7 @@ interface EquipmentNotesProps {
   equipment: Equipment;
   snapshot: ControlSnapshot;
   progress: SwitchProgress;
-  /** Null when the user cannot switch. */
+  /** Null when the user cannot switch, or can command off with the toggle. */
   onTurnOff: (() => void) | null;
 }
 

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { CardGrid } from '@/components/CardGrid';
 import { EquipmentIcon } from '@/components/EquipmentIcon';
 import { ListRow } from '@/components/ListRow';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
@@ -57,17 +56,14 @@ export function EquipmentSection({ greenhouse }: { greenhouse: Greenhouse }): Re
           />
         </Card>
       )}
-      {hasEquipment && (
-        <CardGrid>
-          {state.data.equipmentList.map((equipment) => (
-            <EquipmentCard
-              key={equipment.id}
-              equipment={equipment}
-              controls={{ ...state.data, greenhouse, rules }}
-            />
-          ))}
-        </CardGrid>
-      )}
+      {hasEquipment &&
+        state.data.equipmentList.map((equipment) => (
+          <EquipmentCard
+            key={equipment.id}
+            equipment={equipment}
+            controls={{ ...state.data, greenhouse, rules }}
+          />
+        ))}
     </>
   );
 }

@@ -87,8 +87,8 @@ export function EquipmentStatus({
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   text: { flexShrink: 1 },
   // The 48 dp target overlaps its neighbours, so that a failure does not change the card's height.
-  retry: { marginVertical: -SPACING.lg },
+  retry: { marginVertical: -SPACING.lg, justifyContent: 'flex-start' },
 });

@@ -21,6 +21,7 @@ interface RemovalDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmDisabled?: boolean;
   /** The live documents of all equipment that the removal takes with it. */
   equipmentList: readonly Equipment[];
   onRemove: () => Promise<unknown>;
@@ -32,6 +33,7 @@ interface RemovalDialogProps {
 function OpenRemovalDialog({
   message,
   confirmLabel,
+  confirmDisabled = false,
   equipmentList,
   onRemove,
   onDismiss,
@@ -77,7 +79,7 @@ function OpenRemovalDialog({
         {
           label: isUnconfirmed ? t('equipment.removal.removeAnyway') : confirmLabel,
           variant: 'destructive',
-          disabled: !isOnline,
+          disabled: confirmDisabled || !isOnline,
           loading: isStopping || isRemoving,
           onPress: () => void (isRunning && !isUnconfirmed ? stopEquipment() : startRemoval()),
         },

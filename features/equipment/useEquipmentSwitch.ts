@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 
 import {
@@ -69,7 +70,8 @@ export function useEquipmentSwitch(equipment: Equipment, now: EpochMs): Equipmen
   }
 
   function switchEquipment(request: ManualSwitch): void {
-    latestCall.current = sendAttempt(request);
+    const isDoubleTap = isDeepEqual(request, pendingAttempt?.request);
+    if (!isDoubleTap) latestCall.current = sendAttempt(request);
   }
 
   function getProgress(): SwitchProgress {

@@ -19,7 +19,7 @@ export function useOptimisticValue<Value extends string | boolean>(
   async function saveValue(value: Value): Promise<void> {
     setRequestedValue(value);
     const result = await sendValue(value);
-    if (result.status === 'failure') setRequestedValue(null);
+    if (result.status !== 'success') setRequestedValue(null);
   }
 
   return { value: requestedValue ?? storedValue, isPending: requestedValue !== null, saveValue };

@@ -9,8 +9,8 @@ import type { EpochMs, TimeRange } from '@/domain/time';
 import { useTheme } from '@/hooks/useTheme';
 
 const BAR_HEIGHT = 12;
-/** About one pixel on a phone, so that a short run stays visible. */
-const MIN_PERIOD_PERCENT = 0.3;
+/** About two pixels on a phone, so that a short run stays visible. */
+const MIN_PERIOD_PERCENT = 0.6;
 
 interface PeriodBarProps {
   periods: TimeRange[];
@@ -32,7 +32,7 @@ export function PeriodBar({
   const { colors } = useTheme();
   const getPercent = createLinearScale([range.startTime, range.endTime], [0, 100]);
   const rectangles = periods.map(({ startTime, endTime }) => {
-    const left = getPercent(startTime);
+    const left = Math.min(getPercent(startTime), 100 - MIN_PERIOD_PERCENT);
     const right = Math.max(getPercent(endTime), left + MIN_PERIOD_PERCENT);
     return `M${left.toFixed(2)} 0v1H${right.toFixed(2)}V0z`;
   });

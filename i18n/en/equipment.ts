@@ -40,7 +40,7 @@ export const equipment = {
     open: 'Run {{name}} for a set time',
     startNamed: 'Turn on {{name}} for {{duration}}',
     start: 'Turn on',
-    duration: 'Run time',
+    duration: 'Other run time',
     minuteUnit: 'min',
     explanation:
       '{{name}} turns off by itself when the time is up. It then stays in manual mode until you choose Auto.',

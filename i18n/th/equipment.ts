@@ -28,7 +28,7 @@ export const equipment: Translation<typeof english> = {
   mayBeRunning: 'เครื่องอาจยังทำงานอยู่ โปรดไปตรวจที่โรงเรือน',
   turnOff: 'สั่งปิด',
   deviceStatus: {
-    offline: '{{deviceName}} ขาดการเชื่อมต่อ สถานะนี้เป็นสถานะล่าสุดที่ทราบ',
+    offline: '{{deviceName}} ขาดการเชื่อมต่อ แสดงสถานะล่าสุด',
     pending: '{{deviceName}} ยังไม่ได้เชื่อมต่อ',
   },
   timedRun: {
@@ -37,7 +37,7 @@ export const equipment: Translation<typeof english> = {
     open: 'เปิด {{name}} แบบจับเวลา',
     startNamed: 'เปิด {{name}} นาน {{duration}}',
     start: 'เปิดเลย',
-    duration: 'ระยะเวลา',
+    duration: 'กำหนดเวลาเอง',
     minuteUnit: 'นาที',
     explanation: '{{name}} จะปิดเองเมื่อครบเวลา แล้วอยู่ในโหมดสั่งเองจนกว่าจะเลือกอัตโนมัติ',
     remaining: 'เหลืออีก {{duration}}',

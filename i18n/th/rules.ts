@@ -99,7 +99,7 @@ export const rules: Translation<typeof english> = {
   },
   status: {
     disabled: 'ปิดใช้งานอยู่',
-    manualMode: 'พักอยู่: ใช้โหมดสั่งเอง',
+    manualMode: 'พักอยู่: สั่งเอง',
     noSource: 'ยังไม่มีกล่องควบคุมที่ส่งค่านี้',
     sensorFault: 'เซนเซอร์ขัดข้อง',
     sourceOffline: 'เซนเซอร์ขาดการเชื่อมต่อ',

@@ -1,7 +1,9 @@
+import { useSelector } from '@tanstack/react-form';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { useFormContext } from '@/components/form/formContext';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { IconButton } from '@/components/IconButton';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
@@ -23,7 +25,6 @@ interface RuleEditorFrameProps {
   rule: Rule | null;
   /** The equipment that the form has selected. */
   equipmentId: string;
-  isDirty: boolean;
   saver: RuleSaver;
   children: ReactNode;
 }
@@ -34,12 +35,12 @@ export function RuleEditorFrame({
   kind,
   rule,
   equipmentId,
-  isDirty,
   saver,
   children,
 }: RuleEditorFrameProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isDirty = useSelector(useFormContext().store, (state) => !state.isDefaultValue);
   const { discardDialog, exitForm } = useFormExit(isDirty);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const equipment = findEquipment(controls, equipmentId);

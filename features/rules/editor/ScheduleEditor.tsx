@@ -40,7 +40,6 @@ export function ScheduleEditor({ controls, schedule }: ScheduleEditorProps): Rea
     onSubmit: ({ value }) => saver.submitRule(getScheduleSettings(value)),
   });
   const values = useSelector(form.store, (state) => state.values);
-  const isDirty = useSelector(form.store, (state) => !state.isDefaultValue);
   const draft = useMemo(() => getScheduleSettings(values), [values]);
   const validDraft = useDebouncedValue(isValidRule(draft) ? draft : null);
 
@@ -51,7 +50,6 @@ export function ScheduleEditor({ controls, schedule }: ScheduleEditorProps): Rea
         controls={controls}
         rule={schedule}
         equipmentId={draft.equipmentId}
-        isDirty={isDirty}
         saver={saver}
       >
         <SentenceCard settings={draft} controls={controls}>

@@ -49,7 +49,6 @@ export function SensorRuleEditor({ controls, rule }: SensorRuleEditorProps): Rea
     onSubmit: ({ value }) => saver.submitRule(getSensorRuleSettings(value)),
   });
   const values = useSelector(form.store, (state) => state.values);
-  const isDirty = useSelector(form.store, (state) => !state.isDefaultValue);
   const draft = useMemo(() => getSensorRuleSettings(values), [values]);
   const debouncedDraft = useDebouncedValue(draft);
   const previewState = useRulePreview(controls, debouncedDraft);
@@ -62,7 +61,6 @@ export function SensorRuleEditor({ controls, rule }: SensorRuleEditorProps): Rea
         controls={controls}
         rule={rule}
         equipmentId={draft.equipmentId}
-        isDirty={isDirty}
         saver={saver}
       >
         <SentenceCard settings={draft} controls={controls}>
