@@ -7,9 +7,11 @@ import { QueryErrorState } from '@/components/navigation/QueryErrorState';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
+import { needsAttention } from '@/domain/greenhouses/greenhouseStatus';
 import { combineQueryStates, getQueryData, type QueryState } from '@/hooks/queries/queryState';
 import { useColumnCount } from '@/hooks/useColumnCount';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
+import { useGreenhouseStatuses } from '@/hooks/useGreenhouseStatuses';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshQueries } from '@/hooks/useLiveQuery';
 
@@ -17,7 +19,6 @@ import { DashboardShortcuts } from './DashboardShortcuts';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GreenhouseCard } from './GreenhouseCard';
 import { NoGreenhouses } from './NoGreenhouses';
-import { useAttentionCount } from './useAttentionCount';
 
 /** Listeners deliver each reading at once. The refresh recovers a connection that has stalled. */
 function usePeriodicRefresh(): void {
@@ -41,16 +42,17 @@ export function DashboardScreen(): ReactElement {
   const columnCount = useColumnCount();
   const state = combineQueryStates({
     greenhouses: useGreenhouses(),
-    attentionCount: useAttentionCount(),
+    statuses: useGreenhouseStatuses(),
   });
-  const { greenhouses = [], attentionCount = 0 } = getQueryData(state) ?? {};
+  const greenhouses = getQueryData(state)?.greenhouses ?? [];
   const hasShortcuts = isOnline && (state.status === 'loading' || greenhouses.length > 0);
   usePeriodicRefresh();
 
   function getSubtitle(): string | undefined {
     if (state.status === 'loading') return t('common.loading');
-    if (greenhouses.length === 0) return undefined;
+    if (state.status === 'error' || greenhouses.length === 0) return undefined;
     if (!isOnline) return t('dashboard.offline');
+    const attentionCount = [...state.data.statuses.values()].filter(needsAttention).length;
     if (attentionCount === 0) return t('dashboard.noAttention');
     return t('dashboard.attention', { count: attentionCount, total: greenhouses.length });
   }

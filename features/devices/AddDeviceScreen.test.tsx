@@ -53,6 +53,14 @@ describe('Add device', () => {
     expect(screen.getByText('ACDE-2345')).toBeOnTheScreen();
   });
 
+  it('shows a clock warning while it waits', async () => {
+    const app = await startPairing();
+
+    await app.setDocuments({ devices: [buildPendingDevice({ clockWarning: 'ahead' })] });
+
+    expect(screen.getByText(/^Its clock is ahead/)).toBeOnTheScreen();
+  });
+
   it('shows a new code after a timeout and Retry', async () => {
     const app = await startPairing();
     app.backend.setCallResult('renewPairingCode', {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { Notice } from '@/components/Notice';
 import { getIssuedCodeState } from '@/domain/devices/pairing';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { SECOND_MS } from '@/domain/time';
@@ -43,6 +44,14 @@ export function PairingScreen({
   return (
     <PushedScreen title={title} subtitle={device?.name ?? greenhouse.name} action={null}>
       <ScreenScrollView width="form">
+        {device?.clockWarning && (
+          <Notice
+            kind="warning"
+            icon="time"
+            title={device.name}
+            message={t(`devices.clockWarning.${device.clockWarning}`)}
+          />
+        )}
         {state.status === 'waitingForCode' && (
           <PairingInstructions
             deviceId={deviceId}

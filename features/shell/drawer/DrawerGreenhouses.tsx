@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/constants/theme';
-import { getGreenhouseFreshness } from '@/domain/greenhouses/freshness';
-import { groupBy } from '@/domain/groupBy';
+import { needsAttention, type GreenhouseStatus } from '@/domain/greenhouses/greenhouseStatus';
 import { getQueryData } from '@/hooks/queries/queryState';
-import { useDevices, useGreenhouses, useUnresolvedAlerts } from '@/hooks/useGreenhouseData';
-import { useNow } from '@/hooks/useNow';
+import { useGreenhouses } from '@/hooks/useGreenhouseData';
+import { useGreenhouseStatuses } from '@/hooks/useGreenhouseStatuses';
 import { useTheme } from '@/hooks/useTheme';
 
 import { DrawerRow } from './DrawerRow';
@@ -24,12 +23,19 @@ const DOT_COLORS = {
   noData: 'drawerDotNeutral',
 } satisfies Record<string, ColorName>;
 
-type GreenhouseStatus = keyof typeof DOT_COLORS;
+type DotStatus = keyof typeof DOT_COLORS;
+
+const NO_DATA_STATUSES: GreenhouseStatus[] = ['noDevices', 'noReadings', 'stale'];
+
+function getDotStatus(status: GreenhouseStatus | undefined): DotStatus {
+  if (status === undefined || NO_DATA_STATUSES.includes(status)) return 'noData';
+  return needsAttention(status) ? 'alert' : 'normal';
+}
 
 interface GreenhouseRowProps {
   path: string;
   name: string;
-  status: GreenhouseStatus;
+  status: DotStatus;
   current: boolean;
   onNavigate: (path: string) => void;
 }
@@ -67,21 +73,10 @@ export function DrawerGreenhouses({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const pathname = usePathname();
-  const now = useNow();
   const greenhouses = getQueryData(useGreenhouses()) ?? [];
-  const alerts = getQueryData(useUnresolvedAlerts()) ?? [];
-  const devicesByGreenhouse = groupBy(
-    getQueryData(useDevices()) ?? [],
-    (device) => device.greenhouseId,
-  );
+  const statuses = getQueryData(useGreenhouseStatuses());
   const [chosenExpansion, setChosenExpansion] = useState<boolean | null>(null);
   const isExpanded = chosenExpansion ?? greenhouses.length <= MAX_EXPANDED_GREENHOUSE_COUNT;
-
-  function getStatus(greenhouseId: string): GreenhouseStatus {
-    const freshness = getGreenhouseFreshness(devicesByGreenhouse.get(greenhouseId) ?? [], now);
-    if (freshness.status !== 'fresh') return 'noData';
-    return alerts.some((alert) => alert.greenhouseId === greenhouseId) ? 'alert' : 'normal';
-  }
 
   if (greenhouses.length === 0) return null;
   return (
@@ -102,7 +97,7 @@ export function DrawerGreenhouses({
               key={id}
               path={`/greenhouses/${id}`}
               name={name}
-              status={getStatus(id)}
+              status={getDotStatus(statuses?.get(id))}
               current={`${pathname}/`.startsWith(`/greenhouses/${id}/`)}
               onNavigate={onNavigate}
             />

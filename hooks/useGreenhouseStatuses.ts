@@ -1,20 +1,21 @@
-import { getGreenhouseStatus, needsAttention } from '@/domain/greenhouses/greenhouseStatus';
+import { getGreenhouseStatus, type GreenhouseStatus } from '@/domain/greenhouses/greenhouseStatus';
 import { groupBy } from '@/domain/groupBy';
-import { combineQueryStates, type QueryState } from '@/hooks/queries/queryState';
+
+import { combineQueryStates, type QueryState } from './queries/queryState';
 import {
   useDevices,
   useGreenhouses,
   useThresholds,
   useUnresolvedAlerts,
-} from '@/hooks/useGreenhouseData';
-import { useNow } from '@/hooks/useNow';
+} from './useGreenhouseData';
+import { useNow } from './useNow';
 
 function getGreenhouseId(document: { greenhouseId: string }): string {
   return document.greenhouseId;
 }
 
-/** The number of greenhouses that need attention. It is ready when the data of every card is. */
-export function useAttentionCount(): QueryState<number> {
+/** The status of each greenhouse that the member may see, by its ID. */
+export function useGreenhouseStatuses(): QueryState<Map<string, GreenhouseStatus>> {
   const now = useNow();
   const state = combineQueryStates({
     greenhouses: useGreenhouses(),
@@ -27,11 +28,13 @@ export function useAttentionCount(): QueryState<number> {
   const devicesByGreenhouse = groupBy(state.data.devices, getGreenhouseId);
   const thresholdsByGreenhouse = groupBy(state.data.thresholds, getGreenhouseId);
   const alertsByGreenhouse = groupBy(state.data.alerts, getGreenhouseId);
-  const statuses = state.data.greenhouses.map((greenhouse) => {
+  const statuses = new Map<string, GreenhouseStatus>();
+  for (const greenhouse of state.data.greenhouses) {
     const devices = devicesByGreenhouse.get(greenhouse.id) ?? [];
     const thresholds = thresholdsByGreenhouse.get(greenhouse.id) ?? [];
     const unresolvedAlerts = alertsByGreenhouse.get(greenhouse.id) ?? [];
-    return getGreenhouseStatus({ greenhouse, devices, thresholds, unresolvedAlerts }, now);
-  });
-  return { status: 'ready', data: statuses.filter(needsAttention).length };
+    const input = { greenhouse, devices, thresholds, unresolvedAlerts };
+    statuses.set(greenhouse.id, getGreenhouseStatus(input, now));
+  }
+  return { status: 'ready', data: statuses };
 }
