@@ -18,6 +18,9 @@ const MAX_POINT_COUNT = 400;
 /** Victory's own group clips, which would halve a line that runs along 0 lux. */
 const UNCLIPPED_GROUP = <G />;
 
+/** Victory outlines an area in its fill colour, which keeps a spike narrower than a pixel visible. */
+const ENVELOPE_STYLE = { opacity: 0.35, strokeWidth: 1.5, strokeLinejoin: 'round' };
+
 interface PlotPoint extends Record<'value' | 'min' | 'max', number | null> {
   time: EpochMs;
 }
@@ -56,35 +59,16 @@ function SeriesPlot({
   };
 
   return (
-    <G testID="chart-series">
+    <G>
       {hasEnvelope && (
         <VictoryArea
           {...sharedProps}
           data={points}
           y="max"
           y0="min"
-          style={{ data: { fill: color, fillOpacity: 0.3, stroke: 'none' } }}
+          style={{ data: { ...ENVELOPE_STYLE, fill: color } }}
         />
       )}
-      {/* The area of a one-hour spike is narrower than a pixel; its outline is not. */}
-      {hasEnvelope &&
-        ['min', 'max'].map((field) => (
-          <VictoryLine
-            key={field}
-            {...sharedProps}
-            data={points}
-            y={field}
-            style={{
-              data: {
-                stroke: color,
-                strokeWidth: 1.25,
-                strokeOpacity: 0.35,
-                strokeLinejoin: 'round',
-                strokeLinecap: 'round',
-              },
-            }}
-          />
-        ))}
       <G testID="chart-line">
         <VictoryLine {...sharedProps} data={points} y="value" style={{ data: lineStyle }} />
       </G>

@@ -14,6 +14,9 @@ import type { ComparedGreenhouse } from './useComparison';
 const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
 const COLUMN_WIDTHS = { phone: 64, tablet: 112, desktop: 112 };
 
+/** In a narrower window the name goes above its numbers, which must never be cut off. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
 interface StatisticsTableProps {
   comparison: readonly ComparedGreenhouse[];
   metric: MetricKey;
@@ -21,13 +24,16 @@ interface StatisticsTableProps {
 
 export function StatisticsTable({ comparison, metric }: StatisticsTableProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const columnStyle = [styles.column, { width: COLUMN_WIDTHS[useBreakpoint()] * fontScale }];
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = COLUMN_WIDTHS[useBreakpoint()] * fontScale;
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const headingStyle = isStacked ? styles.fullWidth : styles.flexible;
+  const columnStyle = [styles.column, isStacked ? styles.flexible : { width: columnWidth }];
 
   return (
     <View role="table" aria-label={t('compare.statistics')} style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" variant="caption" color="textSecondary" style={styles.heading}>
+        <Text role="columnheader" variant="caption" color="textSecondary" style={headingStyle}>
           {METRICS[metric].unit || t('compare.greenhouse')}
         </Text>
         {STATISTIC_KEYS.map((key) => (
@@ -58,9 +64,9 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
             aria-label={`${greenhouse.name}: ${phrases.join(', ')}`}
             style={styles.row}
           >
-            <View role="rowheader" style={[styles.heading, styles.rowHeading]}>
+            <View role="rowheader" style={[headingStyle, styles.rowHeading]}>
               <SeriesSwatch seriesIndex={index} />
-              <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
+              <Text variant="bodySmall" numberOfLines={2} style={styles.flexible}>
                 {greenhouse.name}
               </Text>
             </View>
@@ -91,9 +97,9 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
 
 const styles = StyleSheet.create({
   table: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  heading: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   rowHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flex: 1 },
-  column: { maxWidth: '21%', textAlign: 'right' },
+  column: { minWidth: COLUMN_WIDTHS.phone, textAlign: 'right' },
 });

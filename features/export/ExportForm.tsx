@@ -49,10 +49,18 @@ export function ExportForm({
   const [selection, setSelection] = useState<RangeSelection>({ kind: '24h' });
   const [metrics, setMetrics] = useState<MetricKey[]>([...SENSOR_METRIC_KEYS]);
   const { state, startExport, cancelExport, deliverFile } = useCsvExport();
+  const [exportedSettingsKey, setExportedSettingsKey] = useState<string | null>(null);
 
+  const settingsKey = JSON.stringify([greenhouse.id, selection, metrics]);
   const isRunning = state.status === 'running';
+  const isResultStale = !isRunning && settingsKey !== exportedSettingsKey;
   const retentionStart = getOldestRetainedDayStart(now);
   const exceedsRetention = resolveRange(selection, timezone, now).startTime < retentionStart;
+
+  function submitExport(): void {
+    setExportedSettingsKey(settingsKey);
+    void startExport(createExportRequest({ greenhouse, selection, metrics }, now));
+  }
 
   return (
     <>
@@ -98,11 +106,9 @@ export function ExportForm({
         icon="download-outline"
         loading={isRunning}
         disabled={!isOnline || metrics.length === 0}
-        onPress={() =>
-          void startExport(createExportRequest({ greenhouse, selection, metrics }, now))
-        }
+        onPress={submitExport}
       />
-      {state.status !== 'idle' && (
+      {state.status !== 'idle' && !isResultStale && (
         <View role="status" onLayout={onStatusLayout}>
           <ExportStatus state={state} onCancel={cancelExport} onDeliver={deliverFile} />
         </View>

@@ -87,6 +87,16 @@ describe('Export form', () => {
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
   });
 
+  it('hides the last result when the range changes', async () => {
+    await renderExport();
+    await pressButton('Export CSV');
+    const result = screen.getByText('Exported 2 readings');
+
+    await pressControl('radio', '7 d');
+
+    expect(result).not.toBeOnTheScreen();
+  });
+
   it('is disabled while offline', async () => {
     const app = await renderExport();
 

@@ -46,7 +46,7 @@ export const history: Translation<typeof english> = {
     loadFailed: 'โหลดเวลาทำงานของอุปกรณ์ไม่สำเร็จ',
   },
   notes: {
-    timezone: 'แสดงตามเวลา {{city}}',
+    timezone: 'เขตเวลา: {{city}}',
     gaps: 'ไม่มีข้อมูลช่วง {{periods}}',
     gapTotal: 'ข้อมูลขาดหาย {{gapCount}} ช่วง รวม {{duration}}',
     hourly: 'เส้นคือค่าเฉลี่ยรายชั่วโมง แถบจางคือค่าต่ำสุดถึงสูงสุด',
