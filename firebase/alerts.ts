@@ -2,6 +2,12 @@ import type { AlertScope } from '@/domain/alerts/alertGroups';
 
 import type { DocumentQuery } from './documentQuery';
 import { buildMemberQueries, type MemberScope } from './memberQueries';
+import type { PageOptions } from './pageQueries';
+
+export const RESOLVED_ALERT_PAGE_OPTIONS: PageOptions<'alerts'> = {
+  orderBy: ['resolvedAt', 'desc'],
+  pageSize: 30,
+};
 
 export function buildThresholdQueries(member: MemberScope): DocumentQuery<'thresholds'>[] {
   return buildMemberQueries(member, { collectionName: 'thresholds', filters: [] });

@@ -1,6 +1,12 @@
 import type { LogTargetType } from '@/domain/usageLog/types';
 
 import type { DocumentQuery } from './documentQuery';
+import type { PageOptions } from './pageQueries';
+
+export const LOG_PAGE_OPTIONS: PageOptions<'logEntries'> = {
+  orderBy: ['ts', 'desc'],
+  pageSize: 40,
+};
 
 /** Selects the entries that have no user. A generated user ID has 28 characters, so none equals it. */
 export const AUTOMATIC_ACTOR = 'automatic';

@@ -1,16 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { CollectionDocuments, CollectionName } from '@/domain/collections';
-import { compareCursors, getCursor, sortDocuments, type OrderBy } from '@/firebase/documentOrder';
+import { compareCursors, getCursor, sortDocuments } from '@/firebase/documentOrder';
 import type { DocumentQuery, QueryCursor } from '@/firebase/documentQuery';
+import { buildPageQueries, type PageOptions } from '@/firebase/pageQueries';
 
 import type { QueryState } from './queries/queryState';
 import { useLiveQuery } from './useLiveQuery';
-
-interface PageOptions<Name extends CollectionName> {
-  orderBy: OrderBy<Name>;
-  pageSize: number;
-}
 
 export interface PagedQuery<Document> {
   /** Stays ready, with the documents loaded so far, while the next page loads or has failed. */
@@ -24,27 +20,6 @@ interface ClosedPages<Document> {
   /** The end of each page but the last. */
   cursors: QueryCursor[];
   documents: Document[];
-}
-
-/**
- * Only the last page has a limit. Earlier pages end at a fixed cursor, so a new document makes its
- * page longer instead of pushing another document into the gap between two pages.
- */
-function buildPageQueries<Name extends CollectionName>(
-  query: DocumentQuery<Name>,
-  cursors: QueryCursor[],
-  { orderBy, pageSize }: PageOptions<Name>,
-): DocumentQuery<Name>[] {
-  return [
-    ...cursors.map((endAt, index) => ({
-      ...query,
-      orderBy,
-      startAfter: cursors[index - 1],
-      endAt,
-    })),
-    // The extra document shows whether another page exists.
-    { ...query, orderBy, startAfter: cursors.at(-1), limit: pageSize + 1 },
-  ];
 }
 
 /** A live list over the merged results of `queries`. Different queries start at the first page. */

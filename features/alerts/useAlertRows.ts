@@ -8,14 +8,12 @@ import {
 import type { AlertGroup } from '@/domain/alerts/groupRepeatedAlerts';
 import type { Alert } from '@/domain/alerts/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import { buildResolvedAlertQueries } from '@/firebase/alerts';
+import { buildResolvedAlertQueries, RESOLVED_ALERT_PAGE_OPTIONS } from '@/firebase/alerts';
 import { getQueryData, type QueryState } from '@/hooks/queries/queryState';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useMembership } from '@/hooks/useSession';
 
 import type { AlertFilters } from './useAlertFilters';
-
-const PAGE_SIZE = 30;
 
 interface GroupRow {
   type: 'group';
@@ -57,7 +55,7 @@ export function useAlertRows(
 ): PagedQuery<AlertRow> {
   const { state: resolvedState, ...paging } = usePagedQuery(
     buildResolvedAlertQueries(useMembership(), { greenhouseId, kind }),
-    { orderBy: ['resolvedAt', 'desc'], pageSize: PAGE_SIZE },
+    RESOLVED_ALERT_PAGE_OPTIONS,
   );
 
   const state = useMemo((): QueryState<AlertRow[]> => {

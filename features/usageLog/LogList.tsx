@@ -11,7 +11,7 @@ import { SkeletonList } from '@/components/SkeletonList';
 import { MINUTE_MS, type EpochMs } from '@/domain/time';
 import { groupEntriesByDay } from '@/domain/usageLog/groupEntriesByDay';
 import type { LogEntry } from '@/domain/usageLog/types';
-import { buildLogQuery } from '@/firebase/usageLog';
+import { buildLogQuery, LOG_PAGE_OPTIONS } from '@/firebase/usageLog';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -22,8 +22,6 @@ import { LogEntryRow } from './LogEntryRow';
 import { LogFilterRow } from './LogFilterRow';
 import { setLogFilters, useLogFilters } from './useLogFilters';
 import { useLogLookups } from './useLogLookups';
-
-const PAGE_SIZE = 40;
 
 type LogListItem = { id: string } & (
   | { kind: 'day'; dayStart: EpochMs }
@@ -53,10 +51,10 @@ export function LogList({ timezone }: { timezone: string }): ReactElement {
   const { orgId } = useMembership();
   const filters = useLogFilters();
   const lookups = useLogLookups();
-  const { state, nextPageStatus, loadNextPage } = usePagedQuery([buildLogQuery(orgId, filters)], {
-    orderBy: ['ts', 'desc'],
-    pageSize: PAGE_SIZE,
-  });
+  const { state, nextPageStatus, loadNextPage } = usePagedQuery(
+    [buildLogQuery(orgId, filters)],
+    LOG_PAGE_OPTIONS,
+  );
   const entries = getQueryData(state);
   const items = useMemo(() => buildListItems(entries ?? [], timezone), [entries, timezone]);
 
