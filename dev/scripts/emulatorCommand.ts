@@ -6,7 +6,11 @@ import { quote } from 'shell-quote';
 import type { Environment } from '../emulators/environments';
 import type { Command } from './runCommands';
 
-type EmulatorName = 'auth' | 'firestore' | 'functions';
+interface EmulatorOptions {
+  emulatorNames?: ('auth' | 'firestore' | 'functions')[];
+  /** Runs every function in one process: one cold start, and one shared fake push sender. */
+  isSingleProcess?: boolean;
+}
 
 /**
  * Gives the Firebase CLI settings without a login or analytics consent. The CLI has no option that
@@ -24,7 +28,10 @@ function createCliSettingsDirectory({ name }: Environment): string {
 export function wrapWithEmulators(
   command: Command,
   environment: Environment,
-  emulatorNames: EmulatorName[] = ['auth', 'firestore', 'functions'],
+  {
+    emulatorNames = ['auth', 'firestore', 'functions'],
+    isSingleProcess = true,
+  }: EmulatorOptions = {},
 ): Command {
   const settingsDirectory = createCliSettingsDirectory(environment);
   return {
@@ -35,8 +42,7 @@ export function wrapWithEmulators(
       ['--project', environment.projectId],
       ['--only', emulatorNames.join(',')],
       ['--log-verbosity', 'QUIET'],
-      // Runs every function in one process: one cold start, and one shared fake push sender.
-      ['--inspect-functions', String(environment.inspectorPort)],
+      isSingleProcess ? ['--inspect-functions', String(environment.inspectorPort)] : [],
     ].flat(),
     variables: {
       ...command.variables,

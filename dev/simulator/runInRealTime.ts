@@ -24,9 +24,12 @@ export function startClimate(climate: ClimateModel, controllers: SimulatedContro
   }, LOOP_INTERVAL_MS);
 }
 
-/** Runs until the server refuses the controller's credential. */
-export async function runController(controller: SimulatedController): Promise<never> {
-  while (true) {
+/** Runs until `signal` aborts or the server refuses the controller's credential. */
+export async function runController(
+  controller: SimulatedController,
+  signal?: AbortSignal,
+): Promise<void> {
+  while (!signal?.aborted) {
     await controller.runLoopOnce();
     await sleep(LOOP_INTERVAL_MS);
   }
