@@ -19,10 +19,11 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: [
-        '<rootDir>/{functions/src,test/security}/**/*.test.ts',
+        '<rootDir>/{functions/src,test}/**/*.test.ts',
         '<rootDir>/dev/**/*.server.test.ts',
       ],
       setupFiles: ['<rootDir>/test/server/setUpEnvironment.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/indexes/checkServerQueries.ts'],
     },
     ...require('./test/app/jestProjects'),
   ],

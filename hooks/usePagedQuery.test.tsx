@@ -1,25 +1,31 @@
 import { act } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { buildResolvedAlertQueries } from '@/firebase/alerts';
 import { renderAppHook } from '@/test/app/renderShell';
 import { buildAlert } from '@/test/builders/alerts';
+import { buildMembership } from '@/test/builders/organisation';
 
 import { getQueryData } from './queries/queryState';
 import { usePagedQuery } from './usePagedQuery';
 
 /** Five alerts with the same time, which alternate between two greenhouses. */
 const ALERTS = ['a', 'b', 'c', 'd', 'e'].map((id, index) =>
-  buildAlert({ id, openedAt: 100, greenhouseId: index % 2 === 0 ? 'even' : 'odd' }),
+  buildAlert({
+    id,
+    status: 'resolved',
+    resolvedAt: 100,
+    greenhouseId: index % 2 === 0 ? 'even' : 'odd',
+  }),
 );
 
 function useAlertPages() {
   const [greenhouseIds, setGreenhouseIds] = useState(['even', 'odd']);
   const pages = usePagedQuery<'alerts'>(
-    greenhouseIds.map((id) => ({
-      collectionName: 'alerts',
-      filters: [['greenhouseId', '==', id]],
-    })),
-    { orderBy: ['openedAt', 'desc'], pageSize: 2 },
+    greenhouseIds.flatMap((greenhouseId) =>
+      buildResolvedAlertQueries(buildMembership(), { greenhouseId, kind: null }),
+    ),
+    { orderBy: ['resolvedAt', 'desc'], pageSize: 2 },
   );
   return { ...pages, setGreenhouseIds };
 }
@@ -53,7 +59,9 @@ it('returns each document once although their times are equal', async () => {
 it('loses no document between pages when a new one arrives', async () => {
   const app = await renderPages();
   await app.loadNextPage();
-  await app.setDocuments({ alerts: [buildAlert({ id: 'f', openedAt: 200, greenhouseId: 'odd' })] });
+  await app.setDocuments({
+    alerts: [buildAlert({ id: 'f', status: 'resolved', resolvedAt: 200, greenhouseId: 'odd' })],
+  });
   expect(app.getSummary()).toEqual(['fedcb', 'available']);
 });
 

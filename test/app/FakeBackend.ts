@@ -3,6 +3,7 @@ import type { CollectionDocuments, CollectionName } from '@/domain/collections';
 import type { Backend, DocumentsSnapshot } from '@/firebase/backend';
 import { BackendError, type FailureReason } from '@/firebase/backendError';
 import type { DocumentSource } from '@/firebase/documentQuery';
+import { checkSourceIndex } from '@/test/indexes/checkQueryIndex';
 
 import { createFakeAuth } from './createFakeAuth';
 import { evaluateSource } from './evaluateSource';
@@ -98,6 +99,7 @@ export class FakeBackend implements Backend {
     onSnapshot: (snapshot: DocumentsSnapshot<CollectionDocuments[Name]>) => void,
     onError: (error: BackendError) => void,
   ) {
+    checkSourceIndex(source);
     const sendSnapshot = () => {
       const state = this.readStates.get(source.collectionName) ?? 'ready';
       if (!this.isReachable) {
@@ -117,6 +119,7 @@ export class FakeBackend implements Backend {
   }
 
   async fetchDocuments<Name extends CollectionName>(source: DocumentSource<Name>) {
+    checkSourceIndex(source);
     const state = this.readStates.get(source.collectionName) ?? 'ready';
     if (!this.isReachable) throw new BackendError('serverUnavailable');
     if (state === 'pending') return new Promise<never>(() => {});
