@@ -12,6 +12,10 @@ export interface EquipmentUpdate {
   issuedCommand: Command | null;
 }
 
+export function getCommandId(equipmentId: string, sequenceNumber: number): string {
+  return `${equipmentId}-${sequenceNumber}`;
+}
+
 export function isCommandPending(command: Command): boolean {
   return PENDING_COMMAND_STATUSES.includes(command.status);
 }
@@ -94,7 +98,7 @@ export function issueCommand(
   const issuedCommand: Command = {
     ...request,
     ...getIssuer(request.cause),
-    id: `${equipment.id}-${sequenceNumber}`,
+    id: getCommandId(equipment.id, sequenceNumber),
     orgId: equipment.orgId,
     greenhouseId: equipment.greenhouseId,
     equipmentId: equipment.id,

@@ -4,9 +4,17 @@ import { buildInvite, CODE_CHALLENGE } from '@/test/builders/teams';
 
 import { createTestContext, TestContext } from './testContext';
 
+/** The user `owner` has signed up, and has no User document yet. */
+export async function createNewAccountContext() {
+  const context = new TestContext();
+  await context.auth.createUser({ uid: context.owner.userId, email: context.owner.email });
+  return context;
+}
+
 /** Adds the invite `INVITE_ID` for `student`, who has no User document yet. */
 export async function createInviteContext(overrides: Partial<Invite> = {}) {
   const context = await createTestContext();
+  await context.auth.createUser({ uid: 'student' });
   await context.setDocument('invites', buildInvite(overrides));
   return { context, student: context.buildCaller('student') };
 }
@@ -17,8 +25,7 @@ export function getMembership(context: TestContext, userId: string, orgId = ORG_
 
 /** Issues a code for `CODE_CHALLENGE` to the user `owner`. `exchangeCode` calls signed out. */
 export async function createSignInCodeContext() {
-  const context = new TestContext();
-  await context.auth.createUser({ uid: context.owner.userId, email: context.owner.email });
+  const context = await createNewAccountContext();
   const { code } = await context.callFunction('createSignInCode', {
     codeChallenge: CODE_CHALLENGE,
   });

@@ -17,7 +17,7 @@ import { deviceIdSchema, validateFields } from '../deviceApi/requestParsing';
 import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { buildPendingCommandsQuery } from './queries';
-import { storeCommand } from './storeEquipmentUpdate';
+import { loadCommand, storeCommand } from './storeEquipmentUpdate';
 
 const querySchema = Joi.object<{ deviceId: string }>({ deviceId: deviceIdSchema });
 
@@ -28,7 +28,7 @@ async function storeFirstDelivery(
 ): Promise<Command | null> {
   const [equipment, command] = await Promise.all([
     transaction.getDocument('equipment', equipmentId),
-    transaction.getDocument('commands', id),
+    loadCommand(transaction, id),
   ]);
   if (command?.status !== 'queued') return command;
 

@@ -103,3 +103,11 @@ describe('an equipmentFault alert', () => {
     ]);
   });
 });
+
+it("does not copy the command's TTL field to the Equipment", async () => {
+  const fan = await createControlFixture();
+
+  await fan.startEquipment();
+
+  expect(await fan.getEquipment()).not.toHaveProperty('confirmedCommand.deleteAt');
+});

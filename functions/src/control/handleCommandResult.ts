@@ -14,7 +14,7 @@ import { parseJsonBody } from '../deviceApi/requestParsing';
 import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { evaluateWithoutReading } from './evaluateWithoutReading';
-import { reportEquipmentFault, storeCommand } from './storeEquipmentUpdate';
+import { loadCommand, reportEquipmentFault, storeCommand } from './storeEquipmentUpdate';
 import { storeFinishedRun } from './storeFinishedRun';
 
 const bodySchema = Joi.object<{ commandId: string; result: CommandResult }>({
@@ -30,7 +30,7 @@ async function storeCommandResult(
   const { now } = transaction.context;
   const [storedEquipment, command] = await Promise.all([
     transaction.getDocument('equipment', equipmentId),
-    transaction.getDocument('commands', id),
+    loadCommand(transaction, id),
   ]);
   if (command === null || !isNewResult(command, result)) return;
 

@@ -24,6 +24,15 @@ export function storeCommand(transaction: Transaction, command: Command): void {
   transaction.setDocument('commands', document);
 }
 
+/** Omits `deleteAt`, which must not reach the copies of the command in the Equipment document. */
+export async function loadCommand(transaction: Transaction, id: string): Promise<Command | null> {
+  const document = await transaction.getDocument('commands', id);
+  if (document === null) return null;
+
+  const { deleteAt, ...command }: Command & { deleteAt?: Timestamp } = document;
+  return command;
+}
+
 /** Opens an `equipmentFault` alert if the outcome of `command` calls for one. */
 export async function reportEquipmentFault(
   transaction: Transaction,

@@ -46,3 +46,35 @@ describe('switchEquipment', () => {
     });
   });
 });
+
+describe('the limit of 60 commands a minute', () => {
+  /** Issues the first command, and advances the sequence number in place of the others. */
+  async function createSwitchedFan(commandCount: number) {
+    const fan = await createControlFixture();
+    await fan.switchEquipment('on');
+    await fan.context.firestore
+      .doc(`equipment/${fan.equipmentId}`)
+      .update({ 'latestCommand.sequenceNumber': commandCount });
+    return fan;
+  }
+
+  it('refuses "on" as the 61st command', async () => {
+    const fan = await createSwitchedFan(60);
+    fan.context.advanceTime(59_999);
+
+    await expect(fan.switchEquipment('on')).rejects.toHaveProperty('details.reason', 'rateLimited');
+  });
+
+  it.each([
+    ['on', 60, 0],
+    ['on', 61, 60_000],
+    ['off', 61, 0],
+  ] as const)('accepts "%s" as command %d after %d ms', async (action, sequenceNumber, delayMs) => {
+    const fan = await createSwitchedFan(sequenceNumber - 1);
+    fan.context.advanceTime(delayMs);
+
+    await fan.switchEquipment(action);
+
+    expect(await fan.getEquipment()).toMatchObject({ latestCommand: { action, sequenceNumber } });
+  });
+});

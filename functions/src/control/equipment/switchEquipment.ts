@@ -1,15 +1,40 @@
 import Joi from 'joi';
 
+import { getCommandId } from '@/domain/control/commands';
 import { switchManually } from '@/domain/control/manualControl';
+import type { Equipment } from '@/domain/control/types';
 import { MAX_DURATION_MIN } from '@/domain/control/validation';
+import { MINUTE_MS } from '@/domain/time';
 
 import { defineCallable } from '../../core/defineCallable';
+import { CallableError } from '../../core/errors';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { writeLogEntry } from '../../core/logEntries';
 import { idSchema, requestIdSchema } from '../../core/schemas';
+import type { Transaction } from '../../core/transaction';
 import { getEquipmentLogTarget, requireEquipmentAccess } from '../equipmentAccess';
 import { startFastPolling } from '../requestFastPolling';
 import { storeEquipmentUpdate } from '../storeEquipmentUpdate';
+
+/** A controller polls at most once a second, so it cannot follow more. */
+const MAX_COMMANDS_PER_MINUTE = 60;
+
+/** Commands are numbered, so the age of one earlier command gives the rate. */
+async function enforceCommandRateLimit(
+  transaction: Transaction,
+  { id, latestCommand }: Equipment,
+): Promise<void> {
+  const sequenceNumber = (latestCommand?.sequenceNumber ?? 0) + 1 - MAX_COMMANDS_PER_MINUTE;
+  if (sequenceNumber < 1) return;
+
+  const command = await transaction.getDocument('commands', getCommandId(id, sequenceNumber));
+  if (command !== null && transaction.context.now - command.createdAt < MINUTE_MS) {
+    throw new CallableError(
+      'rateLimited',
+      `Equipment ${id} has had ${MAX_COMMANDS_PER_MINUTE} commands in the last minute`,
+    );
+  }
+}
 
 export const switchEquipment = defineCallable<'switchEquipment'>(
   {
@@ -29,6 +54,9 @@ export const switchEquipment = defineCallable<'switchEquipment'>(
         equipmentId,
         'switchEquipment',
       );
+      // An "off" is never refused, so the limit cannot keep a pump running.
+      if (action === 'on') await enforceCommandRateLimit(transaction, equipment);
+
       const update = switchManually(
         equipment,
         { action, durationMin },

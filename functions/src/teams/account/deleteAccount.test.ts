@@ -5,6 +5,8 @@ import { createTestContext } from '@/test/server/testContext';
 
 import { getAuthUser } from './getAuthUser';
 
+jest.mock('firebase-functions/logger');
+
 async function createAccountContext() {
   const context = await createTestContext();
   const viewer = await context.addMember('viewer');
@@ -50,10 +52,22 @@ describe('deleteAccount', () => {
     ]);
   });
 
+  it("stops the account's unexpired ID token from creating an organisation", async () => {
+    const { context, viewer } = await createAccountContext();
+    await context.callFunction('deleteAccount', {}, viewer);
+
+    const result = context.callFunction('createOrganisation', { name: 'Farm' }, viewer);
+
+    await expect(result).rejects.toHaveProperty('details.reason', 'unauthenticated');
+  });
+
   it('completes on a retry after Authentication failed', async () => {
     const { context, viewer } = await createAccountContext();
     jest.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('Unavailable'));
-    await expect(context.callFunction('deleteAccount', {}, viewer)).rejects.toThrow('Unavailable');
+    await expect(context.callFunction('deleteAccount', {}, viewer)).rejects.toHaveProperty(
+      'details.reason',
+      'serverUnavailable',
+    );
 
     await context.callFunction('deleteAccount', {}, viewer);
 

@@ -1,5 +1,6 @@
 import { OTHER_ORG_ID } from '@/test/builders/organisation';
-import { createTestContext, TestContext } from '@/test/server/testContext';
+import { createNewAccountContext } from '@/test/server/teams';
+import { createTestContext } from '@/test/server/testContext';
 
 const input = { displayName: 'ครูเกษตร' };
 
@@ -22,7 +23,7 @@ describe('updateDisplayName', () => {
   });
 
   it('creates a missing User document', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
 
     await context.callFunction('updateDisplayName', { ...input, locale: 'th' });
 

@@ -1,10 +1,10 @@
 import { buildMembership, NOW } from '@/test/builders/organisation';
-import { getMembership } from '@/test/server/teams';
-import { createTestContext, TestContext } from '@/test/server/testContext';
+import { createNewAccountContext, getMembership } from '@/test/server/teams';
+import { createTestContext } from '@/test/server/testContext';
 
 describe('createOrganisation', () => {
   it('stores the organisation with a normalised name', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
 
     const { orgId } = await context.callFunction('createOrganisation', { name: ' สวน  เมลอน ' });
 
@@ -14,7 +14,7 @@ describe('createOrganisation', () => {
   });
 
   it('makes a caller with an unverified email its Owner', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
     const caller = { ...context.owner, isEmailVerified: false };
 
     const { orgId } = await context.callFunction('createOrganisation', { name: 'Farm' }, caller);
@@ -23,7 +23,7 @@ describe('createOrganisation', () => {
   });
 
   it('creates a missing User document', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
 
     await context.callFunction('createOrganisation', {
       name: 'Farm',
@@ -42,7 +42,7 @@ describe('createOrganisation', () => {
   });
 
   it('derives a missing displayName from the email', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
 
     await context.callFunction('createOrganisation', { name: 'Farm' });
 
@@ -63,7 +63,7 @@ describe('createOrganisation', () => {
   });
 
   it('creates one organisation when requestId is repeated', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
     const input = { name: 'Farm', requestId: 'request' };
     await context.callFunction('createOrganisation', input);
 
@@ -73,7 +73,7 @@ describe('createOrganisation', () => {
   });
 
   it('logs the creation', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
 
     const { orgId } = await context.callFunction('createOrganisation', { name: 'Farm' });
 
@@ -83,7 +83,7 @@ describe('createOrganisation', () => {
   });
 
   it('refuses a member of 50 organisations', async () => {
-    const context = new TestContext();
+    const context = await createNewAccountContext();
     await Promise.all(
       Array.from({ length: 50 }, (_, index) =>
         context.setDocument('memberships', buildMembership({ id: `${index}_owner` })),
