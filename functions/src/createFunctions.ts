@@ -7,14 +7,20 @@ import {
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { FUNCTIONS_REGION } from '@/domain/callables';
+import { FUNCTIONS_REGION, type CallableName } from '@/domain/callables';
 import { SECOND_MS } from '@/domain/time';
 
 import { CALLABLE_HANDLERS } from './callables';
 import type { Caller, RequestContext, ServerServices } from './core/context';
+import { enforceInputLimits } from './core/enforceInputLimits';
 import { readDeviceRequest } from './deviceApi/readDeviceRequest';
 import { routeDeviceRequest } from './deviceApi/routeDeviceRequest';
+import { FULL_CPU_OPTIONS, getCallableOptions } from './instanceOptions';
 import { runScheduledJob, SCHEDULED_JOBS, type ScheduledJobName } from './scheduledJobs';
+
+/** Below the platform's timeout, which answers 504 and leaves the handler running. */
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const PLATFORM_TIMEOUT_SECONDS = 60;
 
 function getCaller({ auth }: CallableRequest<unknown>): Caller | null {
   if (auth?.token.email === undefined) return null;
@@ -36,44 +42,44 @@ export function createFunctions(
   getServices: () => ServerServices,
   secrets: GlobalOptions['secrets'] = [],
 ): Record<string, HttpsFunction> {
-  const options = { region: FUNCTIONS_REGION, secrets };
-  const createContext = (): RequestContext => ({ ...getServices(), now: Date.now() });
+  const options = { region: FUNCTIONS_REGION, secrets, timeoutSeconds: PLATFORM_TIMEOUT_SECONDS };
+  const createJobContext = (): RequestContext => ({ ...getServices(), now: Date.now() });
+  const createRequestContext = (): RequestContext => ({
+    ...createJobContext(),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
   const functions: Record<string, HttpsFunction> = {};
 
   functions.handleDeviceRequest = onRequest(
-    { ...options, memory: '512MiB', timeoutSeconds: 30, maxInstances: 20, invoker: 'public' },
+    { ...options, ...FULL_CPU_OPTIONS, invoker: 'public' },
     async (request, response) => {
       const deviceRequest = await readDeviceRequest(request);
-      const { status, body } = await routeDeviceRequest(deviceRequest, createContext());
+      const { status, body } = await routeDeviceRequest(deviceRequest, createRequestContext());
       response.status(status).json(body);
     },
   );
 
-  for (const [callableName, handler] of Object.entries(CALLABLE_HANDLERS)) {
-    // An instance has the memory for one export page, not for the default of 80 at once.
-    const scaling =
-      callableName === 'exportReadings'
-        ? { concurrency: 1, maxInstances: 20 }
-        : { maxInstances: 5 };
-    functions[callableName] = onCall(
-      { ...options, ...scaling, memory: '256MiB', timeoutSeconds: 60 },
+  for (const callableName of Object.keys(CALLABLE_HANDLERS) as CallableName[]) {
+    const handler = CALLABLE_HANDLERS[callableName];
+    const callable = onCall(
+      { ...options, ...getCallableOptions(callableName) },
       (request: CallableRequest<unknown>) =>
-        handler(request.data, { ...createContext(), caller: getCaller(request) }),
+        handler(request.data, { ...createRequestContext(), caller: getCaller(request) }),
     );
+    functions[callableName] = enforceInputLimits(callable);
   }
 
   for (const jobName of Object.keys(SCHEDULED_JOBS) as ScheduledJobName[]) {
-    const { schedule, timeoutSeconds } = SCHEDULED_JOBS[jobName];
+    const { steps, ...jobOptions } = SCHEDULED_JOBS[jobName];
     functions[jobName] = onSchedule(
-      {
-        ...options,
-        schedule,
-        timeZone: 'Etc/UTC',
-        timeoutSeconds,
-        memory: '512MiB',
-        maxInstances: 2,
+      { ...options, ...FULL_CPU_OPTIONS, ...jobOptions, timeZone: 'Etc/UTC', maxInstances: 2 },
+      async () => {
+        const failedStepNames = await runScheduledJob(jobName, createJobContext());
+        // Cloud Scheduler records and retries a failure only if the function fails.
+        if (failedStepNames.length > 0) {
+          throw new Error(`${jobName} had failed steps: ${failedStepNames.join(', ')}`);
+        }
       },
-      () => runScheduledJob(jobName, createContext()),
     );
   }
 

@@ -15,6 +15,7 @@ export const push = {
       vpdKpa: { high: 'VPD too high: {{value}}', low: 'VPD too low: {{value}}' },
     },
     detail: { high: 'maximum is {{limit}}', low: 'minimum is {{limit}}' },
+    measuredAt: 'measured at {{time}}',
   },
   offline: {
     title: '{{deviceName}} is offline',

@@ -18,6 +18,7 @@ export const push: Translation<typeof english> = {
       vpdKpa: { high: 'ค่า VPD สูงเกินไป: {{value}}', low: 'ค่า VPD ต่ำเกินไป: {{value}}' },
     },
     detail: { high: 'ตั้งไว้ไม่เกิน {{limit}}', low: 'ตั้งไว้ไม่ต่ำกว่า {{limit}}' },
+    measuredAt: 'วัดเมื่อ {{time}} น.',
   },
   offline: {
     title: '{{deviceName}} ขาดการเชื่อมต่อ',

@@ -42,6 +42,8 @@ export class TestContext {
   readonly backupExporter = new FakeBackupExporter();
   readonly owner = this.buildCaller('owner');
   now = NOW;
+  /** Later requests time out when this aborts. */
+  signal?: AbortSignal;
 
   advanceTime(durationMs: number) {
     this.now += durationMs;
@@ -52,8 +54,8 @@ export class TestContext {
   }
 
   getRequestContext() {
-    const { firestore, auth, pushSender, backupExporter, now } = this;
-    return { firestore, auth, pushSender, backupExporter, now };
+    const { firestore, auth, pushSender, backupExporter, now, signal } = this;
+    return { firestore, auth, pushSender, backupExporter, now, signal };
   }
 
   /** A null `caller` is signed out. */

@@ -17,6 +17,8 @@ export interface ServerServices {
 /** Handlers and jobs read the time from `now`, so a test can pass any time. */
 export interface RequestContext extends ServerServices {
   now: EpochMs;
+  /** Aborts when the request times out. A scheduled job has none. */
+  signal?: AbortSignal;
 }
 
 export interface Caller {

@@ -1,9 +1,11 @@
+import * as logger from 'firebase-functions/logger';
 import Joi from 'joi';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
 
 import type { CallContext, PublicCallContext, RequestContext } from './context';
 import { CallableError } from './errors';
+import { rejectOnAbort } from './rejectOnAbort';
 
 /** Joi quotes the rejected value, which can be as large as the request. */
 const MAX_ERROR_MESSAGE_LENGTH = 300;
@@ -32,6 +34,20 @@ function createInputParser<Name extends CallableName>(
   };
 }
 
+/** Rejects with `serverUnavailable` on a timeout, and on any failure that is not a refusal. */
+async function convertFailure<Output>(
+  output: Promise<Output>,
+  { signal }: RequestContext,
+): Promise<Output> {
+  try {
+    return await rejectOnAbort(output, signal);
+  } catch (error) {
+    if (error instanceof CallableError) throw error;
+    logger.error('Callable failed', error);
+    throw new CallableError('serverUnavailable', 'The server failed; repeat the call');
+  }
+}
+
 /** Refuses a signed-out caller and validates the input before `handler` runs. */
 export function defineCallable<Name extends CallableName>(
   fieldSchemas: FieldSchemas<Name>,
@@ -42,7 +58,7 @@ export function defineCallable<Name extends CallableName>(
     if (caller === null) {
       throw new CallableError('unauthenticated', 'The request has no ID token with an email claim');
     }
-    return handler(parseInput(input), { ...context, caller });
+    return convertFailure(handler(parseInput(input), { ...context, caller }), context);
   };
 }
 
@@ -52,5 +68,5 @@ export function definePublicCallable<Name extends CallableName>(
   handler: (input: CallableInput<Name>, context: RequestContext) => Promise<CallableOutput<Name>>,
 ): CallableHandler<Name> {
   const parseInput = createInputParser(fieldSchemas);
-  return async (input, context) => handler(parseInput(input), context);
+  return async (input, context) => convertFailure(handler(parseInput(input), context), context);
 }

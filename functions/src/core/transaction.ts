@@ -86,14 +86,20 @@ export class Transaction<Context extends RequestContext = RequestContext> {
   }
 }
 
-/** Firestore calls `handler` again after contention, so it must have no other side effects. */
+/**
+ * Firestore calls `handler` again after contention, so it must have no other side effects. The SDK
+ * retries for minutes during an outage; no commit starts once the request has timed out, because a
+ * late "on" could supersede the user's next "off".
+ */
 export async function runTransaction<Context extends RequestContext, Result>(
   context: Context,
   handler: (transaction: Transaction<Context>) => Promise<Result>,
 ): Promise<Result> {
   const committed = await context.firestore.runTransaction(async (firestoreTransaction) => {
+    context.signal?.throwIfAborted();
     const transaction = new Transaction(context, firestoreTransaction);
     const result = await handler(transaction);
+    context.signal?.throwIfAborted();
     transaction.flushWrites();
     return { transaction, result };
   });

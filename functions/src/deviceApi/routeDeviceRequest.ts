@@ -6,6 +6,7 @@ import { formatReceivedValue } from '@/domain/devices/ingest/warnings';
 import { handleCommandPoll } from '../control/handleCommandPoll';
 import { handleCommandResult } from '../control/handleCommandResult';
 import type { RequestContext } from '../core/context';
+import { rejectOnAbort } from '../core/rejectOnAbort';
 import { DeviceApiError } from './errors';
 import { handleReadings } from './handleReadings';
 import { getBearerToken } from './requestParsing';
@@ -62,7 +63,8 @@ export async function routeDeviceRequest(
   context: RequestContext,
 ): Promise<DeviceResponse> {
   try {
-    return { status: 200, body: await callRouteHandler(request, context) };
+    const body = await rejectOnAbort(callRouteHandler(request, context), context.signal);
+    return { status: 200, body };
   } catch (error) {
     const { status, code, message } = convertToDeviceApiError(error);
     return { status, body: { error: { code, message } } };

@@ -1,4 +1,5 @@
 import type { RequestContext } from '../core/context';
+import { rejectOnAbort } from '../core/rejectOnAbort';
 import { runTransaction, type Transaction } from '../core/transaction';
 
 /** Per device ID, resolves when the last queued transaction has committed or failed. */
@@ -30,11 +31,13 @@ export async function runDeviceTransaction<Result>(
 ): Promise<Result> {
   const releaseLock = await acquireDeviceLock(deviceId);
   try {
-    return await runTransaction(context, (transaction) => {
+    const result = runTransaction(context, (transaction) => {
       // A slow push, which is sent after the commit, must not delay the device's next request.
       transaction.runAfterCommit(async () => releaseLock());
       return handler(transaction);
     });
+    // A stalled transaction must not hold the lock after its request has timed out.
+    return await rejectOnAbort(result, context.signal);
   } finally {
     releaseLock();
   }

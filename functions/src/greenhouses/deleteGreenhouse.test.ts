@@ -5,8 +5,8 @@ import { createTestContext, type TestContext } from '@/test/server/testContext';
 
 import { runTransaction } from '../core/transaction';
 import { GREENHOUSE_COLLECTION_NAMES, ORGANISATION_COLLECTION_NAMES } from './deletionScopes';
-import { DELETION_BATCH_SIZE, resumePendingDeletions } from './resumePendingDeletions';
-import { MAX_BATCHES_PER_CALL, startOrganisationDeletion } from './startDeletion';
+import { DELETION_BATCH_SIZE, MAX_BATCHES_PER_CALL } from './resumePendingDeletions';
+import { startOrganisationDeletion } from './startDeletion';
 
 jest.mock('firebase-functions/logger');
 
@@ -120,15 +120,27 @@ describe.each([
     expect(reply.status).toBe(401);
   });
 
-  it('is completed by resumePendingDeletions', async () => {
+  it('is completed by the every-minute job', async () => {
     await storeDocumentCopies(context, 'readings', scope, 1);
     interruptNextBatch();
     await startDeletion();
 
-    await resumePendingDeletions(context.getRequestContext());
+    await context.runJob('runMinuteJob');
 
     expect(await context.listDocuments('readings')).toEqual([]);
     expect(await context.listDocuments('pendingDeletions')).toEqual([]);
+  });
+
+  it('is completed by the second run when the first is interrupted too', async () => {
+    await storeDocumentCopies(context, 'readings', scope, 1);
+    interruptNextBatch();
+    await startDeletion();
+    interruptNextBatch();
+    await context.runJob('runMinuteJob');
+
+    await context.runJob('runMinuteJob');
+
+    expect(await context.listDocuments('readings')).toEqual([]);
   });
 });
 
@@ -145,5 +157,15 @@ describe('a deletion that is too large for one call', () => {
 
     expect(await context.listDocuments('readings')).toHaveLength(1);
     expect(await context.listDocuments('pendingDeletions')).toMatchObject([scope]);
+  });
+
+  it('is limited to 600 documents of a collection in one run of the job', async () => {
+    await storeDocumentCopies(context, 'readings', scope, 601);
+    interruptNextBatch();
+    await deleteGreenhouse();
+
+    await context.runJob('runMinuteJob');
+
+    expect(await context.listDocuments('readings')).toHaveLength(1);
   });
 });

@@ -8,6 +8,9 @@ import { GREENHOUSE_COLLECTION_NAMES, ORGANISATION_COLLECTION_NAMES } from './de
 /** Documents per collection. */
 export const DELETION_BATCH_SIZE = 200;
 
+/** Bounds the duration of a call or a job run. Later runs delete the rest. */
+export const MAX_BATCHES_PER_CALL = 3;
+
 /** Returns the number of documents that it deleted. */
 async function deleteNextBatch(
   { firestore }: RequestContext,
@@ -36,9 +39,8 @@ async function deleteNextBatch(
 export async function runDeletionBatches(
   context: RequestContext,
   deletion: PendingDeletion,
-  maxBatchCount = Infinity,
 ): Promise<void> {
-  for (let batchIndex = 0; batchIndex < maxBatchCount; batchIndex++) {
+  for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_CALL; batchIndex++) {
     if ((await deleteNextBatch(context, deletion)) === 0) {
       await getCollection(context.firestore, 'pendingDeletions').doc(deletion.id).delete();
       return;

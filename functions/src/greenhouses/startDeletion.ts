@@ -4,9 +4,6 @@ import type { ServerCollectionName } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 import { runDeletionBatches } from './resumePendingDeletions';
 
-/** Bounds how long the caller waits. `resumePendingDeletions` deletes the rest. */
-export const MAX_BATCHES_PER_CALL = 3;
-
 async function deleteMatchingDocuments(
   transaction: Transaction,
   collectionName: ServerCollectionName,
@@ -32,7 +29,7 @@ function addPendingDeletion(
     createdAt: context.now,
   };
   transaction.setDocument('pendingDeletions', deletion);
-  transaction.runAfterCommit(() => runDeletionBatches(context, deletion, MAX_BATCHES_PER_CALL));
+  transaction.runAfterCommit(() => runDeletionBatches(context, deletion));
 }
 
 /** Deletes the greenhouse and revokes its devices in the transaction, and its data afterwards. */

@@ -6,21 +6,29 @@ jest.mock('firebase-functions/logger');
 
 const token = 'a1b2c3';
 
-async function sendPush(failure?: Omit<ResponseFailure, 'device'>) {
+type Failure = Omit<ResponseFailure, 'device'>;
+
+function createSender(failure?: Failure) {
   const send = jest.fn(async (_notification: Notification) => ({
     sent: failure ? [] : [{ device: token }],
     failed: failure ? [{ device: token, ...failure }] : [],
   }));
-  const sender = createApnsSender(() => ({ send }), 'com.example.tonkla');
-  const results = await sender.send([{ platform: 'ios', token }], 'Title', 'Body', {
-    greenhouseId: 'melon-house',
-  });
-  return { results, notification: send.mock.calls[0]?.[0] };
+  const createProvider = jest.fn(() => ({ send, shutdown: jest.fn() }));
+  const sender = createApnsSender(createProvider, 'com.example.tonkla');
+
+  async function sendPush() {
+    const results = await sender.send([{ platform: 'ios', token }], 'Title', 'Body', {
+      greenhouseId: 'melon-house',
+    });
+    return { results, notification: send.mock.calls[0]?.[0] };
+  }
+
+  return { createProvider, sendPush };
 }
 
 describe('createApnsSender', () => {
   it('serialises a visible alert with its data under the key body', async () => {
-    const { notification } = await sendPush();
+    const { notification } = await createSender().sendPush();
 
     expect(JSON.parse(JSON.stringify(notification))).toEqual({
       aps: {
@@ -33,7 +41,7 @@ describe('createApnsSender', () => {
   });
 
   it('addresses the bundle ID for immediate delivery', async () => {
-    const { notification } = await sendPush();
+    const { notification } = await createSender().sendPush();
 
     expect(notification).toMatchObject({
       topic: 'com.example.tonkla',
@@ -48,8 +56,21 @@ describe('createApnsSender', () => {
     [{ status: 400, response: { reason: 'BadDeviceToken' } }, 'failed'],
     [{ error: new Error('Timeout') }, 'failed'],
   ])('maps the failure %j to %s', async (failure, status) => {
-    const { results } = await sendPush(failure);
+    const { results } = await createSender(failure).sendPush();
 
     expect(results).toMatchObject([{ status }]);
+  });
+
+  it.each([
+    ['a success', 1, undefined],
+    ['a refusal', 1, { status: 400, response: { reason: 'BadDeviceToken' } }],
+    ['a timeout', 2, { error: new Error('apn write timeout') }],
+  ])('after %s, has opened %d connections for two pushes', async (_, expected, failure) => {
+    const { createProvider, sendPush } = createSender(failure);
+    await sendPush();
+
+    await sendPush();
+
+    expect(createProvider).toHaveBeenCalledTimes(expected);
   });
 });

@@ -3,6 +3,8 @@ import * as logger from 'firebase-functions/logger';
 
 import type { PushResult, PushSender } from './pushSender';
 
+type ApnsProvider = Pick<Provider, 'send' | 'shutdown'>;
+
 const UNREGISTERED_HTTP_STATUS = 410;
 
 function getFailureStatus(failure: ResponseFailure | undefined): PushResult['status'] {
@@ -12,10 +14,10 @@ function getFailureStatus(failure: ResponseFailure | undefined): PushResult['sta
   return 'failed';
 }
 
-export function createApnsSender(
-  getProvider: () => Pick<Provider, 'send'>,
-  bundleId: string,
-): PushSender {
+/** `createProvider` throws on an invalid key. Calling it from `send` limits that to iOS pushes. */
+export function createApnsSender(createProvider: () => ApnsProvider, bundleId: string): PushSender {
+  let sharedProvider: ApnsProvider | null = null;
+
   return {
     async send(tokens, title, body, data) {
       const notification = new Notification();
@@ -27,10 +29,17 @@ export function createApnsSender(
       // On iOS, expo-notifications takes a remote notification's data from the key `body`.
       notification.payload = { body: data };
 
-      const { sent, failed } = await getProvider().send(
+      const provider = (sharedProvider ??= createProvider());
+      const { sent, failed } = await provider.send(
         notification,
         tokens.map(({ token }) => token),
       );
+      // An idle instance's connection can be dropped silently, and node-apn keeps it after a timeout.
+      if (provider === sharedProvider && failed.some(({ response }) => response === undefined)) {
+        sharedProvider = null;
+        void provider.shutdown();
+      }
+
       const sentTokens = new Set(sent.map(({ device }) => device));
       const failures = new Map(failed.map((failure) => [failure.device, failure]));
       return tokens.map((pushToken) => ({

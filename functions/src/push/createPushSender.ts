@@ -33,12 +33,8 @@ function createApnsProvider(): Provider {
 
 /** Reads deployment parameters, so it must be called from a request and not at module load. */
 export function createPushSender(app: App): PushSender {
-  // The constructor throws on an invalid key. Deferring it limits that failure to iOS pushes.
-  let apnsProvider: Provider | undefined;
-  const getApnsProvider = (): Provider => (apnsProvider ??= createApnsProvider());
-
   return createPlatformSender({
     android: createFcmSender(getMessaging(app)),
-    ios: createApnsSender(getApnsProvider, apnsBundleId.value()),
+    ios: createApnsSender(createApnsProvider, apnsBundleId.value()),
   });
 }

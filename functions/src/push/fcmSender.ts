@@ -26,7 +26,12 @@ export function createFcmSender(messaging: Pick<Messaging, 'sendEachForMulticast
       data: { ...data },
       android: {
         priority: 'high',
-        notification: { channelId: ALERT_CHANNEL_ID, defaultSound: true },
+        // FCM stores a message for an offline phone, which would show the time of its arrival.
+        notification: {
+          channelId: ALERT_CHANNEL_ID,
+          defaultSound: true,
+          eventTimestamp: new Date(),
+        },
       },
     });
     return tokens.map((pushToken, index) => ({

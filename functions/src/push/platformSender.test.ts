@@ -7,7 +7,7 @@ jest.mock('firebase-functions/logger');
 const androidToken = { platform: 'android', token: 'android-token' } as const;
 const iosToken = { platform: 'ios', token: 'ios-token' } as const;
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.restoreAllMocks());
 
 describe('createPlatformSender', () => {
   it('calls only the sender for the platform of a token', async () => {
@@ -33,16 +33,16 @@ describe('createPlatformSender', () => {
     ]);
   });
 
-  it('reports a transport that stalls for 20 seconds as failed', async () => {
-    jest.useFakeTimers();
+  it('reports a transport that stalls until the timeout as failed', async () => {
+    const signal = AbortSignal.timeout(1);
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValue(signal);
     const sender = createPlatformSender({
       android: new FakePushSender(),
       ios: { send: () => new Promise(() => undefined) },
     });
 
-    const results = sender.send([androidToken, iosToken], 'Title', 'Body', {});
-    await jest.advanceTimersByTimeAsync(20_000);
+    const results = await sender.send([androidToken, iosToken], 'Title', 'Body', {});
 
-    expect(await results).toMatchObject([{ status: 'sent' }, { status: 'failed' }]);
+    expect(results).toMatchObject([{ status: 'sent' }, { status: 'failed' }]);
   });
 });

@@ -43,6 +43,26 @@ describe('a push within 30 minutes of the last one for its metric', () => {
     expect(context.pushSender.sentPushes).toHaveLength(expected);
   });
 
+  it('states when its value was measured', async () => {
+    const { context } = await createSuppressedPush();
+
+    await sendDuePushesAfter(context, 24 * MINUTE_MS);
+
+    expect(context.pushSender.sentPushes.map(({ body }) => body)).toEqual([
+      'Melon House · maximum is 85\u00A0%',
+      'Melon House · maximum is 85\u00A0% · measured at 12:09',
+    ]);
+  });
+
+  it('stays due when the step has timed out', async () => {
+    const { context } = await createSuppressedPush();
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+
+    await sendDuePushesAfter(context, 24 * MINUTE_MS);
+
+    expect(await context.listDocuments('pendingPushes')).toMatchObject([{ dueAt: context.now }]);
+  });
+
   it('is dropped when its alert resolves', async () => {
     const { context, sendValues } = await createSuppressedPush();
     await sendValues('airHumidityPct', [80]);

@@ -1,9 +1,7 @@
-import { formatAlertText } from '@/i18n/alertText';
-
 import type { RequestContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
+import { formatPushText } from './formatPushText';
 import { finishPushAttempt, hashPushToken, startPushAttempt } from './pushOutbox';
-import { getPushTranslator } from './pushTranslator';
 import { listRecipients } from './recipients';
 import { deleteUnregisteredTokens, sendLocalisedPush } from './sendLocalisedPush';
 
@@ -24,7 +22,7 @@ export async function sendPendingPush(context: RequestContext, alertId: string):
   const results = await sendLocalisedPush(
     context,
     recipients,
-    (locale) => formatAlertText(getPushTranslator(locale), alert, greenhouse),
+    (locale) => formatPushText(locale, alert, greenhouse, context.now),
     { greenhouseId: greenhouse.id },
   );
 

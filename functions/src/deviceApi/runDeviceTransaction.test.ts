@@ -1,0 +1,20 @@
+import { DEVICE_ID } from '@/test/builders/devices';
+import { TestContext } from '@/test/server/testContext';
+
+import { runDeviceTransaction } from './runDeviceTransaction';
+
+it("runs a device's next transaction after a stalled one has timed out", async () => {
+  const context = new TestContext().getRequestContext();
+  const stalledResult = runDeviceTransaction(
+    { ...context, signal: AbortSignal.timeout(50) },
+    DEVICE_ID,
+    () => new Promise(() => undefined),
+  );
+
+  const nextResult = runDeviceTransaction(context, DEVICE_ID, async () => 'committed');
+
+  expect(await Promise.allSettled([stalledResult, nextResult])).toMatchObject([
+    { reason: { name: 'TimeoutError' } },
+    { value: 'committed' },
+  ]);
+});
