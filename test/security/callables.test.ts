@@ -4,7 +4,7 @@ import { CALLABLE_HANDLERS } from '@/functions/src/callables';
 
 import { CALLABLE_TABLE } from './callableTable';
 import { ALL_CALLERS, getOutcome, mapCallers, type CallerName } from './callers';
-import { createSecurityContext } from './securityContext';
+import { createCallableContext } from './securityContext';
 
 const callableNames = Object.keys(CALLABLE_TABLE) as CallableName[];
 
@@ -20,12 +20,6 @@ const loggedCallableNames = callableNames.filter((callableName) => {
 function getExpectedOutcome(callableName: CallableName, callerName: CallerName) {
   if (CALLABLE_TABLE[callableName].allowedCallers.includes(callerName)) return 'allowed';
   return callerName === 'signedOut' ? 'unauthenticated' : 'permission-denied';
-}
-
-async function createCallableContext(callableName: CallableName) {
-  const context = await createSecurityContext();
-  await CALLABLE_TABLE[callableName].addData?.(context);
-  return context;
 }
 
 it('has a row for every callable', () => {

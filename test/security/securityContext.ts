@@ -16,6 +16,7 @@ import {
 import { buildInvite } from '@/test/builders/teams';
 import { TestContext } from '@/test/server/testContext';
 
+import { CALLABLE_TABLE } from './callableTable';
 import type { CallerName } from './callers';
 
 /** `secondOwner` keeps the last-Owner guard from refusing a call that the role permits. */
@@ -67,5 +68,11 @@ export async function createSecurityContext() {
   await batch.commit();
 
   await context.callAs('owner', 'removeMember', { orgId: ORG_ID, userId: 'removedMember' });
+  return context;
+}
+
+export async function createCallableContext(callableName: CallableName) {
+  const context = await createSecurityContext();
+  await CALLABLE_TABLE[callableName].addData?.(context);
   return context;
 }
