@@ -9,10 +9,10 @@ import { FakePushSender } from '../fakes/FakePushSender';
 import { LOOPBACK_ADDRESS, type Environment } from './environments';
 
 /** Connects this process's Admin SDK to the emulators. Call it once per process. */
-export function createEmulatorServices(
-  { projectId, config: { emulators } }: Environment,
-  pushSender = new FakePushSender(),
-): ServerServices {
+export function createEmulatorServices({
+  projectId,
+  config: { emulators },
+}: Environment): ServerServices {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_ADDRESS}:${emulators.firestore.port}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_ADDRESS}:${emulators.auth.port}`;
   // Without this variable and `serviceAccountId`, the SDK queries Google Cloud's metadata server.
@@ -21,7 +21,7 @@ export function createEmulatorServices(
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
-    pushSender,
+    pushSender: new FakePushSender(),
     backupExporter: new FakeBackupExporter(),
   };
 }

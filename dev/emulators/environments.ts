@@ -14,7 +14,6 @@ export interface Environment {
   configPath: string;
   config: typeof devConfig;
   webPort: number;
-  inspectorPort: number;
 }
 
 export const DEV_ENVIRONMENT: Environment = {
@@ -23,7 +22,6 @@ export const DEV_ENVIRONMENT: Environment = {
   configPath: 'firebase.dev.json',
   config: devConfig,
   webPort: 8081,
-  inspectorPort: 9230,
 };
 
 export const TEST_ENVIRONMENT: Environment = {
@@ -32,17 +30,16 @@ export const TEST_ENVIRONMENT: Environment = {
   configPath: 'firebase.test.json',
   config: testConfig,
   webPort: 18081,
-  inspectorPort: 19230,
 };
 
 export function getEnvironment(name: string | undefined): Environment {
   return name === 'dev' ? DEV_ENVIRONMENT : TEST_ENVIRONMENT;
 }
 
-export function listPorts({ config, webPort, inspectorPort }: Environment): number[] {
+export function listPorts({ config, webPort }: Environment): number[] {
   const { ui, singleProjectMode, ...emulators } = config.emulators;
   const emulatorPorts = Object.values(emulators).map(({ port }) => port);
-  return [...emulatorPorts, emulators.firestore.websocketPort, webPort, inspectorPort];
+  return [...emulatorPorts, emulators.firestore.websocketPort, webPort];
 }
 
 export function getWebUrl({ webPort }: Environment, host = LOOPBACK_ADDRESS): string {

@@ -13,12 +13,8 @@ export interface SentPush {
 export class FakePushSender implements PushSender {
   readonly sentPushes: SentPush[] = [];
 
-  constructor(private readonly onSend?: (push: SentPush) => void) {}
-
   send(tokens: PushToken[], title: string, body: string, data: PushData): Promise<PushResult[]> {
-    const push = { tokens, title, body, data };
-    this.sentPushes.push(push);
-    this.onSend?.(push);
+    this.sentPushes.push({ tokens, title, body, data });
     return Promise.resolve(tokens.map((pushToken) => ({ pushToken, status: 'sent' })));
   }
 }

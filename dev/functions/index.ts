@@ -6,14 +6,15 @@ import { runScheduledJob } from '@/functions/src/scheduledJobs';
 
 import { createEmulatorServices } from '../emulators/emulatorServices';
 import { getEnvironment } from '../emulators/environments';
-import { FakePushSender } from '../fakes/FakePushSender';
+import { createFirestorePushSender } from '../fakes/firestorePushSender';
 import { createHandlerTransport } from '../simulator/handlerTransport';
 import type { DevCallableName, DevCallables } from './contract';
 
-const pushSender = new FakePushSender(({ tokens, title, body }) => {
-  console.log(`Push (token count ${tokens.length}): ${title} | ${body}`);
-});
-const services = createEmulatorServices(getEnvironment(process.env.TONKLA_ENVIRONMENT), pushSender);
+const emulatorServices = createEmulatorServices(getEnvironment(process.env.TONKLA_ENVIRONMENT));
+const services = {
+  ...emulatorServices,
+  pushSender: createFirestorePushSender(emulatorServices.firestore),
+};
 
 function defineDevCallable<Name extends DevCallableName>(
   handler: (input: DevCallables[Name]['input']) => Promise<DevCallables[Name]['output']>,
@@ -30,7 +31,6 @@ const devFunctions: Record<DevCallableName, HttpsFunction> = {
     const sendRequest = createHandlerTransport(() => ({ ...services, now }));
     return sendRequest(request);
   }),
-  listSentPushes: defineDevCallable<'listSentPushes'>(async () => pushSender.sentPushes),
 };
 
 module.exports = { ...createFunctions(() => services), ...devFunctions };

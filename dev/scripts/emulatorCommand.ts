@@ -6,11 +6,10 @@ import { quote } from 'shell-quote';
 import type { Environment } from '../emulators/environments';
 import type { Command } from './runCommands';
 
-interface EmulatorOptions {
-  emulatorNames?: ('auth' | 'firestore' | 'functions')[];
-  /** Runs every function in one process: one cold start, and one shared fake push sender. */
-  isSingleProcess?: boolean;
-}
+type EmulatorName = 'auth' | 'firestore' | 'functions';
+
+/** The emulator starts one more process of a function for each concurrent request to it. */
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
 /**
  * Gives the Firebase CLI settings without a login or analytics consent. The CLI has no option that
@@ -24,14 +23,15 @@ function createCliSettingsDirectory({ name }: Environment): string {
   return settingsDirectory;
 }
 
-/** Returns a command that starts the emulators, runs `command` and stops the emulators. */
+/**
+ * Returns a command that starts the emulators, runs `command` and stops the emulators.
+ * Do not add `--inspect-functions`: in that mode the CLI sends the function's name and the request
+ * over separate channels, so under load a request can be handled by the previous function.
+ */
 export function wrapWithEmulators(
   command: Command,
   environment: Environment,
-  {
-    emulatorNames = ['auth', 'firestore', 'functions'],
-    isSingleProcess = true,
-  }: EmulatorOptions = {},
+  emulatorNames: EmulatorName[] = ['auth', 'firestore', 'functions'],
 ): Command {
   const settingsDirectory = createCliSettingsDirectory(environment);
   return {
@@ -42,9 +42,9 @@ export function wrapWithEmulators(
       ['--project', environment.projectId],
       ['--only', emulatorNames.join(',')],
       ['--log-verbosity', 'QUIET'],
-      isSingleProcess ? ['--inspect-functions', String(environment.inspectorPort)] : [],
     ].flat(),
     variables: {
+      FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_REQUEST_COUNT),
       ...command.variables,
       TONKLA_ENVIRONMENT: environment.name,
       XDG_CONFIG_HOME: settingsDirectory,

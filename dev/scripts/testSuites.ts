@@ -34,9 +34,7 @@ async function assertEmulatorsCanStart(): Promise<void> {
 const prepareServerSuite: PrepareSuite = async (runnerArgs, reportPath) => {
   await assertEmulatorsCanStart();
   const jestCommand = buildJestCommand(['server', 'sdk'], runnerArgs, reportPath);
-  return [
-    wrapWithEmulators(jestCommand, TEST_ENVIRONMENT, { emulatorNames: ['auth', 'firestore'] }),
-  ];
+  return [wrapWithEmulators(jestCommand, TEST_ENVIRONMENT, ['auth', 'firestore'])];
 };
 
 const prepareEndToEndSuite: PrepareSuite = async (runnerArgs, reportPath) => {

@@ -9,8 +9,9 @@ import {
   type User,
 } from 'firebase/auth';
 
-import { callDevFunction, postCallable } from '@/dev/emulators/callableClient';
+import { postCallable } from '@/dev/emulators/callableClient';
 import { EMULATOR_API_KEY, getAuthUrl, LOOPBACK_ADDRESS } from '@/dev/emulators/environments';
+import { listSentPushes } from '@/dev/fakes/firestorePushSender';
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/callables';
 
 import { adminServices } from './adminServices';
@@ -61,11 +62,8 @@ export class TestUser {
     return this.callFunction('registerPushToken', { platform: 'android', token: this.userId });
   }
 
-  async listPushes() {
-    const pushes = await callDevFunction(ENVIRONMENT, 'listSentPushes', null);
-    return pushes
-      .filter(({ tokens }) => tokens.some(({ token }) => token === this.userId))
-      .map(({ title, body, data }) => ({ title, body, data }));
+  listPushes() {
+    return listSentPushes(adminServices.firestore, this.userId);
   }
 
   /** The local storage entry from which Firebase Auth restores a session. */
