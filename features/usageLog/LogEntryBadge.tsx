@@ -8,7 +8,7 @@ import { TONES, type Tone } from '@/constants/theme';
 import type { LogEntry, LogTargetType } from '@/domain/usageLog/types';
 import { useTheme } from '@/hooks/useTheme';
 
-const OVERLAY_SIZE = 20;
+const OVERLAY_SIZE = 18;
 
 export const TARGET_TYPE_ICONS: Record<LogTargetType, IconName> = {
   equipment: 'toggle',
@@ -46,7 +46,7 @@ export function LogEntryBadge({ entry }: { entry: LogEntry }): ReactElement {
       <Avatar name={entry.userName} />
       <View style={[styles.overlay, { backgroundColor: colors.surface }]}>
         <IconBadge
-          icon={<Icon name={icon} size={13} color={TONES[tone].content} />}
+          icon={<Icon name={icon} size={12} color={TONES[tone].content} />}
           tone={tone}
           size={OVERLAY_SIZE}
         />

@@ -31,11 +31,14 @@ export const LogEntryRow = memo(function LogEntryRow({
       <View accessible role="article" style={styles.row}>
         <LogEntryBadge entry={entry} />
         <View style={styles.text}>
+          <Text variant="caption" color="textSecondary">
+            <Text variant="caption" weight="bold" color="textSecondary">
+              {formatTime(entry.ts, timezone)}
+            </Text>
+            {entry.greenhouseName !== null && ` · ${entry.greenhouseName}`}
+          </Text>
           <LogEntryText {...textProps} />
         </View>
-        <Text variant="label" color="textSecondary">
-          {formatTime(entry.ts, timezone)}
-        </Text>
       </View>
     </Card>
   );
@@ -49,8 +52,8 @@ const styles = StyleSheet.create({
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
+    alignItems: 'center',
+    gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

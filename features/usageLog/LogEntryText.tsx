@@ -18,15 +18,11 @@ export interface LogEntryTextProps {
 export function LogEntryText({ entry, timezone, lookups }: LogEntryTextProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { userName, greenhouseName, targetName, targetType } = entry;
+  const { userName, greenhouseName, targetName } = entry;
   const greenhouseType =
     greenhouseName === null ? undefined : lookups.greenhouseTypesByName.get(greenhouseName);
   const context = { t, formatters, timezone, greenhouseType, namesById: lookups.namesById };
   const { sentenceKey, values, changes = [], notes = [] } = describeEntry(context, entry);
-
-  const isGreenhouseInSentence = targetType === 'greenhouse' || targetType === 'export';
-  const captions =
-    greenhouseName === null || isGreenhouseInSentence ? notes : [greenhouseName, ...notes];
 
   return (
     <>
@@ -47,9 +43,9 @@ export function LogEntryText({ entry, timezone, lookups }: LogEntryTextProps): R
           }}
         />
       ))}
-      {captions.length > 0 && (
+      {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {captions.join(' · ')}
+          {notes.join(' · ')}
         </Text>
       )}
     </>

@@ -12,7 +12,7 @@ export const settings = {
   notifications: {
     title: 'Notifications',
     toggle: 'Alert notifications',
-    enabled: 'Sent to every phone you are signed in on',
+    enabled: 'Sent to all your phones',
     disabled: 'Off. Alerts will only appear inside the app.',
     denied: {
       title: 'This phone blocks notifications',

@@ -1,6 +1,6 @@
 import type { DeviceLogDetails } from '@/domain/devices/contract';
 import type { Calibration } from '@/domain/devices/types';
-import { formatCalibrationInput } from '@/features/devices/calibrationInput';
+import { formatCalibration } from '@/features/devices/calibrationInput';
 import { formatNumber, MISSING_VALUE } from '@/i18n/numberFormat';
 
 import {
@@ -9,13 +9,12 @@ import {
   type EntryTextContext,
   type FieldValues,
 } from './entryText';
-import { IDENTITY_CALIBRATION } from '@/domain/devices/calibration';
 
 function formatCalibrationFields(
   _context: EntryTextContext,
   calibration: Calibration | null,
 ): FieldValues {
-  return formatCalibrationInput(calibration ?? IDENTITY_CALIBRATION);
+  return { calibration: calibration && formatCalibration(calibration) };
 }
 
 export const DEVICE_DESCRIBERS: EntryDescribers<keyof DeviceLogDetails> = {

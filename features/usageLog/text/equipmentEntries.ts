@@ -53,9 +53,8 @@ function describeAutomaticSwitch(
   const notes: string[] = [];
   if (needsReason) notes.push(t('usageLog.notes.reason', { cause: describeCause(context, cause) }));
   if (rule !== null) {
-    notes.push(
-      t(`usageLog.notes.${rule.kind}`, { summary: summariseRule(context, rule).headline }),
-    );
+    const summary = summariseRule(context, rule).headline;
+    notes.push(needsReason ? t(`usageLog.notes.${rule.kind}`, { summary }) : summary);
   }
   return {
     sentenceKey: `usageLog.entries.switchAutomatically.${actor}`,
@@ -68,10 +67,9 @@ export const EQUIPMENT_DESCRIBERS: EntryDescribers<EquipmentAction> = {
   switchEquipment(context, { action, durationMin }) {
     const values = { action: context.t(`rules.actions.${action}`) };
     if (durationMin === null) return { sentenceKey: 'usageLog.entries.switchEquipment', values };
-    return {
-      sentenceKey: 'usageLog.entries.switchForDuration',
-      values: { ...values, duration: formatMinutes(context, durationMin) },
-    };
+    // No-break spaces keep the number and its unit on one line.
+    const duration = formatMinutes(context, durationMin).replaceAll(' ', '\u00A0');
+    return { sentenceKey: 'usageLog.entries.switchForDuration', values: { ...values, duration } };
   },
   switchAutomatically: describeAutomaticSwitch,
   setEquipmentMode: (_context, { after }) => ({
