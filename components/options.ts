@@ -1,5 +1,8 @@
 import type { IconName } from './Icon';
 
+/** A list with at least this many options gets a search field. */
+export const MIN_SEARCHABLE_OPTION_COUNT = 10;
+
 export type OptionValue = string | number | null;
 
 export interface Option<Value extends OptionValue> {

@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { OptionList } from '@/components/OptionList';
-import { toggleValue } from '@/components/options';
+import { MIN_SEARCHABLE_OPTION_COUNT, toggleValue } from '@/components/options';
 import { SPACING } from '@/constants/theme';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MAX_COMPARED_GREENHOUSES, MIN_COMPARED_GREENHOUSES } from '@/domain/history/comparison';
 
 const COUNT_LIMITS = { min: MIN_COMPARED_GREENHOUSES, max: MAX_COMPARED_GREENHOUSES };
-const MAX_UNSEARCHABLE_COUNT = 8;
 
 interface GreenhouseChooserProps {
   greenhouses: readonly Greenhouse[];
@@ -62,7 +61,7 @@ export function GreenhouseChooser({
         >
           <OptionList
             multiple
-            searchable={greenhouses.length > MAX_UNSEARCHABLE_COUNT}
+            searchable={greenhouses.length >= MIN_SEARCHABLE_OPTION_COUNT}
             options={greenhouses.map(({ id, name }) => ({
               value: id,
               label: name,

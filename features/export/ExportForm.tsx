@@ -9,6 +9,7 @@ import { RangePicker } from '@/components/charts/RangePicker';
 import { useTimezoneNote } from '@/components/charts/useTimezoneNote';
 import { SelectField } from '@/components/form/SelectField';
 import { Notice } from '@/components/Notice';
+import { MIN_SEARCHABLE_OPTION_COUNT } from '@/components/options';
 import { Text } from '@/components/Text';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MAX_EXPORT_DAYS, resolveRange, type RangeSelection } from '@/domain/history/ranges';
@@ -22,8 +23,6 @@ import { createExportRequest } from './exportRequest';
 import { ExportStatus } from './ExportStatus';
 import { MetricChoices } from './MetricChoices';
 import { useCsvExport } from './useCsvExport';
-
-const MAX_UNSEARCHABLE_COUNT = 8;
 
 interface ExportFormProps {
   greenhouses: Greenhouse[];
@@ -70,7 +69,7 @@ export function ExportForm({
           options={greenhouses.map(({ id, name }) => ({ value: id, label: name }))}
           value={greenhouse.id}
           onChange={(id) => router.setParams({ greenhouseId: id })}
-          searchable={greenhouses.length > MAX_UNSEARCHABLE_COUNT}
+          searchable={greenhouses.length >= MIN_SEARCHABLE_OPTION_COUNT}
           disabled={isRunning}
         />
         <RangePicker
