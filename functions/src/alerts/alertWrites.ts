@@ -43,7 +43,8 @@ export function createAndPushAlert(
   cause: AlertCause,
 ): string {
   const alertId = createAlert(transaction, device, cause);
-  transaction.runAfterCommit(() => sendPendingPush(transaction.context, alertId));
+  const alertIdentity = { id: alertId, orgId: device.orgId, greenhouseId: device.greenhouseId };
+  transaction.runAfterCommit(() => sendPendingPush(transaction.context, alertIdentity));
   return alertId;
 }
 

@@ -13,13 +13,15 @@ import { listEquipment, listRules, loadControlSnapshot } from './queries';
 import { detachSourceDevice } from './rules/detachSourceDevice';
 import { storeEquipmentUpdate } from './storeEquipmentUpdate';
 
-/** The equipment on the device's relays, and the equipment of the rules that the device feeds. */
-async function listDependentEquipment(
+/** `equipmentList` holds the equipment on the device's relays, and that of the rules that it feeds. */
+async function loadRulesAndEquipment(
   transaction: Transaction,
-  deviceId: string,
-  rules: readonly Rule[],
-): Promise<Equipment[]> {
-  const ownEquipment = await listEquipment(transaction, 'deviceId', deviceId);
+  { id: deviceId, greenhouseId }: Device,
+): Promise<{ rules: Rule[]; equipmentList: Equipment[] }> {
+  const [rules, ownEquipment] = await Promise.all([
+    listRules(transaction, 'greenhouseId', greenhouseId),
+    listEquipment(transaction, 'deviceId', deviceId),
+  ]);
   const otherEquipmentIds = rules
     .filter((rule) => rule.enabled && getSourceDeviceId(rule) === deviceId)
     .map(({ equipmentId }) => equipmentId)
@@ -27,7 +29,10 @@ async function listDependentEquipment(
   const otherEquipment = await Promise.all(
     [...new Set(otherEquipmentIds)].map((id) => transaction.getDocument('equipment', id)),
   );
-  return [...ownEquipment, ...otherEquipment.filter((equipment) => equipment !== null)];
+  const equipmentList = [...ownEquipment, ...otherEquipment].filter(
+    (equipment) => equipment !== null,
+  );
+  return { rules, equipmentList };
 }
 
 /** Reads no other Device document, so the ingests of one greenhouse do not contend. */
@@ -36,14 +41,14 @@ export async function applyReadingToControl(
   { greenhouse, previousDevice, device, reading, relayStates }: FreshReadingEvent,
 ): Promise<void> {
   const { now } = transaction.context;
-  const storedRules = await listRules(transaction, 'greenhouseId', greenhouse.id);
+  const { rules: storedRules, equipmentList } = await loadRulesAndEquipment(transaction, device);
   const rules = storedRules.map((rule) => updateDefaultSource(rule, device));
   for (const rule of rules) {
     if (!storedRules.includes(rule)) transaction.setDocument('rules', rule);
   }
 
   const snapshot = { rules, devices: [device], timezone: greenhouse.timezone, now };
-  for (const equipment of await listDependentEquipment(transaction, device.id, rules)) {
+  for (const equipment of equipmentList) {
     const relayState =
       equipment.deviceId === device.id ? relayStates?.[equipment.channel] : undefined;
     const update = evaluateEquipment({
@@ -61,8 +66,7 @@ export async function applyOfflineDeviceToControl(
   device: Device,
 ): Promise<void> {
   const { now } = transaction.context;
-  const rules = await listRules(transaction, 'greenhouseId', device.greenhouseId);
-  const equipmentList = await listDependentEquipment(transaction, device.id, rules);
+  const { rules, equipmentList } = await loadRulesAndEquipment(transaction, device);
   if (equipmentList.length === 0) return;
 
   const greenhouse = await requireDocument(transaction, 'greenhouses', device.greenhouseId);

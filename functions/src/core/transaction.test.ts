@@ -1,3 +1,5 @@
+import { Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+
 import { buildGreenhouse, GREENHOUSE_ID } from '@/test/builders/organisation';
 import { TestContext } from '@/test/server/testContext';
 
@@ -68,5 +70,37 @@ describe('runTransaction', () => {
     });
 
     expect(result).toBe('committed');
+  });
+});
+
+describe('prefetchDocuments', () => {
+  function getAfterPrefetch(collectionName: 'greenhouses' | 'devices', id: string) {
+    return runTransaction(context.getRequestContext(), async (transaction) => {
+      await transaction.prefetchDocuments({ greenhouses: GREENHOUSE_ID, devices: GREENHOUSE_ID });
+      return transaction.getDocument(collectionName, id);
+    });
+  }
+
+  beforeEach(() =>
+    runAfterWrite((transaction) =>
+      transaction.setDocument('greenhouses', buildGreenhouse({ id: 'shed' })),
+    ),
+  );
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['a prefetched document', 'greenhouses', GREENHOUSE_ID, buildGreenhouse()],
+    ['null for a missing prefetched document', 'devices', GREENHOUSE_ID, null],
+    ['a document that was not prefetched', 'greenhouses', 'shed', buildGreenhouse({ id: 'shed' })],
+  ] as const)('lets getDocument return %s', async (_, collectionName, id, expected) => {
+    expect(await getAfterPrefetch(collectionName, id)).toEqual(expected);
+  });
+
+  it('prevents a second read of a prefetched document', async () => {
+    const getSpy = jest.spyOn(FirestoreTransaction.prototype, 'get');
+
+    await getAfterPrefetch('greenhouses', GREENHOUSE_ID);
+
+    expect(getSpy).not.toHaveBeenCalled();
   });
 });

@@ -1,5 +1,6 @@
 import type {
   CollectionReference,
+  DocumentSnapshot,
   Query,
   Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
@@ -14,6 +15,7 @@ import type { RequestContext } from './context';
  * A read returns the stored data and never a buffered write.
  */
 export class Transaction<Context extends RequestContext = RequestContext> {
+  private readonly prefetchedSnapshots: DocumentSnapshot[] = [];
   private readonly bufferedWrites: (() => void)[] = [];
   private readonly postCommitTasks: (() => Promise<void>)[] = [];
 
@@ -26,13 +28,23 @@ export class Transaction<Context extends RequestContext = RequestContext> {
     return this.context.firestore.collection(collectionName).doc().id;
   }
 
+  /** Reads the documents in one round trip, so that `getDocument` needs none for them. */
+  async prefetchDocuments(ids: Partial<Record<ServerCollectionName, string>>): Promise<void> {
+    const references = Object.entries(ids).map(([collectionName, id]) =>
+      this.context.firestore.collection(collectionName).doc(id),
+    );
+    this.prefetchedSnapshots.push(...(await this.firestoreTransaction.getAll(...references)));
+  }
+
   async getDocument<Name extends ServerCollectionName>(
     collectionName: Name,
     id: string,
   ): Promise<ServerDocuments[Name] | null> {
     const reference = getCollection(this.context.firestore, collectionName).doc(id);
-    const snapshot = await this.firestoreTransaction.get(reference);
-    return snapshot.data() ?? null;
+    const snapshot =
+      this.prefetchedSnapshots.find(({ ref }) => ref.path === reference.path) ??
+      (await this.firestoreTransaction.get(reference));
+    return snapshot.exists ? (snapshot.data() as ServerDocuments[Name]) : null;
   }
 
   async queryDocuments<Name extends ServerCollectionName>(

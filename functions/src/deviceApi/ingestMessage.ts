@@ -9,6 +9,7 @@ import { parseSingleReading } from '@/domain/devices/ingest/parseSingleReading';
 import type { Fields, ParsedMessage, ParsedRow } from '@/domain/devices/ingest/types';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
+import { getDayDocumentId } from '@/domain/readings/dayDocument';
 
 import { applyReadingToAlerts, applyStaleReadingToAlerts } from '../alerts/applyReadingToAlerts';
 import { applyReadingToControl } from '../control/deviceEvents';
@@ -83,6 +84,12 @@ export async function ingestMessage(
   body: ReadingsBody,
 ): Promise<IngestResult> {
   const { now } = transaction.context;
+  await transaction.prefetchDocuments({
+    devices: sender.deviceId,
+    greenhouses: sender.greenhouseId,
+    // Nearly every message is stored in the current day.
+    readings: getDayDocumentId(sender.deviceId, now),
+  });
   const { device, greenhouse } = await requireActiveDevice(transaction, sender);
   const messageContext = { device, timezone: greenhouse.timezone, now };
   const message = body.readings

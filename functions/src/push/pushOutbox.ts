@@ -11,6 +11,7 @@ import {
   type PushRateLimit,
 } from '@/domain/alerts/pushPolicy';
 import type { Alert } from '@/domain/alerts/types';
+import type { GreenhouseDocument } from '@/domain/documents';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { PushToken } from '@/domain/teams/types';
 import { DAY_MS } from '@/domain/time';
@@ -50,16 +51,19 @@ function writeRateLimit(transaction: Transaction, alert: Alert, rateLimit: PushR
  */
 export async function startPushAttempt(
   transaction: Transaction,
-  alertId: string,
+  { id: alertId, greenhouseId }: GreenhouseDocument,
 ): Promise<PushAttempt | null> {
   const { now } = transaction.context;
+  await transaction.prefetchDocuments({
+    pendingPushes: alertId,
+    alerts: alertId,
+    greenhouses: greenhouseId,
+  });
   const pendingPush = await transaction.getDocument('pendingPushes', alertId);
   if (pendingPush === null || now < pendingPush.dueAt) return null;
 
-  const [alert, greenhouse] = await Promise.all([
-    transaction.getDocument('alerts', alertId),
-    transaction.getDocument('greenhouses', pendingPush.greenhouseId),
-  ]);
+  const alert = await transaction.getDocument('alerts', alertId);
+  const greenhouse = await transaction.getDocument('greenhouses', greenhouseId);
   if (alert?.status !== 'open' || greenhouse === null) {
     transaction.deleteDocument('pendingPushes', alertId);
     return null;

@@ -14,7 +14,7 @@ export function sendDuePushes(context: RequestContext): Promise<void> {
   const duePushes = getCollection(context.firestore, 'pendingPushes')
     .where('dueAt', '<=', context.now)
     .orderBy('dueAt');
-  return processQueryResults('sendDuePushes', duePushes, async ({ id }) => {
-    if (!signal.aborted) await sendPendingPush(context, id);
+  return processQueryResults('sendDuePushes', duePushes, async (pendingPush) => {
+    if (!signal.aborted) await sendPendingPush(context, pendingPush);
   });
 }

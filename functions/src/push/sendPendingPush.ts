@@ -1,3 +1,5 @@
+import type { GreenhouseDocument } from '@/domain/documents';
+
 import type { RequestContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
 import { formatPushText } from './formatPushText';
@@ -6,9 +8,12 @@ import { listRecipients } from './recipients';
 import { deleteUnregisteredTokens, sendLocalisedPush } from './sendLocalisedPush';
 
 /** Makes one attempt at an alert's push. Concurrent and repeated calls send it once. */
-export async function sendPendingPush(context: RequestContext, alertId: string): Promise<void> {
+export async function sendPendingPush(
+  context: RequestContext,
+  alertIdentity: GreenhouseDocument,
+): Promise<void> {
   const attempt = await runTransaction(context, (transaction) =>
-    startPushAttempt(transaction, alertId),
+    startPushAttempt(transaction, alertIdentity),
   );
   if (attempt === null) return;
 
