@@ -80,6 +80,27 @@ describe('after a listener error', () => {
     expect(subscribe).toHaveBeenCalledTimes(3);
   });
 
+  it('reconnects after a refusal, to receive the membership change that caused it', async () => {
+    const app = await renderRulesQuery();
+    await act(async () => app.backend.setReadState('rules', 'permissionDenied'));
+
+    await advanceTime(100);
+
+    expect(app.backend.reconnect).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [2_999, 0],
+    [3_000, 1],
+  ])('shows, %i ms after a refusal, %i toasts', async (elapsedMs, expectedCount) => {
+    const app = await renderRulesQuery();
+    await act(async () => app.backend.setReadState('rules', 'permissionDenied'));
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByText(/Your role does not allow this/)).toHaveLength(expectedCount);
+  });
+
   it('recovers by itself', async () => {
     const app = await renderRulesQuery();
     await act(async () => app.backend.setReadState('rules', 'permissionDenied'));

@@ -11,6 +11,9 @@ import { SharedListener, type ListenerState } from './SharedListener';
 /** A listener outlives its last subscriber, so that reopening a screen costs no reads. */
 const IDLE_LISTENER_TIMEOUT_MS = 30 * SECOND_MS;
 
+/** One change of membership refuses several listeners, which then share one reconnection. */
+const RECONNECT_DEBOUNCE_MS = 100;
+
 const RESTORING_STATE = { status: 'restoring' } as const;
 
 /** One user's Firestore listeners, shared by source key. */
@@ -19,6 +22,7 @@ export class QueryStore {
   private readonly listeners = new Map<string, SharedListener<CollectionName>>();
   private readonly idleTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly failureSubscribers = new Set<(reason: FailureReason) => void>();
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly database: DatabaseClient,
@@ -77,6 +81,7 @@ export class QueryStore {
   }
 
   stop(): void {
+    clearTimeout(this.reconnectTimer);
     this.offlineCache.stopWriting();
     this.listeners.forEach((listener) => listener.stop());
   }
@@ -86,11 +91,21 @@ export class QueryStore {
       database: this.database,
       offlineCache: this.offlineCache,
       onFailure: (reason) => this.failureSubscribers.forEach((subscriber) => subscriber(reason)),
+      onAccessRevoked: () => this.scheduleReconnect(),
       onResponseChange: () => this.updateConnection(),
     });
     this.listeners.set(getSourceKey(source), listener);
     this.updateConnection();
     return listener;
+  }
+
+  /**
+   * After it refuses a listener, the server can withhold the membership change that caused the
+   * refusal from the connection's other listeners. A new connection receives it.
+   */
+  private scheduleReconnect(): void {
+    clearTimeout(this.reconnectTimer);
+    this.reconnectTimer = setTimeout(() => void this.database.reconnect(), RECONNECT_DEBOUNCE_MS);
   }
 
   private removeListener(key: string): void {

@@ -10,6 +10,12 @@ import { LOADING_STATE, reuseUnchangedDocuments, type QueryState } from './query
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
+/**
+ * When a user leaves an organisation, its listeners are refused just before their screens unmount.
+ * A refusal is reported only if its listener still has subscribers after this delay.
+ */
+const REFUSAL_REPORT_DELAY_MS = 3 * SECOND_MS;
+
 /** `restoring` lasts until the offline copy has been looked up. */
 export type ListenerState<Document> = QueryState<Document[]> | { status: 'restoring' };
 
@@ -18,6 +24,8 @@ interface ListenerDependencies {
   offlineCache: OfflineCache;
   /** Called for the first failure of a series, not for each retry. */
   onFailure: (reason: FailureReason) => void;
+  /** Called when a listener that has documents is refused. */
+  onAccessRevoked: () => void;
   onResponseChange: () => void;
 }
 
@@ -84,15 +92,25 @@ export class SharedListener<Name extends CollectionName> {
   private handleError({ reason }: BackendError): void {
     this.stop();
     this.setHasServerResponse(true);
+    const isRefused = reason === 'permissionDenied';
+    if (isRefused && this.state.status === 'ready') this.dependencies.onAccessRevoked();
     // The last documents stay visible unless the user may no longer read them.
-    if (this.state.status !== 'ready' || reason === 'permissionDenied') {
+    if (this.state.status !== 'ready' || isRefused) {
       this.setState({ status: 'error', reason });
     }
-    if (this.failureCount === 0 && this.subscribers.size > 0) this.dependencies.onFailure(reason);
 
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
     this.retryTimer = setTimeout(() => this.start(), delayMs);
+
+    if (this.failureCount === 1) {
+      if (isRefused) setTimeout(() => this.reportFailure(reason), REFUSAL_REPORT_DELAY_MS);
+      else this.reportFailure(reason);
+    }
+  }
+
+  private reportFailure(reason: FailureReason): void {
+    if (this.failureCount > 0 && this.subscribers.size > 0) this.dependencies.onFailure(reason);
   }
 
   private setHasServerResponse(hasServerResponse: boolean): void {
