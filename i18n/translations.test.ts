@@ -1,10 +1,9 @@
+import { LATIN_TERMS_PATTERN } from '@/test/latinTerms';
+
 import { createI18n } from './createI18n';
 import { en } from './en';
 import { th } from './th';
 
-/** Names, units and abbreviations that Thai writes in Latin letters. */
-const LATIN_TERMS_PATTERN =
-  /\b(\w+@example\.com|Tonkla|Wi-?Fi|SSID|LED|CSV|Excel|UTC|pH|EC|VPD|DLI|lux|klx|kPa|dBm|mS|cm|mol)\b/g;
 const MARKUP_PATTERN = /\{\{.+?\}\}|<\/?\w+>/g;
 
 function flattenResource(resource: object, prefix = ''): [string, string][] {

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { appendRun, getRunsDocumentId, splitRunByMonth } from '@/domain/control/equipmentRuns';
-import type { EquipmentRunsDocument } from '@/domain/control/types';
+import type { Equipment, EquipmentRunsDocument } from '@/domain/control/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';
 import { getCollection } from '@/functions/src/core/collections';
@@ -12,7 +12,10 @@ import type { SeededGreenhouse } from './setUpGreenhouse';
 import { listFinishedRuns } from './simulateHistory';
 import type { DeviceScenario, HistorySample } from './types';
 
-function listDeviceReadings({ metrics }: DeviceScenario, samples: HistorySample[]): Reading[] {
+export function listDeviceReadings(
+  { metrics }: DeviceScenario,
+  samples: HistorySample[],
+): Reading[] {
   const absentMetrics = SENSOR_METRIC_KEYS.filter((metric) => !metrics.includes(metric));
   const nullValues = Object.fromEntries(absentMetrics.map((metric) => [metric, null]));
   return samples
@@ -20,15 +23,14 @@ function listDeviceReadings({ metrics }: DeviceScenario, samples: HistorySample[
     .map(({ reading }) => ({ ...reading, ...nullValues }));
 }
 
-function buildRunsDocuments(
-  { orgId, greenhouseId, equipment }: SeededGreenhouse,
+export function buildRunsDocuments(
+  equipment: Pick<Equipment, 'id' | 'orgId' | 'greenhouseId' | 'kind'>[],
   samples: HistorySample[],
 ): EquipmentRunsDocument[] {
   const documentsById = new Map<string, EquipmentRunsDocument>();
-  for (const { equipmentId, kind } of equipment) {
-    const owner = { id: equipmentId, orgId, greenhouseId };
-    for (const run of listFinishedRuns(samples, kind).flatMap(splitRunByMonth)) {
-      const documentId = getRunsDocumentId(equipmentId, run);
+  for (const owner of equipment) {
+    for (const run of listFinishedRuns(samples, owner.kind).flatMap(splitRunByMonth)) {
+      const documentId = getRunsDocumentId(owner.id, run);
       documentsById.set(documentId, appendRun(owner, documentsById.get(documentId) ?? null, run));
     }
   }
@@ -46,8 +48,14 @@ export async function storeSimulatedHistory(
     const scope = { orgId, greenhouseId, deviceId: device.deviceId };
     await storeHistory(firestore, scope, listDeviceReadings(device, samples), DEMO_TIMEZONE);
   }
+  const equipment = greenhouse.equipment.map(({ equipmentId, kind }) => ({
+    id: equipmentId,
+    orgId,
+    greenhouseId,
+    kind,
+  }));
   const batch = firestore.batch();
-  for (const document of buildRunsDocuments(greenhouse, samples)) {
+  for (const document of buildRunsDocuments(equipment, samples)) {
     batch.set(getCollection(firestore, 'equipmentRuns').doc(document.id), document);
   }
   await batch.commit();

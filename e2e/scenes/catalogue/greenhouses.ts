@@ -1,0 +1,127 @@
+import {
+  deleteDocument,
+  disconnectNetwork,
+  fillField,
+  pressButton,
+  pressControlContaining,
+  scrollToHeading,
+} from '../steps';
+import type { Scene } from '../types';
+
+export const GREENHOUSE_SCENES: Scene[] = [
+  {
+    name: 'greenhouse',
+    path: '/greenhouses/[greenhouseId]',
+    expectedText: 'history.climate.dewPoint',
+    isAudited: true,
+  },
+  {
+    name: 'greenhouse-extreme',
+    path: '/greenhouses/[greenhouseId]',
+    farm: 'extreme',
+    expectedText: 'devices.calibration.microsiemens.action',
+  },
+  {
+    name: 'greenhouse-hydroponic-viewer',
+    path: '/greenhouses/[hydroponicGreenhouseId]',
+    account: 'viewer',
+    expectedText: 'history.climate.dewPoint',
+  },
+  {
+    name: 'greenhouse-device-offline',
+    path: '/greenhouses/[offlineGreenhouseId]',
+    expectedText: 'devices.status.offline',
+  },
+  {
+    name: 'greenhouse-climate',
+    path: '/greenhouses/[greenhouseId]',
+    steps: [
+      pressControlContaining('button', 'history.climate.dewPoint'),
+      scrollToHeading('history.climate.dailyLight'),
+    ],
+    expectedText: 'history.climate.dailyLight',
+  },
+  {
+    name: 'greenhouse-loading',
+    path: '/greenhouses/[greenhouseId]',
+    pendingCollection: 'greenhouses',
+    expectedText: 'greenhouses.title',
+  },
+  {
+    name: 'greenhouse-error',
+    path: '/greenhouses/[greenhouseId]',
+    failingCollection: 'devices',
+    expectedText: 'common.loadFailed',
+  },
+  {
+    name: 'greenhouse-offline',
+    path: '/greenhouses/[greenhouseId]',
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
+  },
+  {
+    name: 'greenhouse-no-device',
+    path: '/greenhouses/[greenhouseId]',
+    farm: 'noDevices',
+    expectedText: 'greenhouses.noDevices.title',
+  },
+  {
+    name: 'greenhouse-no-reading',
+    path: '/greenhouses/[greenhouseId]',
+    farm: 'pairing',
+    expectedText: 'greenhouses.noReadings.title',
+  },
+  {
+    name: 'greenhouse-no-equipment',
+    path: '/greenhouses/[greenhouseId]',
+    farm: 'noEquipment',
+    expectedText: 'equipment.empty.title',
+  },
+  {
+    name: 'greenhouse-deleted',
+    path: '/greenhouses/[greenhouseId]',
+    farm: 'noDevices',
+    changesFarm: true,
+    steps: [deleteDocument('greenhouses', 'greenhouseId')],
+    expectedText: 'navigation.missingGreenhouse.removed',
+  },
+  {
+    name: 'greenhouse-add',
+    path: '/greenhouses/new',
+    expectedText: 'greenhouses.form.timezone',
+    isAudited: true,
+  },
+  {
+    name: 'greenhouse-add-saving',
+    path: '/greenhouses/new',
+    steps: [fillField('common.name', '2'), pressButton('common.save')],
+    expectedText: 'common.save',
+  },
+  {
+    name: 'greenhouse-add-refused',
+    path: '/greenhouses/new',
+    callRefusals: { createGreenhouse: 'greenhouseLimitReached' },
+    steps: [fillField('common.name', '2'), pressButton('common.save')],
+    expectedText: 'errors.greenhouseLimitReached',
+  },
+  {
+    name: 'greenhouse-timezone-dialog',
+    path: '/greenhouses/new',
+    steps: [pressControlContaining('button', 'greenhouses.form.timezone')],
+    expectedText: 'common.search',
+  },
+  {
+    name: 'greenhouse-edit',
+    path: '/greenhouses/[greenhouseId]/edit',
+    farm: 'extreme',
+    expectedText: 'greenhouses.deletion.action',
+    isAudited: true,
+  },
+  {
+    name: 'greenhouse-delete-dialog',
+    path: '/greenhouses/[greenhouseId]/edit',
+    farm: 'extreme',
+    steps: [pressButton('greenhouses.deletion.action')],
+    expectedText: 'greenhouses.deletion.message',
+  },
+];
