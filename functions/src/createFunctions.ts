@@ -15,12 +15,21 @@ import type { Caller, RequestContext, ServerServices } from './core/context';
 import { enforceInputLimits } from './core/enforceInputLimits';
 import { readDeviceRequest } from './deviceApi/readDeviceRequest';
 import { routeDeviceRequest } from './deviceApi/routeDeviceRequest';
-import { FULL_CPU_OPTIONS, getCallableOptions } from './instanceOptions';
 import { runScheduledJob, SCHEDULED_JOBS, type ScheduledJobName } from './scheduledJobs';
 
-/** Below the platform's timeout, which answers 504 and leaves the handler running. */
+const DEFAULT_OPTIONS = {
+  region: FUNCTIONS_REGION,
+  // A cold start is CPU-bound, and less than one vCPU also limits an instance to one request.
+  cpu: 1,
+  // An idle instance uses half of the default 256 MiB, and a busy one serves 80 requests.
+  memory: '512MiB',
+  timeoutSeconds: 60,
+  // A project with the lowest Cloud Run quota cannot deploy a function with a higher cap.
+  maxInstances: 10,
+} satisfies GlobalOptions;
+
+/** Below `timeoutSeconds`, at which Cloud Run answers 504 and leaves the handler running. */
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
-const PLATFORM_TIMEOUT_SECONDS = 60;
 
 function getCaller({ auth }: CallableRequest<unknown>): Caller | null {
   if (auth?.token.email === undefined) return null;
@@ -42,7 +51,7 @@ export function createFunctions(
   getServices: () => ServerServices,
   secrets: GlobalOptions['secrets'] = [],
 ): Record<string, HttpsFunction> {
-  const options = { region: FUNCTIONS_REGION, secrets, timeoutSeconds: PLATFORM_TIMEOUT_SECONDS };
+  const options = { ...DEFAULT_OPTIONS, secrets };
   const createJobContext = (): RequestContext => ({ ...getServices(), now: Date.now() });
   const createRequestContext = (): RequestContext => ({
     ...createJobContext(),
@@ -51,7 +60,7 @@ export function createFunctions(
   const functions: Record<string, HttpsFunction> = {};
 
   functions.handleDeviceRequest = onRequest(
-    { ...options, ...FULL_CPU_OPTIONS, invoker: 'public' },
+    { ...options, invoker: 'public' },
     async (request, response) => {
       const deviceRequest = await readDeviceRequest(request);
       const { status, body } = await routeDeviceRequest(deviceRequest, createRequestContext());
@@ -61,10 +70,10 @@ export function createFunctions(
 
   for (const callableName of Object.keys(CALLABLE_HANDLERS) as CallableName[]) {
     const handler = CALLABLE_HANDLERS[callableName];
-    const callable = onCall(
-      { ...options, ...getCallableOptions(callableName) },
-      (request: CallableRequest<unknown>) =>
-        handler(request.data, { ...createRequestContext(), caller: getCaller(request) }),
+    // An instance has the memory for one export page, not for the default of 80 at once.
+    const scaling = callableName === 'exportReadings' ? { concurrency: 1 } : {};
+    const callable = onCall({ ...options, ...scaling }, (request: CallableRequest<unknown>) =>
+      handler(request.data, { ...createRequestContext(), caller: getCaller(request) }),
     );
     functions[callableName] = enforceInputLimits(callable);
   }
@@ -72,7 +81,7 @@ export function createFunctions(
   for (const jobName of Object.keys(SCHEDULED_JOBS) as ScheduledJobName[]) {
     const { steps, ...jobOptions } = SCHEDULED_JOBS[jobName];
     functions[jobName] = onSchedule(
-      { ...options, ...FULL_CPU_OPTIONS, ...jobOptions, timeZone: 'Etc/UTC', maxInstances: 2 },
+      { ...options, ...jobOptions, timeZone: 'Etc/UTC', maxInstances: 2 },
       async () => {
         const failedStepNames = await runScheduledJob(jobName, createJobContext());
         // Cloud Scheduler records and retries a failure only if the function fails.

@@ -20,7 +20,7 @@ function getServices(): ServerServices {
     firestore: getFirestore(app),
     auth: getAuth(app),
     pushSender: createPushSender(app),
-    backupExporter: createBackupExporter(new v1.FirestoreAdminClient(), backupBucket.value()),
+    backupExporter: createBackupExporter(() => new v1.FirestoreAdminClient(), backupBucket.value()),
   };
   return services;
 }

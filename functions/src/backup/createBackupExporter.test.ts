@@ -13,7 +13,7 @@ describe('createBackupExporter', () => {
   it('requests every collection at snapshotTime in a directory of that time', async () => {
     const adminClient = createFakeAdminClient(async () => []);
 
-    await createBackupExporter(adminClient, 'tonkla-backups').exportDatabase(SNAPSHOT_TIME);
+    await createBackupExporter(() => adminClient, 'tonkla-backups').exportDatabase(SNAPSHOT_TIME);
 
     expect(adminClient.exportDocuments).toHaveBeenCalledWith({
       name: 'projects/tonkla-production/databases/(default)',
@@ -25,7 +25,7 @@ describe('createBackupExporter', () => {
   it('rejects when the operation fails after it has started', async () => {
     const adminClient = createFakeAdminClient(() => Promise.reject(new Error('INTERNAL')));
 
-    const result = createBackupExporter(adminClient, 'tonkla-backups').exportDatabase(
+    const result = createBackupExporter(() => adminClient, 'tonkla-backups').exportDatabase(
       SNAPSHOT_TIME,
     );
 

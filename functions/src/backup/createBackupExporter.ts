@@ -10,9 +10,14 @@ type AdminClient = Pick<
 >;
 
 /** Exports the default database to `gs://{bucketName}/{snapshot time}` by Firestore's managed export. */
-export function createBackupExporter(adminClient: AdminClient, bucketName: string): BackupExporter {
+export function createBackupExporter(
+  createAdminClient: () => AdminClient,
+  bucketName: string,
+): BackupExporter {
   return {
     async exportDatabase(snapshotTime) {
+      // Constructing the client loads its API definitions, which would slow every cold start.
+      const adminClient = createAdminClient();
       const directoryName = new Date(snapshotTime).toISOString().slice(0, 16).replace(':', '');
       const [operation] = await adminClient.exportDocuments({
         name: `projects/${await adminClient.getProjectId()}/databases/(default)`,

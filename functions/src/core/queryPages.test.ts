@@ -16,7 +16,7 @@ describe('processQueryResults', () => {
     await batch.commit();
     const visitedIds: string[] = [];
 
-    await processQueryResults('test', devices.orderBy('offlineAt'), ({ id }) => {
+    await processQueryResults('test', devices.orderBy('orgId'), ({ id }) => {
       visitedIds.push(id);
       return Promise.reject(new Error(`Item ${id} failed`));
     });

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/domain/time';
 
 import { rejectOnAbort } from '../core/rejectOnAbort';
 import { catchSendError } from './catchSendError';
-import type { PushResult, PushSender } from './pushSender';
+import type { PushSender } from './pushSender';
 
 /** Below the timeout of every request that sends, so a stalled transport is recorded as failed. */
 const SEND_TIMEOUT_MS = 20 * SECOND_MS;
