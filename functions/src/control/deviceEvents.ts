@@ -16,14 +16,16 @@ import { storeEquipmentUpdate } from './storeEquipmentUpdate';
 /** `equipmentList` holds the equipment on the device's relays, and that of the rules that it feeds. */
 async function loadRulesAndEquipment(
   transaction: Transaction,
-  { id: deviceId, greenhouseId }: Device,
+  device: Device,
 ): Promise<{ rules: Rule[]; equipmentList: Equipment[] }> {
   const [rules, ownEquipment] = await Promise.all([
-    listRules(transaction, 'greenhouseId', greenhouseId),
-    listEquipment(transaction, 'deviceId', deviceId),
+    listRules(transaction, 'greenhouseId', device.greenhouseId),
+    listEquipment(transaction, 'deviceId', device.id),
   ]);
   const otherEquipmentIds = rules
-    .filter((rule) => rule.enabled && getSourceDeviceId(rule) === deviceId)
+    .filter(
+      (rule) => rule.enabled && getSourceDeviceId(updateDefaultSource(rule, device)) === device.id,
+    )
     .map(({ equipmentId }) => equipmentId)
     .filter((equipmentId) => !ownEquipment.some(({ id }) => id === equipmentId));
   const otherEquipment = await Promise.all(
