@@ -17,7 +17,13 @@ export interface ControlCallables {
   updateEquipment: Callable<EquipmentSettings & { equipmentId: string }>;
   removeEquipment: Callable<{ equipmentId: string }>;
   switchEquipment: Callable<
-    IdempotentInput & { equipmentId: string; action: SwitchState; durationMin?: number | null },
+    IdempotentInput & {
+      equipmentId: string;
+      action: SwitchState;
+      durationMin?: number | null;
+      /** The caller's earlier requests, which must issue no command if they arrive after this one. */
+      supersededRequestIds?: string[];
+    },
     { commandId: string }
   >;
   setEquipmentMode: Callable<{ equipmentId: string; mode: EquipmentMode }>;

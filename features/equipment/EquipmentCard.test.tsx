@@ -4,7 +4,7 @@ import type { Equipment } from '@/domain/control/types';
 import { MINUTE_MS } from '@/domain/time';
 import { createDeferred } from '@/test/app/createDeferred';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
-import { advanceTime, suspendApp } from '@/test/app/phone';
+import { suspendApp } from '@/test/app/phone';
 import { renderApp } from '@/test/app/renderApp';
 import { buildEquipment, buildMoistureRule, buildSensorRule } from '@/test/builders/control';
 import { ControlScenario } from '@/test/builders/ControlScenario';
@@ -79,21 +79,35 @@ describe('a manual switch', () => {
     expect(app.backend.listCallInputs('switchEquipment')).toMatchObject([{ action: 'off' }]);
   });
 
-  it('sends "off" only after the unanswered "on" before it', async () => {
+  it('sends "off" at once, superseding the unanswered "on" before it', async () => {
     const app = await renderEquipment();
-    const response = createDeferred<{ commandId: string }>();
-    app.backend.setCallResult('switchEquipment', response.promise);
+    app.backend.setCallResult('switchEquipment', createDeferred<never>().promise);
     await pressControl('switch', 'Exhaust fan');
+
     await pressControl('switch', 'Exhaust fan');
-    expect(app.backend.listCallInputs('switchEquipment')).toHaveLength(1);
 
-    response.resolve({ commandId: 'exhaust-fan-1' });
-    await advanceTime(0);
+    const [onInput, offInput] = app.backend.listCallInputs('switchEquipment');
+    expect(offInput).toMatchObject({ action: 'off', supersededRequestIds: [onInput?.requestId] });
+  });
 
-    expect(app.backend.listCallInputs('switchEquipment')).toMatchObject([
-      { action: 'on' },
-      { action: 'off' },
-    ]);
+  it('offers an "off" that supersedes an "on" that timed out', async () => {
+    const app = await renderEquipment();
+    app.backend.setCallFailure('switchEquipment', 'serverUnavailable');
+    await pressControl('switch', 'Exhaust fan');
+
+    await pressButton('Turn off');
+
+    const [onInput, offInput] = app.backend.listCallInputs('switchEquipment');
+    expect(offInput).toMatchObject({ action: 'off', supersededRequestIds: [onInput?.requestId] });
+  });
+
+  it('does not supersede a call that the server has confirmed', async () => {
+    const app = await renderEquipment();
+    await pressControl('switch', 'Exhaust fan');
+
+    await pressControl('switch', 'Exhaust fan');
+
+    expect(app.backend.listCallInputs('switchEquipment')[1]?.supersededRequestIds).toEqual([]);
   });
 
   it('gives a repeat of a failed call a new requestId', async () => {

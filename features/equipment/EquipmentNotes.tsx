@@ -8,7 +8,7 @@ import type { Equipment } from '@/domain/control/types';
 import { getDeviceStatus } from '@/domain/devices/deviceStatus';
 
 import { StatusLine } from './StatusLine';
-import { isDeviceFailure, type SwitchProgress } from './useEquipmentSwitch';
+import { isDeviceFailure, isUnansweredStart, type SwitchProgress } from './useEquipmentSwitch';
 
 interface EquipmentNotesProps {
   equipment: Equipment;
@@ -29,10 +29,11 @@ export function EquipmentNotes({
   const device = snapshot.devices.find(({ id }) => id === equipment.deviceId);
   const deviceStatus = device && getDeviceStatus(device, snapshot.now);
   const hasFailed = isDeviceFailure(progress);
+  const mayBeRunning = (hasFailed && isPossiblyRunning(equipment)) || isUnansweredStart(progress);
 
   return (
     <>
-      {hasFailed && isPossiblyRunning(equipment) && (
+      {mayBeRunning && (
         <Notice
           kind="warning"
           message={t('equipment.mayBeRunning')}

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import {
   getCommandProgress,
@@ -39,6 +39,15 @@ export function isDeviceFailure({ status }: SwitchProgress): boolean {
   return status === 'failed' || status === 'noResponse';
 }
 
+/** A timeout does not abort the request, so the server can still carry it out. */
+export function isUnansweredStart(progress: SwitchProgress): boolean {
+  return (
+    progress.status === 'refused' &&
+    progress.reason === 'serverUnavailable' &&
+    progress.request.action === 'on'
+  );
+}
+
 function isAttemptStored(attempt: SwitchAttempt, { latestCommand }: Equipment): boolean {
   if (latestCommand === null) return false;
   const { result, expectedSequenceNumber } = attempt;
@@ -49,7 +58,6 @@ function isAttemptStored(attempt: SwitchAttempt, { latestCommand }: Equipment): 
 /** Shows a tap at once, and hands over to the stored command when the listener delivers it. */
 export function useEquipmentSwitch(equipment: Equipment, now: EpochMs): EquipmentSwitch {
   const sendSwitch = useSwitchCall();
-  const latestCall = useRef<Promise<void> | null>(null);
   const [attempt, setAttempt] = useState<SwitchAttempt | null>(null);
   if (attempt !== null && isAttemptStored(attempt, equipment)) setAttempt(null);
   const pendingAttempt = attempt?.result?.status === 'failure' ? null : attempt;
@@ -63,15 +71,13 @@ export function useEquipmentSwitch(equipment: Equipment, now: EpochMs): Equipmen
       result: null,
     };
     setAttempt(nextAttempt);
-    // Concurrent calls can commit in either order, so an "on" could supersede the "off" after it.
-    if (pendingAttempt !== null) await latestCall.current;
     const result = await sendSwitch(equipment.id, request);
     setAttempt((current) => (current === nextAttempt ? { ...nextAttempt, result } : current));
   }
 
   function switchEquipment(request: ManualSwitch): void {
     const isDoubleTap = isDeepEqual(request, pendingAttempt?.request);
-    if (!isDoubleTap) latestCall.current = sendAttempt(request);
+    if (!isDoubleTap) void sendAttempt(request);
   }
 
   function getProgress(): SwitchProgress {

@@ -20,7 +20,7 @@ const ADDITIONAL_FIELDS: { [Name in CallableName]?: Partial<CallableInput<Name>>
   createDevice: { requestId: 'request' },
   createInvite: { greenhouseIds: [GREENHOUSE_ID] },
   updateMember: { greenhouseIds: [GREENHOUSE_ID] },
-  switchEquipment: { durationMin: 5 },
+  switchEquipment: { durationMin: 5, supersededRequestIds: ['earlier-request'] },
   saveRule: { ruleId: RULE_ID, durationMin: 5, cooldownMin: 10, sourceDeviceId: DEVICE_ID },
   saveSchedule: { ruleId: RULE_ID, cycle: { onMin: 15, offMin: 45 } },
   exportReadings: { cursor: null },

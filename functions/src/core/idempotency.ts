@@ -15,6 +15,31 @@ export interface RequestResult {
   deleteAt: Timestamp;
 }
 
+function getRequestResultId(
+  context: CallContext,
+  callableName: CallableName,
+  requestId: string,
+): string {
+  return createHash('sha256')
+    .update(`${context.caller.userId}/${callableName}/${requestId}`)
+    .digest('hex');
+}
+
+/** Makes the caller's request with `requestId` return `result` without running its handler. */
+export function storeRequestResult(
+  transaction: Transaction<CallContext>,
+  callableName: CallableName,
+  requestId: string,
+  result: unknown,
+): void {
+  const { context } = transaction;
+  transaction.setDocument('requestResults', {
+    id: getRequestResultId(context, callableName, requestId),
+    result,
+    deleteAt: Timestamp.fromMillis(context.now + DAY_MS),
+  });
+}
+
 /** Runs `handler` once per caller, callable and `requestId`; a repeat returns the stored result. */
 export function runIdempotentTransaction<Result>(
   context: CallContext,
@@ -24,19 +49,13 @@ export function runIdempotentTransaction<Result>(
 ): Promise<Result> {
   if (requestId === undefined) return runTransaction(context, handler);
 
-  const id = createHash('sha256')
-    .update(`${context.caller.userId}/${callableName}/${requestId}`)
-    .digest('hex');
+  const id = getRequestResultId(context, callableName, requestId);
   return runTransaction(context, async (transaction) => {
     const storedResult = await transaction.getDocument('requestResults', id);
     if (storedResult !== null) return storedResult.result as Result;
 
     const result = await handler(transaction);
-    transaction.setDocument('requestResults', {
-      id,
-      result,
-      deleteAt: Timestamp.fromMillis(context.now + DAY_MS),
-    });
+    storeRequestResult(transaction, callableName, requestId, result);
     return result;
   });
 }

@@ -47,6 +47,41 @@ describe('switchEquipment', () => {
   });
 });
 
+describe('an "off" that supersedes an "on"', () => {
+  async function createPumpRequests() {
+    const pump = await createControlFixture('pump');
+    const { context, equipmentId } = pump;
+    return {
+      pump,
+      sendOn: () =>
+        context.callFunction('switchEquipment', { equipmentId, action: 'on', requestId: 'start' }),
+      sendOff: () =>
+        context.callFunction('switchEquipment', {
+          equipmentId,
+          action: 'off',
+          supersededRequestIds: ['start'],
+        }),
+    };
+  }
+
+  it('makes the "on" issue no command when it arrives later', async () => {
+    const { pump, sendOn, sendOff } = await createPumpRequests();
+    await sendOff();
+
+    await sendOn();
+
+    expect(await pump.listSwitches()).toEqual(['off user']);
+  });
+
+  it('is the latest command when both arrive together', async () => {
+    const { pump, sendOn, sendOff } = await createPumpRequests();
+
+    await Promise.all([sendOff(), sendOn()]);
+
+    expect(await pump.getEquipment()).toMatchObject({ latestCommand: { action: 'off' } });
+  });
+});
+
 describe('the limit of 60 commands a minute', () => {
   /** Issues the first command, and advances the sequence number in place of the others. */
   async function createSwitchedFan(commandCount: number) {

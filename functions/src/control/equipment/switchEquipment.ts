@@ -3,12 +3,12 @@ import Joi from 'joi';
 import { getCommandId } from '@/domain/control/commands';
 import { switchManually } from '@/domain/control/manualControl';
 import type { Equipment } from '@/domain/control/types';
-import { MAX_DURATION_MIN } from '@/domain/control/validation';
+import { MAX_DURATION_MIN, MAX_SUPERSEDED_REQUEST_COUNT } from '@/domain/control/validation';
 import { MINUTE_MS } from '@/domain/time';
 
 import { defineCallable } from '../../core/defineCallable';
 import { CallableError } from '../../core/errors';
-import { runIdempotentTransaction } from '../../core/idempotency';
+import { runIdempotentTransaction, storeRequestResult } from '../../core/idempotency';
 import { writeLogEntry } from '../../core/logEntries';
 import { idSchema, requestIdSchema } from '../../core/schemas';
 import type { Transaction } from '../../core/transaction';
@@ -46,8 +46,12 @@ export const switchEquipment = defineCallable<'switchEquipment'>(
       then: Joi.number().integer().min(1).max(MAX_DURATION_MIN).allow(null),
       otherwise: Joi.valid(null),
     }).optional(),
+    supersededRequestIds: Joi.array()
+      .items(requestIdSchema)
+      .max(MAX_SUPERSEDED_REQUEST_COUNT)
+      .optional(),
   },
-  ({ requestId, equipmentId, action, durationMin = null }, context) =>
+  ({ requestId, equipmentId, action, durationMin = null, supersededRequestIds = [] }, context) =>
     runIdempotentTransaction(context, 'switchEquipment', requestId, async (transaction) => {
       const { equipment, ...access } = await requireEquipmentAccess(
         transaction,
@@ -70,6 +74,11 @@ export const switchEquipment = defineCallable<'switchEquipment'>(
         detail: { action, durationMin },
       });
       transaction.runAfterCommit(() => startFastPolling(context, equipment.greenhouseId));
-      return { commandId: update.issuedCommand.id };
+
+      const result = { commandId: update.issuedCommand.id };
+      for (const supersededId of supersededRequestIds) {
+        storeRequestResult(transaction, 'switchEquipment', supersededId, result);
+      }
+      return result;
     }),
 );
