@@ -6,16 +6,19 @@ import { createPushGateway } from './createPushGateway';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
@@ -35,6 +38,7 @@ beforeEach(() => {
   notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'token-1' });
   notifications.getLastNotificationResponse.mockReturnValue(null);
+  notifications.getNotificationChannelAsync.mockResolvedValue(null);
 });
 
 it.each([
@@ -44,6 +48,34 @@ it.each([
 ])('reads the system status %j as %s', async (status, expected) => {
   notifications.getPermissionsAsync.mockResolvedValue(status);
   expect(await createGateway().getPermission()).toBe(expected);
+});
+
+it('reads a blocked alert channel as denied, on Android only', async () => {
+  notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 2 });
+  expect(await createGateway().getPermission()).toBe(
+    Platform.select({ android: 'denied', ios: 'granted' }),
+  );
+});
+
+it('shows and sounds a push that arrives while the app is open', async () => {
+  createGateway();
+  const [{ handleNotification }] = notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
+
+it('does not register a token that is being deleted', async () => {
+  notifications.unregisterForNotificationsAsync.mockImplementation(async () => {
+    await new Promise((resolve) => setImmediate(resolve));
+    notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'token-2' });
+  });
+  const gateway = createGateway();
+
+  void gateway.unregister();
+
+  expect(await gateway.register()).toMatchObject({ token: 'token-2' });
 });
 
 it('registers with the device token of the platform', async () => {

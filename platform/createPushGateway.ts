@@ -12,8 +12,17 @@ import {
   type PushPermission,
 } from './pushGateway';
 
-function convertPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status.granted) return 'granted';
+/** Android lets a user turn off one channel while the app's permission stays granted. */
+async function isAlertChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ALERT_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function resolvePermission(
+  status: Notifications.NotificationPermissionsStatus,
+): Promise<PushPermission> {
+  if (status.granted) return (await isAlertChannelBlocked()) ? 'denied' : 'granted';
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -60,26 +69,30 @@ export function createPushGateway(channelName: string): PushGateway {
   }
 
   async function getPermission(): Promise<PushPermission> {
-    return convertPermission(await Notifications.getPermissionsAsync());
+    return resolvePermission(await Notifications.getPermissionsAsync());
   }
+
+  let unregistration: Promise<unknown> = Promise.resolve();
 
   return {
     getPermission,
 
     async requestPermission() {
       await createAndroidChannel();
-      return convertPermission(await Notifications.requestPermissionsAsync());
+      return resolvePermission(await Notifications.requestPermissionsAsync());
     },
 
     async register() {
       if ((await getPermission()) !== 'granted') return null;
       await createAndroidChannel();
+      // Android would return the token that it is still deleting.
+      await Promise.allSettled([unregistration]);
       return convertToken(await Notifications.getDevicePushTokenAsync());
     },
 
     async unregister() {
-      await Notifications.dismissAllNotificationsAsync();
-      await Notifications.unregisterForNotificationsAsync();
+      unregistration = Notifications.unregisterForNotificationsAsync();
+      await Promise.all([unregistration, Notifications.dismissAllNotificationsAsync()]);
     },
 
     subscribeToTokenChanges(listener) {

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { createDeferred } from '@/test/app/createDeferred';
+import { buildAccount } from '@/test/app/createFakeAuth';
 import { PUSH_TOKEN } from '@/test/app/createFakePushGateway';
 import { pressButton } from '@/test/app/interactions';
 import { advanceTime, suspendApp } from '@/test/app/phone';
@@ -36,6 +37,15 @@ describe('registration', () => {
     expect(app.backend.listCallInputs('registerPushToken')).toEqual([PUSH_TOKEN]);
   });
 
+  it('sends the token again 30 seconds after a failure', async () => {
+    const app = await renderShell('/', {
+      pushPermission: 'granted',
+      setUp: ({ backend }) => backend.setCallFailure('registerPushToken', 'serverUnavailable'),
+    });
+    await advanceTime(30_000);
+    expect(app.backend.listCallInputs('registerPushToken')).toEqual([PUSH_TOKEN, PUSH_TOKEN]);
+  });
+
   it('sends a changed token', async () => {
     const app = await renderWithPermission();
     const newToken = { ...PUSH_TOKEN, token: 'new-token' };
@@ -63,6 +73,23 @@ describe('sign-out', () => {
     const app = await renderWithPermission();
     await app.setIsConnected(false);
     await pressButton('Sign out');
+    expect(app.pushGateway.unregister).toHaveBeenCalledTimes(1);
+  });
+
+  it('repeats a failed invalidation until it succeeds', async () => {
+    const app = await renderWithPermission();
+    app.pushGateway.unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    await pressButton('Sign out');
+    await advanceTime(120_000);
+    expect(app.pushGateway.unregister).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not repeat a failed invalidation after the next sign-in', async () => {
+    const app = await renderWithPermission();
+    app.pushGateway.unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    await pressButton('Sign out');
+    await act(async () => app.backend.auth.setAccount(buildAccount()));
+    await advanceTime(120_000);
     expect(app.pushGateway.unregister).toHaveBeenCalledTimes(1);
   });
 });

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { subscribeToAppResume } from '@/platform/appResume';
-import { logError } from '@/platform/logError';
+import { Retrier } from '@/platform/Retrier';
 
 function parseOffset(storedValue: unknown): number | null {
   return typeof storedValue === 'number' ? storedValue : null;
@@ -32,11 +32,16 @@ export function ClockProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!isSignedIn || !isOnline) return;
+    const retrier = new Retrier('getServerTime');
     function synchroniseClock(): void {
-      measureClockOffsetMs(backend).then(setOffsetMs, (error) => logError('getServerTime', error));
+      retrier.runOperation(() => measureClockOffsetMs(backend).then(setOffsetMs));
     }
     synchroniseClock();
-    return subscribeToAppResume(synchroniseClock);
+    const unsubscribe = subscribeToAppResume(synchroniseClock);
+    return () => {
+      retrier.stop();
+      unsubscribe();
+    };
   }, [backend, isSignedIn, isOnline, setOffsetMs]);
 
   return <ClockOffsetContext value={offsetMs ?? 0}>{children}</ClockOffsetContext>;

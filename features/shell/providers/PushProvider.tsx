@@ -6,8 +6,8 @@ import { PushRegistrationContext, type PushRegistration } from '@/hooks/usePushR
 import { useServices } from '@/hooks/useServices';
 import { useSession, useUser } from '@/hooks/useSession';
 import { subscribeToAppResume } from '@/platform/appResume';
-import { logError } from '@/platform/logError';
 import type { PushPermission } from '@/platform/pushGateway';
+import { Retrier } from '@/platform/Retrier';
 
 export function PushProvider({ children }: PropsWithChildren): ReactElement {
   const { backend, pushGateway } = useServices();
@@ -28,33 +28,39 @@ export function PushProvider({ children }: PropsWithChildren): ReactElement {
     // `register` also reports its result as a token change.
     let sentToken: string | null = null;
 
-    async function sendToken(token: PushToken | Promise<PushToken | null>): Promise<void> {
+    async function sendToken(pushToken: PushToken | null): Promise<void> {
+      if (pushToken === null || pushToken.token === sentToken) return;
+      sentToken = pushToken.token;
+      setCurrentToken(pushToken);
       try {
-        const pushToken = await token;
-        if (pushToken === null || pushToken.token === sentToken) return;
-        sentToken = pushToken.token;
-        setCurrentToken(pushToken);
         await backend.callFunction('registerPushToken', pushToken);
       } catch (error) {
         sentToken = null;
-        logError('registerPushToken', error);
+        throw error;
       }
     }
 
-    const registerToken = (): void => void sendToken(pushGateway.register());
+    const retrier = new Retrier('registerPushToken');
+    const registerToken = (): void =>
+      retrier.runOperation(() => pushGateway.register().then(sendToken));
     registerToken();
     const unsubscribes = [
-      pushGateway.subscribeToTokenChanges(sendToken),
+      pushGateway.subscribeToTokenChanges((token) => retrier.runOperation(() => sendToken(token))),
       subscribeToAppResume(registerToken),
     ];
-    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      retrier.stop();
+      unsubscribes.forEach((unsubscribe) => unsubscribe());
+    };
   }, [backend, pushGateway, userId, permission, isOnline]);
 
   // After an offline sign-out the server still has the token, and Android can invalidate it only
-  // online, so this runs again when the connection returns.
+  // online, so this runs again after a failure and when the connection returns.
   useEffect(() => {
     if (!isSignedOut) return;
-    pushGateway.unregister().catch((error) => logError('Invalidating the push token', error));
+    const retrier = new Retrier('Invalidating the push token');
+    retrier.runOperation(() => pushGateway.unregister());
+    return () => retrier.stop();
   }, [pushGateway, isSignedOut, isOnline]);
 
   const registration = useMemo(
