@@ -13,18 +13,18 @@ describe('formatAge', () => {
   it.each([
     [-MINUTE_MS, 'just now'],
     [MINUTE_MS - 1, 'just now'],
-    [MINUTE_MS, '1 min ago'],
-    [HOUR_MS - 1, '59 min ago'],
-    [HOUR_MS, '1 h ago'],
-    [DAY_MS, '1 day ago'],
-    [2 * DAY_MS, '2 days ago'],
+    [MINUTE_MS, '1\u00A0min ago'],
+    [HOUR_MS - 1, '59\u00A0min ago'],
+    [HOUR_MS, '1\u00A0h ago'],
+    [DAY_MS, '1\u00A0day ago'],
+    [2 * DAY_MS, '2\u00A0days ago'],
   ])('formats %d ms as %j', (ageMs, expected) => {
     expect(english.formatAge(ageMs)).toBe(expected);
   });
 
   it.each([
-    [5 * MINUTE_MS, '5 นาทีที่แล้ว'],
-    [DAY_MS, '1 วันที่แล้ว'],
+    [5 * MINUTE_MS, '5\u00A0นาทีที่แล้ว'],
+    [DAY_MS, '1\u00A0วันที่แล้ว'],
   ])('formats %d ms in Thai as %j', (ageMs, expected) => {
     expect(thai.formatAge(ageMs)).toBe(expected);
   });
@@ -32,18 +32,18 @@ describe('formatAge', () => {
 
 describe('formatDuration', () => {
   it.each([
-    [-1, '0 s'],
-    [45_000, '45 s'],
-    [12.5 * MINUTE_MS, '12 min'],
-    [HOUR_MS, '1 h'],
-    [90 * MINUTE_MS, '1 h 30 min'],
-    [31 * HOUR_MS, '1 day 7 h'],
+    [-1, '0\u00A0s'],
+    [45_000, '45\u00A0s'],
+    [12.5 * MINUTE_MS, '12\u00A0min'],
+    [HOUR_MS, '1\u00A0h'],
+    [90 * MINUTE_MS, '1\u00A0h 30\u00A0min'],
+    [31 * HOUR_MS, '1\u00A0day 7\u00A0h'],
   ])('formats %d ms as %j', (durationMs, expected) => {
     expect(english.formatDuration(durationMs)).toBe(expected);
   });
 
   it('counts past 24 hours when largestUnit is hours', () => {
-    expect(english.formatDuration(31 * HOUR_MS, 'hours')).toBe('31 h');
+    expect(english.formatDuration(31 * HOUR_MS, 'hours')).toBe('31\u00A0h');
   });
 });
 

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 
 import { SeriesSwatch } from '@/components/charts/SeriesMarker';
 import { Text } from '@/components/Text';
@@ -12,7 +18,8 @@ import { formatMetricValue, formatMetricValueWithUnit } from '@/i18n/numberForma
 import type { ComparedGreenhouse } from './useComparison';
 
 const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
-const COLUMN_WIDTHS = { phone: 64, tablet: 112, desktop: 112 };
+const MIN_COLUMN_WIDTHS = { phone: 56, tablet: 112, desktop: 112 };
+const DIGIT_WIDTH = 9;
 
 /** In a narrower window the name goes above its numbers, which must never be cut off. */
 const MIN_SINGLE_LINE_WIDTH = 360;
@@ -25,10 +32,19 @@ interface StatisticsTableProps {
 export function StatisticsTable({ comparison, metric }: StatisticsTableProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const columnWidth = COLUMN_WIDTHS[useBreakpoint()] * fontScale;
+  const minColumnWidth = MIN_COLUMN_WIDTHS[useBreakpoint()];
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const headingStyle = isStacked ? styles.fullWidth : styles.flexible;
-  const columnStyle = [styles.column, isStacked ? styles.flexible : { width: columnWidth }];
+
+  /** A column is as wide as its longest value. */
+  function getColumnStyle(key: (typeof STATISTIC_KEYS)[number]): StyleProp<TextStyle> {
+    if (isStacked) return [styles.column, styles.flexible];
+    const valueWidths = comparison.map(
+      ({ statistics }) =>
+        formatMetricValue(metric, statistics?.[key] ?? null).length * DIGIT_WIDTH + SPACING.lg,
+    );
+    return [styles.column, { width: Math.max(minColumnWidth, ...valueWidths) * fontScale }];
+  }
 
   return (
     <View role="table" aria-label={t('compare.statistics')} style={styles.table}>
@@ -42,7 +58,7 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
             role="columnheader"
             variant="caption"
             color="textSecondary"
-            style={columnStyle}
+            style={getColumnStyle(key)}
           >
             {t(`history.statistics.${key}`)}
           </Text>
@@ -78,7 +94,7 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
                   variant="bodySmall"
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  style={columnStyle}
+                  style={getColumnStyle(key)}
                 >
                   {formatMetricValue(metric, statistics[key])}
                 </Text>
@@ -101,5 +117,5 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   fullWidth: { width: '100%' },
   rowHeading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  column: { minWidth: COLUMN_WIDTHS.phone, textAlign: 'right' },
+  column: { minWidth: MIN_COLUMN_WIDTHS.phone, textAlign: 'right' },
 });

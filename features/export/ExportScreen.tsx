@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
@@ -35,6 +36,7 @@ function NoGreenhouse(): ReactElement {
 
 function ExportBody(): ReactElement {
   const state = useGreenhouses();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <ScreenScrollView ref={scrollRef} width="form">
@@ -51,7 +53,7 @@ function ExportBody(): ReactElement {
         <ExportForm
           greenhouses={state.data}
           defaultGreenhouse={state.data[0]}
-          onStatusLayout={() => scrollRef.current?.scrollToEnd()}
+          onStatusLayout={() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })}
         />
       )}
     </ScreenScrollView>

@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { isTopLevelPath } from './drawer/topLevelRoutes';
 
 export function StackLayout(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack
       screenOptions={({ route }) => {
@@ -11,7 +13,7 @@ export function StackLayout(): ReactElement {
         // On a top-level screen, a swipe from the edge opens the drawer.
         return {
           headerShown: false,
-          animation: isTopLevel ? 'fade' : 'default',
+          animation: isTopLevel || isMotionReduced ? 'fade' : 'default',
           gestureEnabled: !isTopLevel,
         };
       }}

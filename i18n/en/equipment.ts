@@ -56,9 +56,9 @@ export const equipment = {
   form: {
     kind: 'Kind',
     namePlaceholders: {
-      fan: 'Such as Exhaust fan',
-      pump: 'Such as Drip pump',
-      led: 'Such as Grow lights',
+      fan: 'For example, Exhaust fan',
+      pump: 'For example, Drip pump',
+      led: 'For example, Grow lights',
     },
     wiring: 'Wiring',
     device: 'Device',

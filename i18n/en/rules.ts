@@ -134,7 +134,7 @@ export const rules = {
     hoursHint: '{{city}} time. Equal times mean all day.',
     weekdays: 'Days',
     hasCycle: 'Run in cycles',
-    cycleExample: 'Such as 15 min on, 45 min off',
+    cycleExample: 'For example, 15 min on, 45 min off',
     onDuration: 'On for',
     offDuration: 'Off for',
   },

@@ -43,7 +43,7 @@ export const devices: Translation<typeof english> = {
     },
     connected: 'เชื่อมต่อแล้ว',
     connectedMessage: '{{name}} เริ่มส่งค่าแล้ว',
-    limitsPrompt: 'เหลืออีกขั้นเดียว เลือกชนิดพืชเพื่อให้ต้นกล้าเตือนคุณได้ทันเวลา',
+    limitsPrompt: 'เหลืออีกขั้นเดียว เลือกชนิดพืชเพื่อให้ Tonkla เตือนคุณได้ทันเวลา',
     setLimits: 'ตั้งเกณฑ์แจ้งเตือน',
     viewReadings: 'ดูค่าในโรงเรือน',
   },
@@ -89,7 +89,7 @@ export const devices: Translation<typeof english> = {
     conversions: { soilEcMsCm: 'เซนเซอร์ส่งเป็น µS/cm', lightLux: 'เซนเซอร์ส่งเป็นกิโลลักซ์' },
     saved: 'บันทึกแล้ว มีผลตั้งแต่ค่าถัดไป',
     microsiemens: {
-      message: '{{name}} น่าจะส่งค่า EC เป็น µS/cm แต่ต้นกล้าใช้หน่วย mS/cm',
+      message: '{{name}} น่าจะส่งค่า EC เป็น µS/cm แต่ Tonkla ใช้หน่วย mS/cm',
       action: 'แปลงเป็น mS/cm',
     },
   },

@@ -72,7 +72,7 @@ export const invites: Translation<typeof english> = {
     createTitle: 'เพิ่มฟาร์มหรือโรงเรียน',
     create: 'สร้างองค์กร',
     createInstead: 'สร้างองค์กรของตัวเอง',
-    noInviteTitle: 'ต้องการเข้าร่วมทีมหรือชั้นเรียน?',
+    noInviteTitle: 'ต้องการเข้าร่วมทีมหรือชั้นเรียนหรือไม่',
     noInviteMessage: 'ยังไม่มีคำเชิญ โปรดขอให้เจ้าของส่งคำเชิญถึง {{email}}',
     lookupFailed: 'ตรวจสอบคำเชิญไม่สำเร็จ',
   },

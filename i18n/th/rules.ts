@@ -31,7 +31,7 @@ export const rules: Translation<typeof english> = {
   deleteNamed: 'ลบ {{name}}',
   empty: {
     title: 'ยังไม่มีกฎ',
-    message: 'ให้ต้นกล้าเปิดพัดลมเมื่ออากาศร้อน หรือรดน้ำตรงเวลาทุกวัน',
+    message: 'ให้ Tonkla เปิดพัดลมเมื่ออากาศร้อน หรือรดน้ำตรงเวลาทุกวัน',
   },
   noEquipment: {
     title: 'เพิ่มอุปกรณ์ก่อน',
@@ -89,7 +89,7 @@ export const rules: Translation<typeof english> = {
     timerEnded: 'ครบเวลาที่ตั้งไว้',
     activeHoursEnded: 'หมดช่วงเวลาของกฎ',
     ruleDisabled: 'กฎถูกปิดใช้งาน',
-    ruleRemoved: 'กฎถูกนำออก',
+    ruleRemoved: 'กฎถูกลบ',
     sensorFault: 'เซนเซอร์ขัดข้อง',
     sourceOffline: 'เซนเซอร์ขาดการเชื่อมต่อ',
     unconfirmedStart: 'คำสั่งเปิดไม่ได้รับการยืนยัน',

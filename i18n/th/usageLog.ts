@@ -2,7 +2,7 @@ import type { usageLog as english } from '../en/usageLog';
 import type { Translation } from '../translation';
 
 export const usageLog: Translation<typeof english> = {
-  showOlder: 'ดูรายการที่เก่ากว่า',
+  showOlder: 'ดูรายการก่อนหน้า',
   filters: {
     actor: 'ผู้ใช้',
     allActors: 'ทุกคน',
@@ -108,19 +108,19 @@ export const usageLog: Translation<typeof english> = {
   change: '{{field}}: {{before}} → <b>{{after}}</b>',
   fields: {
     name: 'ชื่อ',
-    kind: 'ชนิด',
+    kind: 'ประเภท',
     device: 'กล่องควบคุม',
     channel: 'ช่องรีเลย์',
     equipment: 'อุปกรณ์',
     status: 'สถานะ',
     trigger: 'เงื่อนไข',
-    release: 'สลับกลับเมื่อ',
-    duration: 'จำกัดเวลา',
+    release: 'สั่งกลับเมื่อ',
+    duration: 'ระยะเวลา',
     cooldown: 'เว้นก่อนเริ่มรอบใหม่',
     hours: 'ช่วงเวลา',
     days: 'วัน',
-    onDuration: 'เปิดครั้งละ',
-    offDuration: 'พักครั้งละ',
+    onDuration: 'เปิดนาน',
+    offDuration: 'พักนาน',
     sourceDevice: 'อ่านค่าจาก',
     min: 'ต่ำสุด',
     max: 'สูงสุด',
