@@ -45,6 +45,11 @@ export function hasConfirmedRunEnded({ runEndsAt }: Equipment, now: EpochMs): bo
   return runEndsAt !== null && now >= runEndsAt;
 }
 
+/** Makes the confirmed run end at `endsAt`, unless it ends earlier. */
+export function limitConfirmedRun(equipment: Equipment, endsAt: EpochMs): Equipment {
+  return { ...equipment, runEndsAt: Math.min(equipment.runEndsAt ?? Infinity, endsAt) };
+}
+
 /** False only when the relay is confirmed off and no "on" can have reached the controller since. */
 export function isPossiblyRunning(equipment: Equipment): boolean {
   return (
@@ -63,12 +68,19 @@ export function createEmptyUpdate(equipment: Equipment): EquipmentUpdate {
   return { equipment, expiredCommand: null, issuedCommand: null };
 }
 
-/** Ends the pending command, if any. Before its timeout, that counts as a cancellation. */
+function getUnansweredSince(command: Command): EpochMs {
+  return command.unansweredSince ?? command.createdAt;
+}
+
+/**
+ * Ends the pending command, if any. Before the timeout, that counts as a cancellation. The timeout
+ * includes the commands that it replaced, or those of a short cycle would never reach it.
+ */
 export function expirePendingCommand(equipment: Equipment, now: EpochMs): EquipmentUpdate {
   const command = getPendingCommand(equipment);
   if (command === null) return createEmptyUpdate(equipment);
 
-  const isCancelled = now < getCommandExpiryTime(command);
+  const isCancelled = now < getUnansweredSince(command) + COMMAND_TIMEOUT_MS;
   const expiredCommand: Command = { ...command, status: 'expired', isCancelled };
   const unconfirmedActions =
     command.status === 'sent'
@@ -94,6 +106,7 @@ export function issueCommand(
   request: SwitchRequest & Pick<Command, 'isRetry'>,
   now: EpochMs,
 ): EquipmentUpdate & { issuedCommand: Command } {
+  const { equipment: idleEquipment, expiredCommand } = expirePendingCommand(equipment, now);
   const sequenceNumber = (equipment.latestCommand?.sequenceNumber ?? 0) + 1;
   const issuedCommand: Command = {
     ...request,
@@ -110,12 +123,12 @@ export function issueCommand(
     createdAt: now,
     sentAt: null,
     ackAt: null,
+    ...(expiredCommand?.isCancelled && { unansweredSince: getUnansweredSince(expiredCommand) }),
   };
-  const supersession = expirePendingCommand(equipment, now);
   const dueAt = Math.min(equipment.dueAt ?? Infinity, getCommandExpiryTime(issuedCommand));
   return {
-    equipment: setLatestCommand({ ...supersession.equipment, dueAt }, issuedCommand),
-    expiredCommand: supersession.expiredCommand,
+    equipment: setLatestCommand({ ...idleEquipment, dueAt }, issuedCommand),
+    expiredCommand,
     issuedCommand,
   };
 }

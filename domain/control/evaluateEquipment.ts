@@ -9,6 +9,7 @@ import {
 } from './commands';
 import { getNextDueTime } from './dueTime';
 import type { EvaluationInput } from './evaluationInput';
+import { applyUnconfirmedTimer } from './manualControl';
 import { getReconcilingSwitch } from './relayReconciliation';
 import { getRequiredSwitch } from './requiredSwitch';
 import { getRuleState } from './ruleStates';
@@ -79,7 +80,10 @@ function issueRequiredCommand(
  */
 export function evaluateEquipment(input: EvaluationInput): EquipmentUpdate {
   const expiry = expireObsoleteCommand(input);
-  let equipment = advanceRuleStates({ ...input, equipment: expiry.equipment });
+  let equipment = advanceRuleStates({
+    ...input,
+    equipment: applyUnconfirmedTimer(expiry.equipment),
+  });
 
   const target = getTargetState({ ...input, equipment });
   equipment = attributeRunToTarget(equipment, target);

@@ -99,6 +99,38 @@ describe('a manual timed run', () => {
   );
 });
 
+describe('a manual 10-minute run of a pump that a rule has started', () => {
+  function requestTimedRun() {
+    const scenario = new ControlScenario('pump', [buildMoistureRule()]);
+    scenario.replayReadings('soilMoisturePct', [20]);
+    scenario.switchEquipment('on', 10);
+    return scenario;
+  }
+
+  it.each([
+    [4 * MINUTE_MS - 1, 'on user'],
+    [4 * MINUTE_MS, 'off timerEnded'],
+  ])('%i ms after its command has expired has last issued %s', (elapsedMs, expected) => {
+    const scenario = requestTimedRun();
+    scenario.advanceMinutes(6);
+    scenario.sendReading({ soilMoisturePct: 60 });
+
+    scenario.advanceTime(elapsedMs);
+
+    expect(scenario.listSwitches().at(-1)).toBe(expected);
+  });
+
+  it('keeps its end when its command fails and the controller reboots', () => {
+    const scenario = requestTimedRun();
+    scenario.failCommand();
+    scenario.advanceMinutes(3);
+
+    scenario.sendReading({}, 'off');
+
+    expect(scenario.pollCommand()).toMatchObject({ action: 'on', durationSeconds: 420 });
+  });
+});
+
 describe('manual mode', () => {
   it('ignores rules and schedules', () => {
     const scenario = new ControlScenario('fan', [buildSensorRule(), buildSchedule()]);

@@ -1,6 +1,11 @@
 import type { Membership } from '../teams/types';
 import { MINUTE_MS, type EpochMs } from '../time';
-import { issueCommand, type EquipmentUpdate } from './commands';
+import {
+  isCommandUnsuccessful,
+  issueCommand,
+  limitConfirmedRun,
+  type EquipmentUpdate,
+} from './commands';
 import type { Command, Equipment, SwitchState } from './types';
 
 interface ManualSwitch {
@@ -22,4 +27,14 @@ export function switchManually(
     { action, cause, endsAt, durationMin, offlineTimeoutSeconds: null, isRetry: false },
     now,
   );
+}
+
+/**
+ * A user's timer also ends a run that was in progress when its command failed or expired. That
+ * command set manual mode, so no rule would end the run.
+ */
+export function applyUnconfirmedTimer(equipment: Equipment): Equipment {
+  const { state, latestCommand: command } = equipment;
+  if (state !== 'on' || command?.source !== 'user' || command.endsAt === null) return equipment;
+  return isCommandUnsuccessful(command) ? limitConfirmedRun(equipment, command.endsAt) : equipment;
 }

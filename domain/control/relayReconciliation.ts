@@ -1,6 +1,7 @@
 import { getDeviceStatus } from '../devices/deviceStatus';
 import type { Device } from '../devices/types';
 import type { EpochMs } from '../time';
+import { limitConfirmedRun } from './commands';
 import type { EvaluationInput } from './evaluationInput';
 import { createStopRequest, getOriginalCause, hasRunTimeLeft } from './switchRequests';
 import type { Equipment, SwitchRequest } from './types';
@@ -17,11 +18,12 @@ function findStartInForce(
   equipment: Equipment,
   target: SwitchRequest | null,
 ): SwitchRequest | null {
-  const { latestCommand } = equipment;
+  const { latestCommand, confirmedCommand, runEndsAt } = equipment;
   if (latestCommand?.action !== 'on') return null;
   if (target !== null) return target.action === 'on' ? target : null;
-  // An unsuccessful "on" has not replaced the confirmed run's timer.
-  if (equipment.state === 'on') return equipment.confirmedCommand;
+  // An unsuccessful "on" has not extended the confirmed run.
+  if (equipment.state === 'on')
+    return confirmedCommand && { ...confirmedCommand, endsAt: runEndsAt };
   const isManualStart = getOriginalCause(latestCommand.cause).kind === 'user';
   return equipment.mode === 'manual' && isManualStart ? latestCommand : null;
 }
@@ -55,6 +57,5 @@ export function applyOfflineTimeout(equipment: Equipment, device: Device, now: E
     typeof equipment.confirmedCommand?.offlineTimeoutSeconds === 'number' &&
     offlineAt !== null &&
     offlineAt > equipment.stateSince;
-  if (!hasTimedOut) return equipment;
-  return { ...equipment, runEndsAt: Math.min(equipment.runEndsAt ?? Infinity, offlineAt) };
+  return hasTimedOut ? limitConfirmedRun(equipment, offlineAt) : equipment;
 }

@@ -123,6 +123,8 @@ export interface Command extends GreenhouseDocument, SwitchRequest {
   isCancelled: boolean;
   /** True when the command repeats an automatic command that failed or expired. */
   isRetry: boolean;
+  /** Set when the command replaced pending ones: the `createdAt` of the earliest of them. */
+  unansweredSince?: EpochMs;
   createdAt: EpochMs;
   sentAt: EpochMs | null;
   ackAt: EpochMs | null;
@@ -155,7 +157,7 @@ export interface EquipmentControlState {
   state: SwitchState;
   /** Null until the first command is done. */
   stateCause: SwitchCause | null;
-  /** When the controller stops the confirmed run by itself. It is past until "off" is done. */
+  /** When the confirmed run must end. It is past until "off" is done. */
   runEndsAt: EpochMs | null;
   /** The ID of `latestCommand` while that is queued or sent. */
   pendingCommandId: string | null;

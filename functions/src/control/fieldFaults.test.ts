@@ -66,6 +66,20 @@ describe('an automatic "off" that is delivered but never acknowledged', () => {
   });
 });
 
+describe('a cycle of 3 minutes on and 3 off, whose controller sends readings but never polls', () => {
+  it.each([
+    [1, []],
+    [2, [{ kind: 'equipmentFault' }]],
+  ])('after %i readings has the alerts %j', async (readingCount, expected) => {
+    const pump = await createControlFixture('pump');
+    await pump.saveSchedule({ cycle: { onMin: 3, offMin: 3 } });
+
+    for (let index = 0; index < readingCount; index += 1) await pump.sendNextReading();
+
+    expect(await pump.context.listDocuments('alerts')).toMatchObject(expected);
+  });
+});
+
 describe('control under field faults', () => {
   it('commands a fan on again after its controller reboots', async () => {
     const fan = await createControlFixture();
