@@ -1,4 +1,6 @@
+import { issueCommand } from '@/domain/control/commands';
 import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
+import { createStopRequest } from '@/domain/control/switchRequests';
 import type { Equipment } from '@/domain/control/types';
 import { validateEquipment } from '@/domain/control/validation';
 
@@ -6,6 +8,7 @@ import { CallableError } from '../../core/errors';
 import type { Transaction } from '../../core/transaction';
 import { assertNoFieldErrors } from '../fieldErrors';
 import { buildPendingCommandsQuery, listEquipment } from '../queries';
+import { storeCommand } from '../storeEquipmentUpdate';
 
 async function listOtherEquipment(
   transaction: Transaction,
@@ -15,24 +18,36 @@ async function listOtherEquipment(
   return deviceEquipment.filter(({ id }) => id !== equipment.id);
 }
 
-/** The last "off" of removed equipment must not be redelivered after its successor's "on". */
-async function cancelChannelCommands(
+/**
+ * Removed equipment can leave a pending "off" on the channel. `equipment` reissues it as its own
+ * command, so that the relay stops and a later "on" supersedes it.
+ */
+async function reissuePendingStop(
   transaction: Transaction,
-  { deviceId, channel }: Equipment,
-): Promise<void> {
+  equipment: Equipment,
+): Promise<Equipment> {
+  const { now } = transaction.context;
   const commands = await transaction.queryDocuments('commands', (collection) =>
-    buildPendingCommandsQuery(collection, deviceId, transaction.context.now),
+    buildPendingCommandsQuery(collection, equipment.deviceId, now),
   );
-  for (const { id } of commands.filter((command) => command.channel === channel)) {
-    transaction.updateDocument('commands', id, { status: 'expired', isCancelled: true });
-  }
+  const stopCommand = commands.find(({ channel }) => channel === equipment.channel);
+  if (stopCommand === undefined) return equipment;
+
+  transaction.updateDocument('commands', stopCommand.id, { status: 'expired', isCancelled: true });
+  const update = issueCommand(
+    equipment,
+    { ...createStopRequest(stopCommand.cause), isRetry: false },
+    now,
+  );
+  storeCommand(transaction, update.issuedCommand);
+  return update.equipment;
 }
 
-/** Assigns the device's channel to `equipment`, or refuses the call if the channel is not free. */
+/** Assigns the channel and returns the equipment to store, or refuses the call if it is in use. */
 export async function allocateChannel(
   transaction: Transaction,
   equipment: Equipment,
-): Promise<void> {
+): Promise<Equipment> {
   const otherEquipment = await listOtherEquipment(transaction, equipment);
   const errors = validateEquipment(equipment, otherEquipment);
   if (errors.channel === 'channelInUse') {
@@ -43,10 +58,10 @@ export async function allocateChannel(
   }
   assertNoFieldErrors(errors, getEquipmentSettings(equipment));
 
-  await cancelChannelCommands(transaction, equipment);
   transaction.updateDocument('devices', equipment.deviceId, {
     equipmentCount: otherEquipment.length + 1,
   });
+  return reissuePendingStop(transaction, equipment);
 }
 
 export async function releaseChannel(

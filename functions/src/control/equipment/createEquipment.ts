@@ -1,4 +1,4 @@
-import { INITIAL_EQUIPMENT_CONTROL_STATE, type Equipment } from '@/domain/control/types';
+import { INITIAL_EQUIPMENT_CONTROL_STATE } from '@/domain/control/types';
 
 import { defineCallable } from '../../core/defineCallable';
 import { runIdempotentTransaction } from '../../core/idempotency';
@@ -18,7 +18,7 @@ export const createEquipment = defineCallable<'createEquipment'>(
         settings.deviceId,
         'manageEquipment',
       );
-      const equipment: Equipment = {
+      const equipment = await allocateChannel(transaction, {
         ...settings,
         ...INITIAL_EQUIPMENT_CONTROL_STATE,
         id: transaction.createDocumentId('equipment'),
@@ -26,8 +26,7 @@ export const createEquipment = defineCallable<'createEquipment'>(
         greenhouseId: device.greenhouseId,
         createdAt: context.now,
         stateSince: context.now,
-      };
-      await allocateChannel(transaction, equipment);
+      });
       transaction.setDocument('equipment', equipment);
       writeLogEntry(transaction, access, {
         ...getEquipmentLogTarget(equipment),

@@ -42,6 +42,38 @@ describe('removeEquipment', () => {
     expect((await pump.pollCommands()).commands).toMatchObject([{ channel: 1, action: 'off' }]);
   });
 
+  it('still delivers an "off" after new equipment is added on the channel', async () => {
+    const pump = await createControlFixture('pump');
+    await pump.startEquipment();
+    await removeEquipment(pump);
+
+    await addEquipment(pump.context, pump.device, 'pump');
+
+    expect((await pump.pollCommands()).commands).toMatchObject([{ channel: 1, action: 'off' }]);
+  });
+
+  it('still delivers an "off" after other equipment is moved to the channel', async () => {
+    const pump = await createControlFixture('pump');
+    const { context, device, equipmentId } = await addEquipment(
+      pump.context,
+      pump.device,
+      'fan',
+      2,
+    );
+    await pump.startEquipment();
+    await removeEquipment(pump);
+
+    await context.callFunction('updateEquipment', {
+      equipmentId,
+      deviceId: device.deviceId,
+      name: 'Test fan',
+      kind: 'fan',
+      channel: 1,
+    });
+
+    expect((await pump.pollCommands()).commands).toMatchObject([{ channel: 1, action: 'off' }]);
+  });
+
   it('does not deliver that "off" together with a command of new equipment on the channel', async () => {
     const pump = await createControlFixture('pump');
     await pump.startEquipment();

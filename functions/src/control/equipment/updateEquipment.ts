@@ -44,6 +44,22 @@ async function assertEditAllowed(
   }
 }
 
+/** Returns the edited equipment, and stores what a move to another relay ends. */
+async function applyEdit(
+  transaction: Transaction,
+  equipment: Equipment,
+  settings: EquipmentSettings,
+): Promise<Equipment> {
+  const { now } = transaction.context;
+  const edit = applyEquipmentSettings(equipment, settings, now);
+  if (!isRelayChanged(equipment, settings)) return edit.equipment;
+
+  if (edit.expiredCommand !== null) storeCommand(transaction, edit.expiredCommand);
+  await storeFinishedRun(transaction, equipment, now);
+  await releaseChannel(transaction, equipment);
+  return allocateChannel(transaction, edit.equipment);
+}
+
 export const updateEquipment = defineCallable<'updateEquipment'>(
   { equipmentId: idSchema, ...equipmentSettingsSchemas },
   ({ equipmentId, ...settings }, context) =>
@@ -55,23 +71,16 @@ export const updateEquipment = defineCallable<'updateEquipment'>(
       );
       await assertEditAllowed(transaction, equipment, settings);
 
-      const edit = applyEquipmentSettings(equipment, settings, context.now);
-      if (edit.expiredCommand !== null) storeCommand(transaction, edit.expiredCommand);
-      if (isRelayChanged(equipment, settings)) {
-        await storeFinishedRun(transaction, equipment, context.now);
-        await releaseChannel(transaction, equipment);
-        await allocateChannel(transaction, edit.equipment);
-      }
-
+      const editedEquipment = await applyEdit(transaction, equipment, settings);
       const snapshot = await loadControlSnapshot(transaction, access.greenhouse);
       await storeEquipmentUpdate(
         transaction,
         access.greenhouse,
         equipment,
-        evaluateUserChange(edit.equipment, snapshot),
+        evaluateUserChange(editedEquipment, snapshot),
       );
       writeLogEntry(transaction, access, {
-        ...getEquipmentLogTarget(edit.equipment),
+        ...getEquipmentLogTarget(editedEquipment),
         action: 'updateEquipment',
         detail: { before: getEquipmentSettings(equipment), after: settings },
       });
