@@ -42,6 +42,14 @@ describe('updateThresholds', () => {
     ]);
   });
 
+  it('accepts null for dayHours, which is how the client SDK encodes undefined', async () => {
+    const context = await createTestContext();
+
+    await updateThresholds(context, [temperature], null as never);
+
+    expect(await context.listDocuments('thresholds')).toMatchObject([temperature]);
+  });
+
   it('logs only the metrics that change', async () => {
     const { context } = await createAlertFixture();
     const emptyInput = { metric: 'soilPh', min: null, max: null, enabled: false } as const;

@@ -72,7 +72,7 @@ export const updateThresholds = defineCallable<'updateThresholds'>(
   {
     greenhouseId: idSchema,
     thresholds: thresholdInputsSchema,
-    dayHours: dayHoursSchema.optional(),
+    dayHours: dayHoursSchema.empty(null).optional(),
   },
   (input, context) =>
     runTransaction(context, async (transaction) => {

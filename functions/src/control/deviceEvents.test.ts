@@ -4,6 +4,8 @@ import {
   createControlFixture,
   MOISTURE_LIMIT,
 } from '@/test/server/control';
+import { addPairedDevice, addPendingDevice } from '@/test/server/devices';
+import { createTestContext } from '@/test/server/testContext';
 
 /** A running pump whose rule reads a probe on another device. */
 async function startPumpFromProbe() {
@@ -65,6 +67,18 @@ describe('a fresh reading', () => {
     await laterDevice.sendReading({ airTempC: 40 });
 
     expect(await fan.listSwitches()).toEqual([]);
+  });
+
+  it('feeds a rule on another device as soon as it first reports the metric', async () => {
+    const context = await createTestContext();
+    const controller = await addPairedDevice(context, { reportedMetrics: [] });
+    const probe = await addPendingDevice(context, { id: 'B2B2B2B2' });
+    const pump = await addEquipment(context, controller, 'pump');
+    await pump.saveRule(MOISTURE_LIMIT);
+
+    await probe.sendReading({ soilMoisturePct: 20 });
+
+    expect(await pump.listSwitches()).toEqual(['on ruleTriggered']);
   });
 
   it("does not apply a source device's relayStates to equipment on another device", async () => {

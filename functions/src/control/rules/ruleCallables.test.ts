@@ -37,6 +37,25 @@ describe('saveRule', () => {
     });
   });
 
+  it.each([
+    [{}, { sourceDeviceId: 'K7M4X9PA', cooldownMin: 60 }],
+    [
+      { sourceDeviceId: null, cooldownMin: null },
+      { sourceDeviceId: null, cooldownMin: null },
+    ],
+  ])('stores the optional fields %j of an edit as %j', async (fields, expected) => {
+    const fan = await createControlFixture();
+    const { ruleId } = await fan.saveRule({
+      durationMin: 5,
+      cooldownMin: 60,
+      sourceDeviceId: 'K7M4X9PA',
+    });
+
+    await fan.saveRule({ ruleId, durationMin: 10, ...fields });
+
+    expect(await fan.context.getDocument('rules', ruleId)).toMatchObject(expected);
+  });
+
   it('stores one rule when requestId is repeated', async () => {
     const fan = await createControlFixture();
     await fan.saveRule({ requestId: 'request' });

@@ -7,6 +7,7 @@ import { METRIC_KEYS, roundToStoredPrecision } from '@/domain/metrics';
 import { defineCallable } from '../../core/defineCallable';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { idSchema, timeOfDaySchema } from '../../core/schemas';
+import type { Transaction } from '../../core/transaction';
 import { assertNoFieldErrors } from '../fieldErrors';
 import { commonRuleSchemas } from './schemas';
 import { storeRule } from './storeRule';
@@ -15,6 +16,15 @@ function defaultToNull(schema: Joi.Schema): Joi.Schema {
   return schema.allow(null).optional().default(null);
 }
 
+async function loadOptionalSettings(
+  transaction: Transaction,
+  ruleId: string | undefined,
+): Promise<Pick<SensorRuleSettings, 'cooldownMin' | 'sourceDeviceId'>> {
+  const rule = ruleId === undefined ? null : await transaction.getDocument('rules', ruleId);
+  return rule?.kind === 'sensor' ? rule : { cooldownMin: null, sourceDeviceId: null };
+}
+
+/** An omitted `cooldownMin` or `sourceDeviceId` keeps its stored value; null removes it. */
 export const saveRule = defineCallable<'saveRule'>(
   {
     ...commonRuleSchemas,
@@ -29,14 +39,17 @@ export const saveRule = defineCallable<'saveRule'>(
     activeTo: defaultToNull(timeOfDaySchema),
     sourceDeviceId: idSchema.allow(null).optional(),
   },
-  (
-    { requestId, ruleId, greenhouseId, cooldownMin = null, sourceDeviceId = null, ...fields },
-    context,
-  ) => {
-    const settings: SensorRuleSettings = { ...fields, kind: 'sensor', cooldownMin, sourceDeviceId };
-    assertNoFieldErrors(validateRule(settings), settings);
-    return runIdempotentTransaction(context, 'saveRule', requestId, (transaction) =>
-      storeRule(transaction, greenhouseId, ruleId, settings),
-    );
-  },
+  ({ requestId, ruleId, greenhouseId, ...fields }, context) =>
+    runIdempotentTransaction(context, 'saveRule', requestId, async (transaction) => {
+      const stored = await loadOptionalSettings(transaction, ruleId);
+      const { cooldownMin = stored.cooldownMin, sourceDeviceId = stored.sourceDeviceId } = fields;
+      const settings: SensorRuleSettings = {
+        ...fields,
+        kind: 'sensor',
+        cooldownMin,
+        sourceDeviceId,
+      };
+      assertNoFieldErrors(validateRule(settings), fields);
+      return storeRule(transaction, greenhouseId, ruleId, settings);
+    }),
 );
