@@ -6,8 +6,11 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // Routes load on first render, so with an empty cache a file's first test also transforms the app.
+  testTimeout: 300_000,
   maxWorkers: '100%',
+  // A worker retains memory from each test file, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...nodeProject,

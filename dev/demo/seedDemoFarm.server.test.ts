@@ -5,7 +5,6 @@ import { TestContext } from '@/test/server/testContext';
 import { seedDemoFarm } from './seedDemoFarm';
 
 const NOW = Date.parse('2027-01-09T14:31:00+07:00');
-const SEED_TIMEOUT_MS = 3 * MINUTE_MS;
 
 async function seedAndLoadFarm() {
   const context = new TestContext();
@@ -29,7 +28,7 @@ describe('seedDemoFarm', () => {
   let farm: Awaited<ReturnType<typeof seedAndLoadFarm>>;
   beforeAll(async () => {
     farm = await seedAndLoadFarm();
-  }, SEED_TIMEOUT_MS);
+  });
 
   it('has one member per role', () => {
     expect(farm.memberships.map(({ role }) => role).sort()).toEqual([

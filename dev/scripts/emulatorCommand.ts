@@ -8,9 +8,6 @@ import type { Command } from './runCommands';
 
 type EmulatorName = 'auth' | 'firestore' | 'functions';
 
-/** The emulator starts one more process of a function for each concurrent request to it. */
-const MAX_CONCURRENT_REQUEST_COUNT = 4;
-
 /**
  * Gives the Firebase CLI settings without a login or analytics consent. The CLI has no option that
  * disables its daily "message of the day" request, so they mark that message as already fetched.
@@ -44,7 +41,6 @@ export function wrapWithEmulators(
       ['--log-verbosity', 'QUIET'],
     ].flat(),
     variables: {
-      FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_REQUEST_COUNT),
       ...command.variables,
       TONKLA_ENVIRONMENT: environment.name,
       XDG_CONFIG_HOME: settingsDirectory,
@@ -53,6 +49,9 @@ export function wrapWithEmulators(
       // By default the CLI discovers functions through a server that listens on every interface.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: settingsDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // In the Firestore emulator a transaction's query locks its whole collection, so concurrent
+      // requests of unrelated organisations would deadlock.
+      FUNCTIONS_EMULATOR_PARALLEL: '1',
     },
   };
 }

@@ -19,7 +19,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
 
 /** Runs `commands` in parallel. The first exit, or a signal, stops every process tree. */
-export async function runCommands(commands: Command[]): Promise<CommandOutcome> {
+export async function runCommands(commands: Command[], linePrefix = ''): Promise<CommandOutcome> {
   let isInterrupted = false;
   const markInterrupted = (): void => {
     isInterrupted = true;
@@ -29,7 +29,7 @@ export async function runCommands(commands: Command[]): Promise<CommandOutcome> 
   const outputStream = new PassThrough();
   createInterface({ input: outputStream }).on('line', (line) => {
     // After Ctrl-C the Firebase CLI warns of running subprocesses, which have been signalled too.
-    if (!isInterrupted && !line.includes(DEBUG_LOG_MARKER)) console.log(line);
+    if (!isInterrupted && !line.includes(DEBUG_LOG_MARKER)) console.log(linePrefix + line);
   });
 
   const { result } = concurrently(
@@ -56,9 +56,12 @@ export async function runCommands(commands: Command[]): Promise<CommandOutcome> 
 }
 
 /** Stops at the first command that does not succeed. */
-export async function runCommandsInOrder(commands: Command[]): Promise<CommandOutcome> {
+export async function runCommandsInOrder(
+  commands: Command[],
+  linePrefix = '',
+): Promise<CommandOutcome> {
   for (const command of commands) {
-    const outcome = await runCommands([command]);
+    const outcome = await runCommands([command], linePrefix);
     if (outcome !== 'succeeded') return outcome;
   }
   return 'succeeded';

@@ -1,21 +1,34 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
+import { SECOND_MS } from '@/domain/time';
+
 import { runCommandsInOrder } from './runCommands';
 import { runScript } from './runScript';
 import { countTests, formatTestCounts, type TestCounts, type TestReport } from './testReports';
 import { TEST_SUITES, type SuiteName } from './testSuites';
 
-const REPORT_DIRECTORY = 'dist/test/reports';
-const SUITE_NAMES = Object.keys(TEST_SUITES) as SuiteName[];
+interface SuiteResult extends TestCounts {
+  suiteName: SuiteName;
+  durationSeconds: number;
+}
 
-function selectSuites(requestedName: string | undefined): SuiteName[] {
-  const suiteNames = SUITE_NAMES.filter((name) => name === (requestedName ?? name));
-  if (suiteNames.length === 0) {
+const REPORT_DIRECTORY = 'dist/test/reports';
+
+/** The sequences run in parallel. The suites of the second one share the emulators' ports. */
+const SUITE_SEQUENCES: SuiteName[][] = [
+  ['unit', 'screens'],
+  ['server', 'e2e'],
+];
+
+function parseSuiteName(text: string): SuiteName {
+  const suiteNames = SUITE_SEQUENCES.flat();
+  const suiteName = suiteNames.find((name) => name === text);
+  if (suiteName === undefined) {
     throw new Error(
-      `Unknown suite "${requestedName}". Usage: npm test -- [${SUITE_NAMES.join('|')}] [runner arguments]`,
+      `Unknown suite "${text}". Usage: npm test -- [${suiteNames.join('|')}] [runner arguments]`,
     );
   }
-  return suiteNames;
+  return suiteName;
 }
 
 function readReport(reportPath: string): TestReport | null {
@@ -24,27 +37,45 @@ function readReport(reportPath: string): TestReport | null {
     : null;
 }
 
-async function runSuite(suiteName: SuiteName, runnerArgs: string[]): Promise<TestCounts> {
+async function runSuite(suiteName: SuiteName, runnerArgs: string[] = []): Promise<SuiteResult> {
+  const startTime = Date.now();
   const reportPath = `${REPORT_DIRECTORY}/${suiteName}.json`;
   mkdirSync(REPORT_DIRECTORY, { recursive: true });
   rmSync(reportPath, { force: true });
-  const outcome = await runCommandsInOrder(await TEST_SUITES[suiteName](runnerArgs, reportPath));
+  const commands = await TEST_SUITES[suiteName](runnerArgs, reportPath);
+  const outcome = await runCommandsInOrder(commands, `[${suiteName}] `);
   if (outcome === 'interrupted') throw new Error(`The ${suiteName} suite was interrupted.`);
-  return countTests(readReport(reportPath), outcome === 'succeeded');
+  return {
+    suiteName,
+    durationSeconds: Math.round((Date.now() - startTime) / SECOND_MS),
+    ...countTests(readReport(reportPath), outcome === 'succeeded'),
+  };
+}
+
+async function runSuitesInOrder(suiteNames: SuiteName[]): Promise<SuiteResult[]> {
+  const results: SuiteResult[] = [];
+  for (const suiteName of suiteNames) results.push(await runSuite(suiteName));
+  return results;
+}
+
+async function runAllSuites(): Promise<SuiteResult[]> {
+  const sequenceRuns = SUITE_SEQUENCES.map(runSuitesInOrder);
+  // An error exits this process, which must not leave the other sequence's processes running.
+  await Promise.allSettled(sequenceRuns);
+  return (await Promise.all(sequenceRuns)).flat();
 }
 
 runScript(async () => {
   const [requestedName, ...runnerArgs] = process.argv.slice(2);
-  const results: (TestCounts & { suiteName: SuiteName })[] = [];
-  for (const suiteName of selectSuites(requestedName)) {
-    console.log(`\nRunning the ${suiteName} suite\n`);
-    results.push({ suiteName, ...(await runSuite(suiteName, runnerArgs)) });
-  }
+  const results =
+    requestedName === undefined
+      ? await runAllSuites()
+      : [await runSuite(parseSuiteName(requestedName), runnerArgs)];
 
-  const failedResults = results.filter(({ failedCount }) => failedCount > 0);
-  if (failedResults.length > 0) {
-    console.log(`\nFailed suites: ${failedResults.map(({ suiteName }) => suiteName).join(', ')}`);
-    process.exitCode = 1;
+  console.log();
+  for (const result of results) {
+    console.log(`${result.suiteName}: ${formatTestCounts([result])} (${result.durationSeconds} s)`);
   }
   console.log(`\n${formatTestCounts(results)}`);
+  if (results.some(({ failedCount }) => failedCount > 0)) process.exitCode = 1;
 });

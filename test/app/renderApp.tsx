@@ -22,9 +22,6 @@ import { FakeBackend, type DocumentsByCollection } from './FakeBackend';
 import { listRouteModules, type RouteOverrides } from './listRouteModules';
 import { advanceTime, configurePhone, emitNetworkChange, type PhoneOptions } from './phone';
 
-// Routes load on first render, so with an empty cache the first test also transforms the app.
-jest.setTimeout(240_000);
-
 export const TEST_SETTINGS = {
   deviceApiUrl: 'https://api.example.com/handleDeviceRequest',
   websiteUrl: 'https://app.example.com',

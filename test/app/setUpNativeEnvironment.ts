@@ -10,6 +10,11 @@ for (const apiName of [
   Reflect.deleteProperty(Intl, apiName);
 }
 
+// React captures a stack for every element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+// The preset's version is a mock function, which would record each call of React's scheduler.
+performance.now = Date.now;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
