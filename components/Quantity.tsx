@@ -63,7 +63,7 @@ export function Quantity({
   const { fontFamily, fontSize } = TEXT_VARIANTS[variants.unit];
   const isMissing = text === MISSING_VALUE;
   return (
-    <Animated.View style={[styles.container, fadeStyle]}>
+    <Animated.View style={[styles.container, { minHeight: lineHeight }, fadeStyle]}>
       <Text
         {...(isMissing && { role: 'img', 'aria-label': t('common.noValue') })}
         variant={variants.value}
@@ -85,7 +85,7 @@ export function Quantity({
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, maxWidth: '100%' },
+  container: { flexShrink: 1, maxWidth: '100%', justifyContent: 'center' },
   // An inherited line height makes the line taller on the web; a nested one clips it on Android.
   unit: Platform.select({ web: { lineHeight: 0 }, default: {} }),
 });

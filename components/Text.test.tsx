@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { renderComponent } from '@/test/app/renderComponent';
 
@@ -10,6 +11,13 @@ describe('Text', () => {
     renderComponent(<Text color="textSecondary">Soil</Text>);
 
     expect(screen.getByText('Soil')).toHaveStyle({ color: '#43535F' });
+  });
+
+  it('has no line height on iOS when it shrinks to fit', () => {
+    renderComponent(<Text adjustsFontSizeToFit>28.5</Text>);
+
+    const { lineHeight } = StyleSheet.flatten(screen.getByText('28.5').props.style);
+    expect(lineHeight).toBe(Platform.select({ ios: undefined, android: 24 }));
   });
 
   it('uses the lighter secondary colour on a card', () => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { Platform, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import type { ColorName } from '@/constants/theme';
@@ -39,6 +39,8 @@ export function Text({
         weight && { fontFamily: FONT_FAMILIES[weight] },
         align && { textAlign: align },
         style,
+        // iOS does not scale a line height, so a frame that rounds below it shrinks the text to 4 pt.
+        textProps.adjustsFontSizeToFit && Platform.OS === 'ios' && { lineHeight: undefined },
       ]}
       {...textProps}
     />

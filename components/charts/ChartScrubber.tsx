@@ -13,6 +13,9 @@ const LARGE_STEP_COUNT = 24;
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** VoiceOver's adjust gesture needs this role, and iOS does not derive it from `slider`. */
+const PHONE_PROPS = { accessibilityRole: 'adjustable' } as const;
+
 export interface ChartScrubberProps {
   /** The accessible name. */
   label: string;
@@ -53,6 +56,7 @@ export function ChartScrubber({
   }
 
   const browserProps = {
+    role: 'slider' as const,
     tabIndex: 0 as const,
     onKeyDown: handleKeyDown,
     onPointerMove: ({ nativeEvent }: PointerEvent) => {
@@ -79,9 +83,8 @@ export function ChartScrubber({
   return (
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View
-        {...(Platform.OS === 'web' && browserProps)}
+        {...(Platform.OS === 'web' ? browserProps : PHONE_PROPS)}
         accessible
-        role="slider"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -22,9 +22,9 @@ export function countSubpaths(testID: string): number[] {
 }
 
 export function getCursorText(): string {
-  return screen.getByRole('slider').props['aria-valuetext'];
+  return screen.getByRole('adjustable').props['aria-valuetext'];
 }
 
 export function adjustCursor(actionName: 'increment' | 'decrement') {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 }
