@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -6,6 +6,7 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,11 @@ export const DIALOG_PADDING = SPACING.xl;
 /** react-native-web traps the focus and handles Escape only after an animation has ended. */
 const ANIMATION_TYPE = Platform.OS === 'web' ? 'none' : 'fade';
 
+/** In a shorter window, the keyboard and a pinned title and buttons leave no room for a field. */
+const MIN_PINNED_LAYOUT_HEIGHT = 480;
+
+const IsReplacementContext = createContext(false);
+
 export interface DialogProps {
   visible: boolean;
   title: string;
@@ -36,28 +42,80 @@ export interface DialogProps {
   error?: string;
   /** False when `children` is a list that scrolls and pads itself. */
   scrollable?: boolean;
+  /**
+   * Another dialog, shown in this one's modal. When a modal unmounts together with one nested in
+   * it, iOS dismisses only the inner one, and the outer one then blocks every touch.
+   */
+  replacement?: ReactNode;
   children?: ReactNode;
 }
 
-/** `children` are unmounted while the dialog is hidden, so their state resets on each opening. */
-export function Dialog({
-  visible,
+function DialogCard({
   title,
   onDismiss,
-  dismissOnBackdropPress = false,
   actions,
   error,
   scrollable = true,
   children,
-}: DialogProps): ReactElement | null {
-  const { colors, shadows } = useTheme();
+}: DialogProps): ReactElement {
+  const { shadows } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = !scrollable || height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
 
+  const heading = (
+    <Text role="heading" aria-level={2} variant="title" style={styles.section}>
+      {title}
+    </Text>
+  );
+  const footer = (
+    <>
+      {error !== undefined && <Notice kind="error" message={error} style={styles.section} />}
+      <View style={[styles.section, styles.actions]}>
+        {actions.map((action, index) => (
+          <Button key={index} style={styles.action} {...action} />
+        ))}
+      </View>
+    </>
+  );
   const margins = {
     marginTop: insets.top + PAGE_MARGIN,
     marginBottom: insets.bottom + PAGE_MARGIN,
   };
+  return (
+    <Card
+      padded={false}
+      onAccessibilityEscape={onDismiss}
+      style={[styles.card, margins, { boxShadow: shadows.overlay }]}
+    >
+      {isPinned && heading}
+      {scrollable ? (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          {!isPinned && heading}
+          <View style={styles.content}>{children}</View>
+          {!isPinned && footer}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {isPinned && footer}
+    </Card>
+  );
+}
+
+/** `children` are unmounted while the dialog is hidden, so their state resets on each opening. */
+export function Dialog(props: DialogProps): ReactElement | null {
+  const { visible, title, onDismiss, dismissOnBackdropPress = false, replacement } = props;
+  const { colors } = useTheme();
+  const isReplacement = useContext(IsReplacementContext);
+  if (!visible) return null;
+
+  const card = (
+    <IsReplacementContext value={false}>
+      <DialogCard {...props} />
+    </IsReplacementContext>
+  );
+  if (isReplacement) return card;
   return (
     <Modal
       aria-label={title}
@@ -75,32 +133,7 @@ export function Dialog({
           onStartShouldSetResponder={() => true}
           onResponderRelease={dismissOnBackdropPress ? onDismiss : Keyboard.dismiss}
         />
-        <Card
-          padded={false}
-          onAccessibilityEscape={onDismiss}
-          style={[styles.card, margins, { boxShadow: shadows.overlay }]}
-        >
-          <Text role="heading" aria-level={2} variant="title" style={styles.section}>
-            {title}
-          </Text>
-          {scrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {error !== undefined && <Notice kind="error" message={error} style={styles.section} />}
-          <View style={[styles.section, styles.actions]}>
-            {actions.map((action, index) => (
-              <Button key={index} style={styles.action} {...action} />
-            ))}
-          </View>
-        </Card>
+        {replacement ? <IsReplacementContext value>{replacement}</IsReplacementContext> : card}
       </KeyboardAvoidingView>
     </Modal>
   );

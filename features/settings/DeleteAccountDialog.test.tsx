@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { BackendError } from '@/firebase/backendError';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
@@ -115,6 +116,14 @@ describe('DeleteAccountDialog', () => {
     await pressButton('Delete');
 
     expect(app.backend.listCallInputs('deleteOrganisation')).toEqual([{ orgId: OTHER_ORG_ID }]);
+  });
+
+  it('confirms the deletion of the organisation in the same modal', async () => {
+    await openDialogAsLastOwner();
+
+    await pressButton('Delete organisation');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 
   it('asks for the password once the user is no longer a last Owner', async () => {

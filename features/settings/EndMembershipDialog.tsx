@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import type { Organisation } from '@/domain/teams/types';
 
+import { DeleteOrganisationDialog } from './DeleteOrganisationDialog';
 import { LastOwnerOptions } from './LastOwnerOptions';
 import { useSoleOwnedOrganisations } from './useSoleOwnedOrganisations';
 
@@ -34,6 +35,8 @@ export function EndMembershipDialog({
   const { t } = useTranslation();
   const soleOwnedOrganisations = useSoleOwnedOrganisations(organisations);
   const canConfirm = isPending || soleOwnedOrganisations?.length === 0;
+  const [orgIdToDelete, setOrgIdToDelete] = useState<string | null>(null);
+  const organisationToDelete = soleOwnedOrganisations?.find(({ id }) => id === orgIdToDelete);
 
   const cancelAction: ButtonProps = {
     label: t('common.cancel'),
@@ -60,7 +63,12 @@ export function EndMembershipDialog({
       );
     }
     return soleOwnedOrganisations.map((organisation) => (
-      <LastOwnerOptions key={organisation.id} organisation={organisation} onNavigate={onDismiss} />
+      <LastOwnerOptions
+        key={organisation.id}
+        organisation={organisation}
+        onNavigate={onDismiss}
+        onDelete={() => setOrgIdToDelete(organisation.id)}
+      />
     ));
   }
 
@@ -68,6 +76,14 @@ export function EndMembershipDialog({
     <Dialog
       {...dialogProps}
       visible
+      replacement={
+        organisationToDelete && (
+          <DeleteOrganisationDialog
+            organisation={organisationToDelete}
+            onDismiss={() => setOrgIdToDelete(null)}
+          />
+        )
+      }
       actions={canConfirm ? [cancelAction, confirmAction] : [cancelAction]}
       onDismiss={() => !isPending && onDismiss()}
     >

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -7,20 +7,19 @@ import { Notice } from '@/components/Notice';
 import type { Organisation } from '@/domain/teams/types';
 import { useSwitchOrganisation } from '@/hooks/useSession';
 
-import { DeleteOrganisationDialog } from './DeleteOrganisationDialog';
-
 interface LastOwnerOptionsProps {
   organisation: Organisation;
   onNavigate: () => void;
+  onDelete: () => void;
 }
 
 export function LastOwnerOptions({
   organisation,
   onNavigate,
+  onDelete,
 }: LastOwnerOptionsProps): ReactElement {
   const { t } = useTranslation();
   const switchOrganisation = useSwitchOrganisation();
-  const [isDeleting, setIsDeleting] = useState(false);
 
   function openUsers(): void {
     onNavigate();
@@ -40,14 +39,8 @@ export function LastOwnerOptions({
         variant="destructiveOutline"
         icon="trash-outline"
         label={t('settings.deleteOrganisation.action')}
-        onPress={() => setIsDeleting(true)}
+        onPress={onDelete}
       />
-      {isDeleting && (
-        <DeleteOrganisationDialog
-          organisation={organisation}
-          onDismiss={() => setIsDeleting(false)}
-        />
-      )}
     </>
   );
 }
