@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, OPACITY, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { OptionValue, SingleChoiceProps } from './options';
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends OptionValue>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, shadows } = useTheme();
+  const hasEqualHalves = !useIsLargeText() && options.length === 2;
   const selectedStyle = { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
@@ -43,11 +45,7 @@ export function SegmentedControl<Value extends OptionValue>({
             disabled={isDisabled}
             feedback="opacity"
             onPress={() => (isSelected ? onReselect?.(value) : onChange(option.value))}
-            style={[
-              styles.target,
-              options.length === 2 && styles.half,
-              isDisabled && styles.disabled,
-            ]}
+            style={[styles.target, hasEqualHalves && styles.half, isDisabled && styles.disabled]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text

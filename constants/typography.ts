@@ -34,3 +34,5 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export const MAX_FONT_SCALE = 2;
+/** Titles start large, so they grow less, as the system's own do. A long word then fits a phone. */
+export const MAX_TITLE_FONT_SCALE = 1.4;

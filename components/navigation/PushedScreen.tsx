@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { AlertsButton } from './AlertsButton';
@@ -36,7 +37,13 @@ export function PushedScreen({
     <>
       <BackButton />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          align="center"
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { AlertsButton } from './AlertsButton';
@@ -62,7 +63,12 @@ export function TopLevelScreen({
       {shortcuts}
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text role="heading" variant="display" style={styles.title}>
+          <Text
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -15,6 +15,7 @@ import type { Greenhouse } from '@/domain/greenhouses/types';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useCallable } from '@/hooks/useCallable';
 import { useDevices } from '@/hooks/useGreenhouseData';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
@@ -38,6 +39,7 @@ export const AlertCard = memo(function AlertCard({
 }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const acknowledgeAlert = useCallable('acknowledgeAlert');
   const devices = getQueryData(useDevices(greenhouse.id)) ?? [];
@@ -65,7 +67,7 @@ export const AlertCard = memo(function AlertCard({
       <View style={styles.details}>
         <AlertAdvice alert={alert} />
         <Divider />
-        <View style={[styles.footer, !canAcknowledge && styles.wrappingFooter]}>
+        <View style={[styles.footer, (isLargeText || !canAcknowledge) && styles.wrappingFooter]}>
           <AlertTiming
             alert={alert}
             device={devices.find(({ id }) => id === alert.deviceId)}

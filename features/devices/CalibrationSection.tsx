@@ -14,6 +14,7 @@ import type { Calibration } from '@/domain/devices/types';
 import { TILE_METRICS } from '@/domain/greenhouses/metricConditions';
 import type { SensorMetricKey } from '@/domain/metrics';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CalibrationDialog } from './CalibrationDialog';
@@ -30,21 +31,24 @@ interface CalibrationRowProps {
 function CalibrationRow({ metric, name, calibration, onPress }: CalibrationRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const summary = calibration ? formatCalibration(calibration) : t('devices.calibration.none');
+  const summaryLabel = calibration ? (
+    <StatusChip label={summary} tone="primary" style={styles.summary} />
+  ) : (
+    <Text variant="bodySmall" color="textSecondary" style={styles.summary}>
+      {summary}
+    </Text>
+  );
   return (
     <ListRow
       title={name}
+      subtitle={isLargeText && summary}
       aria-label={`${name}: ${summary}`}
       leading={<MetricIcon metric={metric} size={20} />}
       trailing={
         <>
-          {calibration ? (
-            <StatusChip label={summary} tone="primary" style={styles.summary} />
-          ) : (
-            <Text variant="bodySmall" color="textSecondary" style={styles.summary}>
-              {summary}
-            </Text>
-          )}
+          {!isLargeText && summaryLabel}
           <Icon name="chevron-forward" color="textSecondary" />
         </>
       }

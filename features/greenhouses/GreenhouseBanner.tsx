@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -35,16 +36,22 @@ export function GreenhouseBanner({
       end={{ x: 1, y: 1 }}
       style={styles.banner}
     >
-      <View style={styles.titles}>
-        <Text variant="title" color="onAccent" numberOfLines={3}>
+      <View style={styles.titleRow}>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          color="onAccent"
+          numberOfLines={3}
+          style={styles.title}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="onAccent">
+        <View style={styles.chips}>{children}</View>
+      </View>
+      <View style={styles.subtitleRow}>
+        <Text variant="caption" color="onAccent" style={styles.subtitle}>
           {subtitle}
         </Text>
-      </View>
-      <View style={styles.sideColumn}>
-        <View style={styles.chips}>{children}</View>
         <View aria-hidden style={styles.drawing}>
           <GreenhouseDrawing type={type} />
         </View>
@@ -54,28 +61,26 @@ export function GreenhouseBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  // The chips move above a title that needs their space.
+  titleRow: {
     flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.md,
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
   },
-  titles: { flexShrink: 1, justifyContent: 'center', paddingVertical: SPACING.md },
-  // The drawing gets only the width that the titles leave, so it is never behind text.
-  sideColumn: {
-    flexGrow: 1,
-    minWidth: 96,
-    maxWidth: '55%',
-    marginLeft: 'auto',
-    paddingBottom: DRAWING_HEIGHT,
-  },
+  title: { flexShrink: 1 },
   chips: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: SPACING.xs,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    marginLeft: 'auto',
+    marginBottom: SPACING.xs,
   },
-  drawing: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  subtitleRow: { flexDirection: 'row', gap: SPACING.sm },
+  subtitle: { flexShrink: 1, minWidth: '45%', marginBottom: SPACING.md },
+  // The drawing gets only the width that the subtitle leaves, so it is never behind text.
+  drawing: { flex: 1, height: DRAWING_HEIGHT, alignSelf: 'flex-end' },
 });

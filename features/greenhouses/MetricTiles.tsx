@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AccentCard } from '@/components/AccentCard';
 import { CardGrid } from '@/components/CardGrid';
@@ -9,13 +9,12 @@ import { SPACING } from '@/constants/theme';
 import type { MetricConditionInput } from '@/domain/greenhouses/metricConditions';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MetricSparkline } from '@/features/history/MetricSparkline';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 
 import { MetricLabel } from './MetricLabel';
 import { StatusLine } from './StatusLine';
 import { useMetricViews, type MetricView } from './useMetricViews';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 interface MetricTileProps {
   greenhouse: Greenhouse;
@@ -55,10 +54,10 @@ function MetricTile({ greenhouse, metricView }: MetricTileProps): ReactElement {
 export function MetricTiles(
   props: MetricConditionInput & { greenhouse: Greenhouse },
 ): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const metricViews = useMetricViews(props, useNow());
   return (
-    <CardGrid columnCount={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}>
+    <CardGrid columnCount={isLargeText ? 1 : 2}>
       {metricViews.map((metricView) => (
         <MetricTile key={metricView.metric} greenhouse={props.greenhouse} metricView={metricView} />
       ))}

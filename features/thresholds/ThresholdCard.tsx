@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { canOpenAlert, hasAllDayLightMinimum } from '@/domain/alerts/thresholdSettings';
 import type { MetricKey } from '@/domain/metrics';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { TranslationKey } from '@/i18n/createI18n';
 
@@ -35,6 +36,7 @@ export const ThresholdCard = withForm({
     const { t } = useTranslation();
     const { getMetricName } = useFormatters();
     const getControlName = useControlName(section);
+    const isLargeText = useIsLargeText();
     const isOnline = useIsOnline();
     const values = useSelector(form.store, (state) => state.values[metric]);
     const dayHours = useSelector(form.store, (state) => state.values.dayHours);
@@ -46,11 +48,13 @@ export const ThresholdCard = withForm({
     return (
       <Card>
         <View style={styles.header}>
-          <IconBadge
-            icon={METRIC_ICONS[metric].filled}
-            tone={values.enabled ? 'primary' : 'neutral'}
-            size={32}
-          />
+          {!isLargeText && (
+            <IconBadge
+              icon={METRIC_ICONS[metric].filled}
+              tone={values.enabled ? 'primary' : 'neutral'}
+              size={32}
+            />
+          )}
           <Text role="heading" aria-level={2} variant="subheading" style={styles.title}>
             {getMetricName(metric, greenhouse.type)}
           </Text>
