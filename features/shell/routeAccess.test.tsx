@@ -1,17 +1,12 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import { screen } from '@testing-library/react-native';
 
 import type { Role } from '@/domain/permissions';
 import { advanceTime } from '@/test/app/phone';
 import { renderApp } from '@/test/app/renderApp';
 import { buildMember } from '@/test/app/renderUsers';
-import { buildEquipment, buildSensorRule, EQUIPMENT_ID, RULE_ID } from '@/test/builders/control';
-import { buildDevice, DEVICE_ID } from '@/test/builders/devices';
-import { GREENHOUSE_ID } from '@/test/builders/organisation';
-
-const MEMBER_ROUTE_DIRECTORY = path.resolve(__dirname, '../../app/(drawer)/(stack)');
+import { getRouteUrl, listRoutes } from '@/test/app/routes';
+import { buildEquipment, buildSensorRule } from '@/test/builders/control';
+import { buildDevice } from '@/test/builders/devices';
 
 const ALL_ROLES: Role[] = ['viewer', 'operator', 'manager', 'owner'];
 const MANAGER_AND_OWNER: Role[] = ['manager', 'owner'];
@@ -41,14 +36,6 @@ const EXPECTED_ROLES_BY_ROUTE = {
   'usage-log': OWNER_ONLY,
 };
 
-function getRouteUrl(route: string) {
-  return `/${route.replace(/\/?index$/, '')}`
-    .replace('[greenhouseId]', GREENHOUSE_ID)
-    .replace('[deviceId]', DEVICE_ID)
-    .replace('[equipmentId]', EQUIPMENT_ID)
-    .replace('[ruleId]', RULE_ID);
-}
-
 /** Opens `route` by deep link as a Viewer, then raises the role one step at a time. */
 async function listPermittedRoles(route: string) {
   const app = await renderApp(getRouteUrl(route), {
@@ -69,10 +56,7 @@ async function listPermittedRoles(route: string) {
 }
 
 it('has a row for every route of a member', () => {
-  const routes = readdirSync(MEMBER_ROUTE_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((fileName) => fileName.endsWith('.tsx') && fileName !== '_layout.tsx')
-    .map((fileName) => fileName.replace(/\.tsx$/, '').replaceAll(path.sep, '/'));
-  expect(routes.sort()).toEqual(Object.keys(EXPECTED_ROLES_BY_ROUTE).sort());
+  expect(listRoutes('(drawer)/(stack)')).toEqual(Object.keys(EXPECTED_ROLES_BY_ROUTE).sort());
 });
 
 it.each(Object.entries(EXPECTED_ROLES_BY_ROUTE))('opens %s for %j', async (route, expected) => {
