@@ -7,11 +7,11 @@ import { createBackend, initializeFirebase } from '@/firebase/sdk/createBackend'
 import type { AppServices } from '@/hooks/useServices';
 import { createI18n } from '@/i18n/createI18n';
 import { createPushGateway } from '@/platform/createPushGateway';
-import { getDeviceLocale } from '@/platform/deviceLocale';
 import { readEnvironment } from '@/platform/environment';
+import { getPhoneLocale } from '@/platform/phoneLocale';
 
 const { firebaseOptions, settings } = readEnvironment();
-const channelName = createI18n(getDeviceLocale()).t('navigation.notificationChannel');
+const channelName = createI18n(getPhoneLocale()).t('navigation.notificationChannel');
 
 const services: AppServices = {
   backend: createBackend(initializeFirebase(firebaseOptions)),

@@ -11,6 +11,9 @@ export type Appearance = (typeof APPEARANCES)[number];
 export interface Preferences {
   locale: Locale;
   setLocale: (locale: Locale) => void;
+  /** A language that the user chose and that the User document does not have yet. */
+  unsavedLocale: Locale | null;
+  markLocaleSaved: () => void;
   appearance: Appearance;
   setAppearance: (appearance: Appearance) => void;
 }

@@ -20,6 +20,7 @@ export function LanguageSwitch(): ReactElement {
       options={LANGUAGE_OPTIONS}
       value={locale}
       onChange={setLocale}
+      onReselect={setLocale}
     />
   );
 }

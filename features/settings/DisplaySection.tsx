@@ -11,9 +11,11 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { APPEARANCES, usePreferences } from '@/hooks/usePreferences';
+import { useMemberSession } from '@/hooks/useSession';
 
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
+  const { user } = useMemberSession();
   const { appearance, setAppearance } = usePreferences();
 
   return (
@@ -23,7 +25,7 @@ export function DisplaySection(): ReactElement {
         <ListRow
           leading={<IconBadge icon="language" />}
           title={t('navigation.language')}
-          subtitle={t('settings.display.languageHint')}
+          subtitle={t(`settings.display.pushLanguage.${user.locale}`)}
         />
         <View style={styles.control}>
           <LanguageSwitch />

@@ -34,6 +34,33 @@ it('queues no write when the language changes offline', async () => {
   expect(app.backend.updateUserPreferences).not.toHaveBeenCalled();
 });
 
+it('keeps the language of push when the app opens in another language', async () => {
+  const app = await renderShell('/', { documents: { users: [buildUser({ locale: 'th' })] } });
+
+  expect(app.backend.updateUserPreferences).not.toHaveBeenCalled();
+});
+
+it('saves a language chosen offline after a restart with a connection', async () => {
+  const app = await renderAppHook(usePreferences);
+  await app.setIsConnected(false);
+  await act(async () => app.getResult().setLocale('th'));
+  await app.restart('/', { isConnected: false });
+
+  await app.setIsConnected(true);
+
+  expect(app.backend.updateUserPreferences.mock.calls).toEqual([['owner', { locale: 'th' }]]);
+});
+
+it('does not save a chosen language again at the next launch', async () => {
+  const app = await renderAppHook(usePreferences);
+  await act(async () => app.getResult().setLocale('th'));
+  await app.setDocuments({ users: [buildUser({ locale: 'en' })] });
+
+  await app.restart('/');
+
+  expect(app.backend.updateUserPreferences).toHaveBeenCalledTimes(1);
+});
+
 it('does not undo a language that another phone saves', async () => {
   const app = await renderShell('/');
   await app.setDocuments({ users: [buildUser({ locale: 'th' })] });

@@ -8,23 +8,23 @@ import { useUser } from '@/hooks/useSession';
 import { logError } from '@/platform/logError';
 
 /**
- * Saves the app's language to the User document, which sets the language of push. A change of that
- * document triggers no save: two phones with different languages would overwrite it endlessly.
+ * Saves a chosen language to the User document, which sets the language of push. Opening the app in
+ * another language saves nothing, so a borrowed browser does not change the push on a phone.
  */
 export function useLocaleSync(): void {
   const { backend } = useServices();
-  const { locale } = usePreferences();
-  const user = useUser();
+  const { unsavedLocale, markLocaleSaved } = usePreferences();
+  const userId = useUser()?.id;
   const isOnline = useIsOnline();
 
-  const saveLocale = useEffectEvent((newLocale: Locale) => {
-    if (user === null || user.locale === newLocale) return;
-    backend
-      .updateUserPreferences(user.id, { locale: newLocale })
-      .catch((error) => logError(`Saving locale ${newLocale}`, error));
+  const handleSaved = useEffectEvent((savedLocale: Locale) => {
+    if (savedLocale === unsavedLocale) markLocaleSaved();
   });
-
   useEffect(() => {
-    if (isOnline) saveLocale(locale);
-  }, [locale, user?.id, isOnline]);
+    if (unsavedLocale === null || userId === undefined || !isOnline) return;
+    backend.updateUserPreferences(userId, { locale: unsavedLocale }).then(
+      () => handleSaved(unsavedLocale),
+      (error: unknown) => logError(`Saving locale ${unsavedLocale}`, error),
+    );
+  }, [backend, unsavedLocale, userId, isOnline]);
 }

@@ -5,7 +5,7 @@ export const settings = {
   },
   display: {
     title: 'Display',
-    languageHint: 'Notifications use this language too.',
+    pushLanguage: { en: 'Notifications are in English.', th: 'Notifications are in Thai.' },
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   },

@@ -8,7 +8,7 @@ export const settings: Translation<typeof english> = {
   },
   display: {
     title: 'การแสดงผล',
-    languageHint: 'ข้อความแจ้งเตือนจะใช้ภาษานี้ด้วย',
+    pushLanguage: { en: 'ข้อความแจ้งเตือนเป็นภาษาอังกฤษ', th: 'ข้อความแจ้งเตือนเป็นภาษาไทย' },
     appearance: 'ธีม',
     appearances: { system: 'ตามระบบ', light: 'สว่าง', dark: 'มืด' },
   },

@@ -3,10 +3,15 @@ import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 
 import { ThemeProvider } from '@/components/ThemeProvider';
-import { APPEARANCES, PreferencesContext, type Appearance } from '@/hooks/usePreferences';
+import {
+  APPEARANCES,
+  PreferencesContext,
+  type Appearance,
+  type Preferences,
+} from '@/hooks/usePreferences';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { createI18n } from '@/i18n/createI18n';
-import { getDeviceLocale, parseLocale } from '@/platform/deviceLocale';
+import { getPhoneLocale, parseLocale } from '@/platform/phoneLocale';
 import { setSystemColorScheme } from '@/platform/systemAppearance';
 
 function parseAppearance(value: unknown): Appearance | null {
@@ -15,9 +20,13 @@ function parseAppearance(value: unknown): Appearance | null {
 
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement | null {
   const storedLocale = useStoredValue('locale', parseLocale);
+  const { value: unsavedLocale, setValue: setUnsavedLocale } = useStoredValue(
+    'unsavedLocale',
+    parseLocale,
+  );
   const storedAppearance = useStoredValue('appearance', parseAppearance);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const locale = storedLocale.value ?? getDeviceLocale();
+  const locale = storedLocale.value ?? getPhoneLocale();
   const appearance = storedAppearance.value ?? 'system';
   const chosenColorScheme = appearance === 'system' ? null : appearance;
 
@@ -27,14 +36,21 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactEleme
   }, [locale]);
 
   const i18n = useMemo(() => createI18n(locale), [locale]);
+  const { setValue: storeLocale } = storedLocale;
+  const { setValue: setAppearance } = storedAppearance;
   const preferences = useMemo(
-    () => ({
+    (): Preferences => ({
       locale,
-      setLocale: storedLocale.setValue,
+      setLocale(newLocale) {
+        storeLocale(newLocale);
+        setUnsavedLocale(newLocale);
+      },
+      unsavedLocale,
+      markLocaleSaved: () => setUnsavedLocale(null),
       appearance,
-      setAppearance: storedAppearance.setValue,
+      setAppearance,
     }),
-    [locale, storedLocale.setValue, appearance, storedAppearance.setValue],
+    [locale, storeLocale, unsavedLocale, setUnsavedLocale, appearance, setAppearance],
   );
 
   if (!storedLocale.isRestored || !storedAppearance.isRestored) return null;

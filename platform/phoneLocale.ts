@@ -7,7 +7,7 @@ export function parseLocale(value: unknown): Locale | null {
 }
 
 /** The first of the phone's preferred languages that the app has. */
-export function getDeviceLocale(): Locale {
+export function getPhoneLocale(): Locale {
   const [locale = 'en'] = getLocales().flatMap(
     ({ languageCode }) => parseLocale(languageCode) ?? [],
   );
