@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppForm } from '@/components/form/useAppForm';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { useFormExit } from '@/components/navigation/useFormExit';
 import { Notice } from '@/components/Notice';
 import { getEquipmentSettings, mustStopBeforeEdit } from '@/domain/control/equipmentEdits';
 import type { Equipment, EquipmentSettings } from '@/domain/control/types';
@@ -17,7 +18,6 @@ import { EquipmentFields } from './EquipmentFields';
 import { validateEquipmentForm } from './equipmentFormValues';
 import type { GreenhouseControls } from './greenhouseControls';
 import { RemoveEquipmentButton } from './RemoveEquipmentButton';
-import { useFormExit } from './useFormExit';
 
 interface EquipmentFormProps {
   controls: GreenhouseControls;
@@ -54,8 +54,8 @@ export function EquipmentForm({
     const result = await (equipment === null
       ? createEquipment.call(newSettings)
       : updateEquipment.call({ ...newSettings, equipmentId: equipment.id }));
-    if (result.status === 'success')
-      exitForm(t('equipment.form.saved', { name: newSettings.name }));
+    if (result.status !== 'success') return;
+    exitForm({ message: t('equipment.form.saved', { name: newSettings.name }) });
   }
 
   const device = devices.find(({ id }) => id === equipment?.deviceId);
@@ -67,7 +67,9 @@ export function EquipmentForm({
     <RemoveEquipmentButton
       equipment={equipment}
       ruleCount={rules.filter(({ equipmentId }) => equipmentId === equipment.id).length}
-      onRemoved={() => exitForm(t('equipment.removal.removed', { name: equipment.name }))}
+      onRemoved={() =>
+        exitForm({ message: t('equipment.removal.removed', { name: equipment.name }) })
+      }
     />
   );
 

@@ -7,7 +7,6 @@ import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { useCallable } from '@/hooks/useCallable';
 import { useMembership } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import { getPhoneTimezone } from '@/platform/phoneTimezone';
 
 import { GreenhouseForm } from './GreenhouseForm';
@@ -15,12 +14,10 @@ import { GreenhouseForm } from './GreenhouseForm';
 export function AddGreenhouseScreen(): ReactElement {
   const { t } = useTranslation();
   const { orgId } = useMembership();
-  const showToast = useToast();
   const createGreenhouse = useCallable('createGreenhouse');
 
   /** The greenhouse goes under Add device in the stack, so that Back and later steps end there. */
   function openAddDevice({ greenhouseId }: { greenhouseId: string }): void {
-    showToast({ kind: 'success', message: t('greenhouses.added') });
     router.replace(`/greenhouses/${greenhouseId}`);
     router.push(`/greenhouses/${greenhouseId}/devices/new`);
   }
@@ -32,7 +29,8 @@ export function AddGreenhouseScreen(): ReactElement {
           <GreenhouseForm
             initialSettings={{ name: '', type: 'soil', timezone: getPhoneTimezone() }}
             saveSettings={(settings) => createGreenhouse.call({ orgId, ...settings })}
-            onSaved={openAddDevice}
+            successMessage={t('greenhouses.added')}
+            openNextScreen={openAddDevice}
           />
         </ScreenScrollView>
       </PushedScreen>

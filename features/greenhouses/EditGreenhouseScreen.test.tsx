@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { createDeferred } from '@/test/app/createDeferred';
 import { fillFields, pressButton } from '@/test/app/interactions';
 import { renderApp } from '@/test/app/renderApp';
 import { buildEquipment } from '@/test/builders/control';
@@ -35,6 +37,34 @@ describe('Edit greenhouse', () => {
     await renderApp(PATH, { role: 'manager' });
 
     expect(screen.getByText('You do not have access')).toBeOnTheScreen();
+  });
+});
+
+describe('a save that ends after the user has opened Alerts', () => {
+  async function openAlertsDuringSave() {
+    const app = await renderApp('/greenhouses/melon-house');
+    const response = createDeferred<null>();
+    app.backend.setCallResult('updateGreenhouse', response.promise);
+    await pressButton('Edit greenhouse');
+    fillFields({ Name: 'East House' });
+    await pressButton('Save');
+    await act(async () => router.navigate('/alerts'));
+    await act(async () => response.resolve(null));
+    return app;
+  }
+
+  it('does not close Alerts', async () => {
+    const app = await openAlertsDuringSave();
+
+    expect(app.getPathname()).toBe('/alerts');
+  });
+
+  it('closes the form when the user returns', async () => {
+    const app = await openAlertsDuringSave();
+
+    await act(async () => router.back());
+
+    expect(app.getPathname()).toBe('/greenhouses/melon-house');
   });
 });
 

@@ -8,9 +8,7 @@ import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useCallable } from '@/hooks/useCallable';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useGreenhouse } from '@/hooks/useGreenhouseData';
-import { useToast } from '@/hooks/useToast';
 
 import { DeleteGreenhouseButton } from './DeleteGreenhouseButton';
 import { GreenhouseForm } from './GreenhouseForm';
@@ -18,21 +16,14 @@ import { useRemoval } from './useRemoval';
 
 function EditGreenhouseForm({ greenhouse }: { greenhouse: Greenhouse }): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const goBack = useGoBack();
   const updateGreenhouse = useCallable('updateGreenhouse');
   const { id: greenhouseId, name, type, timezone } = greenhouse;
-
-  function handleSaved(): void {
-    showToast({ kind: 'success', message: t('common.saved') });
-    goBack();
-  }
 
   return (
     <GreenhouseForm
       initialSettings={{ name, type, timezone }}
       saveSettings={(settings) => updateGreenhouse.call({ greenhouseId, ...settings })}
-      onSaved={handleSaved}
+      successMessage={t('common.saved')}
     />
   );
 }

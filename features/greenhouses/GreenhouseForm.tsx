@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { useAppForm } from '@/components/form/useAppForm';
-import { useUnsavedChangesGuard } from '@/components/navigation/useUnsavedChangesGuard';
+import { useFormExit } from '@/components/navigation/useFormExit';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { GREENHOUSE_TYPES, type GreenhouseSettings } from '@/domain/greenhouses/types';
@@ -19,13 +19,16 @@ import { TimezoneField } from './TimezoneField';
 interface GreenhouseFormProps<Output> {
   initialSettings: GreenhouseSettings;
   saveSettings: (settings: GreenhouseSettings) => Promise<CallResult<Output>>;
-  onSaved: (output: Output) => void;
+  successMessage: string;
+  /** Defaults to going back. */
+  openNextScreen?: (output: Output) => void;
 }
 
 export function GreenhouseForm<Output>({
   initialSettings,
   saveSettings,
-  onSaved,
+  successMessage,
+  openNextScreen,
 }: GreenhouseFormProps<Output>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -35,13 +38,13 @@ export function GreenhouseForm<Output>({
   });
   const { name, type } = useSelector(form.store, (state) => state.values);
   const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
-  const { discardDialog, allowLeaving } = useUnsavedChangesGuard(hasChanges);
+  const { discardDialog, exitForm } = useFormExit(hasChanges);
 
   async function submitSettings(settings: GreenhouseSettings): Promise<void> {
     const result = await saveSettings({ ...settings, name: normaliseName(settings.name) });
     if (result.status !== 'success') return;
-    allowLeaving();
-    onSaved(result.output);
+    const leaveScreen = openNextScreen && (() => openNextScreen(result.output));
+    exitForm({ message: successMessage }, leaveScreen);
   }
 
   const typeOptions = GREENHOUSE_TYPES.map((value) => ({

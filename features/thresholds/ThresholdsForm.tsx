@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { useAppForm } from '@/components/form/useAppForm';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
-import { useUnsavedChangesGuard } from '@/components/navigation/useUnsavedChangesGuard';
+import { useFormExit } from '@/components/navigation/useFormExit';
 import { canOpenAlert } from '@/domain/alerts/thresholdSettings';
 import type { Threshold } from '@/domain/alerts/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -16,7 +16,6 @@ import { METRIC_KEYS } from '@/domain/metrics';
 import { usePushPrompt } from '@/features/alerts/usePushPrompt';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useToast } from '@/hooks/useToast';
 
 import { CropPresets } from './CropPresets';
 import { createInputRefs } from './formOptions';
@@ -37,7 +36,6 @@ interface ThresholdsFormProps {
 
 export function ThresholdsForm({ greenhouse, thresholds }: ThresholdsFormProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const isSetup = useLocalSearchParams().setup === 'true';
   const updateThresholds = useCallable('updateThresholds');
@@ -54,7 +52,7 @@ export function ThresholdsForm({ greenhouse, thresholds }: ThresholdsFormProps):
     onSubmitInvalid: ({ value }) => focusFirstInvalidField(value),
   });
   const hasChanges = useSelector(form.store, (state) => !isDeepEqual(state.values, storedValues));
-  const { discardDialog, allowLeaving } = useUnsavedChangesGuard(hasChanges);
+  const { discardDialog, exitForm } = useFormExit(hasChanges);
 
   const setValues = useCallback(
     (values: ThresholdFormValues) => {
@@ -83,9 +81,7 @@ export function ThresholdsForm({ greenhouse, thresholds }: ThresholdsFormProps):
     const result = await updateThresholds.call({ greenhouseId: greenhouse.id, ...changes });
     if (result.status !== 'success') return;
 
-    showToast({ message: t('thresholds.saved') });
-    allowLeaving();
-    openGreenhouse();
+    exitForm({ message: t('thresholds.saved') }, openGreenhouse);
     if (shouldPrompt && changes.thresholds.some(canOpenAlert)) void requestPermission();
   }
 

@@ -8,11 +8,11 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { IconButton } from '@/components/IconButton';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { useFormExit } from '@/components/navigation/useFormExit';
 import { Notice } from '@/components/Notice';
 import { ToggleRow } from '@/components/ToggleRow';
 import type { Rule } from '@/domain/control/types';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
-import { useFormExit } from '@/features/equipment/useFormExit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DeleteRuleDialog } from '../DeleteRuleDialog';
@@ -47,8 +47,8 @@ export function RuleEditorFrame({
   const isSaved = saver.outcome !== null;
 
   const handleSaved = useEffectEvent(() => {
-    if (saver.outcome === 'saved') exitForm(t(`rules.${kind}.saved`));
-    else exitForm(t('rules.notes.savedInManualMode'), 'error');
+    if (saver.outcome === 'saved') exitForm({ message: t(`rules.${kind}.saved`) });
+    else exitForm({ kind: 'error', message: t('rules.notes.savedInManualMode') });
   });
   useEffect(() => {
     if (isSaved) handleSaved();
@@ -98,7 +98,7 @@ export function RuleEditorFrame({
         <DeleteRuleDialog
           rule={rule}
           controls={controls}
-          onDeleted={exitForm}
+          onDeleted={(message) => exitForm({ message })}
           onDismiss={() => setIsDeleteDialogOpen(false)}
         />
       )}
