@@ -12,6 +12,16 @@ export function getDeviceStatus(device: Device, now: EpochMs): DeviceStatus {
   return device.status === 'online' && isOverdue ? 'offline' : device.status;
 }
 
+/** An offline phone receives no readings, so their absence says nothing about the device. */
+export function getObservedDeviceStatus(
+  device: Device,
+  now: EpochMs,
+  isPhoneOnline: boolean,
+): DeviceStatus | 'unknown' {
+  const status = getDeviceStatus(device, now);
+  return isPhoneOnline || status === device.status ? status : 'unknown';
+}
+
 export function isFreshTimestamp(ts: EpochMs, now: EpochMs): boolean {
   return now - ts <= OFFLINE_TIMEOUT_MS;
 }

@@ -8,7 +8,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { SPACING, type Tone } from '@/constants/theme';
-import { getDeviceStatus } from '@/domain/devices/deviceStatus';
+import { getDeviceStatus, getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
 import { getSignalQuality } from '@/domain/devices/signalQuality';
 import type { Device, DeviceStatus } from '@/domain/devices/types';
 import type { EpochMs } from '@/domain/time';
@@ -63,10 +63,7 @@ interface DeviceRowProps {
 export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const isPhoneOnline = useIsOnline();
-  const derivedStatus = getDeviceStatus(device, now);
-  // An offline phone receives no readings, so their absence says nothing about the device.
-  const status = isPhoneOnline || derivedStatus === device.status ? derivedStatus : 'unknown';
+  const status = getObservedDeviceStatus(device, now, useIsOnline());
   const statusText = t(`devices.status.${status}`);
   const detailLines = listDetailLines(t, device, now);
   return (

@@ -5,7 +5,8 @@ import { Notice } from '@/components/Notice';
 import { isPossiblyRunning } from '@/domain/control/commands';
 import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import type { Equipment } from '@/domain/control/types';
-import { getDeviceStatus } from '@/domain/devices/deviceStatus';
+import { getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { StatusLine } from './StatusLine';
 import { isDeviceFailure, isUnansweredStart, type SwitchProgress } from './useEquipmentSwitch';
@@ -26,8 +27,9 @@ export function EquipmentNotes({
   onTurnOff,
 }: EquipmentNotesProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const device = snapshot.devices.find(({ id }) => id === equipment.deviceId);
-  const deviceStatus = device && getDeviceStatus(device, snapshot.now);
+  const deviceStatus = device && getObservedDeviceStatus(device, snapshot.now, isOnline);
   const hasFailed = isDeviceFailure(progress);
   const mayBeRunning = (hasFailed && isPossiblyRunning(equipment)) || isUnansweredStart(progress);
 
@@ -43,7 +45,7 @@ export function EquipmentNotes({
       {hasFailed && equipment.mode === 'auto' && (
         <StatusLine icon="refresh" text={t('equipment.retriesAutomatically')} />
       )}
-      {deviceStatus !== undefined && deviceStatus !== 'online' && (
+      {(deviceStatus === 'offline' || deviceStatus === 'pending') && (
         <StatusLine
           icon="cloud-offline-outline"
           color="warning"

@@ -47,6 +47,15 @@ it('says that the device is offline', async () => {
   ).toBeVisible();
 });
 
+it('does not call the device offline when it is the phone that is offline', async () => {
+  const app = await renderGreenhouse('operator');
+  await app.setIsConnected(false);
+
+  await suspendApp(10 * MINUTE_MS);
+
+  expect(screen.queryByText(/North controller is offline/)).toBeNull();
+});
+
 it('tells a Manager who can add equipment', async () => {
   await renderGreenhouse('manager', { equipment: [] });
 
