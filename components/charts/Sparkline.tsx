@@ -28,14 +28,17 @@ interface SparklineProps {
 interface SparklineShapes {
   line: string;
   area: string;
+  /** Leads up to the oldest point, so that a new device's first readings are more than a dot. */
+  level: string;
   /** The centre of the dot on the newest point. */
   dot: { cx: number; cy: number };
 }
 
 function buildShapes(series: Series, minValueSpan: number, width: number): SparklineShapes | null {
   const statistics = calculateStatistics(series);
+  const oldestPoint = series.segments[0]?.[0];
   const newestPoint = series.segments.at(-1)?.at(-1);
-  if (statistics === null || newestPoint === undefined) return null;
+  if (statistics === null || oldestPoint === undefined || newestPoint === undefined) return null;
 
   const padding = Math.max(minValueSpan - (statistics.max - statistics.min), 0) / 2;
   const getY = createLinearScale(
@@ -50,6 +53,7 @@ function buildShapes(series: Series, minValueSpan: number, width: number): Spark
   const shapes = {
     line: '',
     area: '',
+    level: `M1,${getY(oldestPoint.value)}H${getX(oldestPoint.time)}`,
     dot: { cx: getX(newestPoint.time), cy: getY(newestPoint.value) },
   };
   for (const segment of downsampleSeries(series, MAX_POINT_COUNT)) {
@@ -73,6 +77,15 @@ export function Sparkline({ series, minValueSpan, color }: SparklineProps): Reac
         <Svg width={width} height={SPARKLINE_HEIGHT} style={StyleSheet.absoluteFill}>
           <Path d={`M0,${SPARKLINE_HEIGHT - 0.5}H${width}`} stroke={colors.divider} />
           <Path d={shapes.area} fill={color} fillOpacity={0.12} />
+          <Path
+            testID="sparkline-level"
+            d={shapes.level}
+            stroke={color}
+            strokeOpacity={0.5}
+            strokeWidth={STROKE_WIDTH}
+            strokeDasharray="0.1,4"
+            strokeLinecap="round"
+          />
           <Path
             testID="sparkline-line"
             d={shapes.line}
