@@ -27,6 +27,7 @@ export type Session =
 
 interface SessionContextValue {
   session: Session;
+  isAccountConfirmed: boolean;
   switchOrganisation: (orgId: string) => void;
 }
 
@@ -37,6 +38,11 @@ export const MemberSessionContext = createContext<MemberSession | null>(null);
 
 export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionContext').session;
+}
+
+/** False while the session comes from the offline copy and Firebase has not yet reported it. */
+export function useIsAccountConfirmed(): boolean {
+  return useRequiredContext(SessionContext, 'SessionContext').isAccountConfirmed;
 }
 
 /** The choice takes effect once the membership exists, so it can be made right after joining. */

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { SkeletonList } from '@/components/SkeletonList';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { Permission } from '@/domain/permissions';
+import { useMembership } from '@/hooks/useSession';
 
 import { PermissionGuard } from './PermissionGuard';
 import { PushedScreen } from './PushedScreen';
 import { QueryErrorState } from './QueryErrorState';
-import { ScreenScrollView } from './ScreenBody';
+import { ScreenScrollView, type BodyProps } from './ScreenBody';
 import { UnavailableScreen } from './UnavailableScreen';
 import { useRouteGreenhouse } from './useRouteGreenhouse';
 
@@ -17,6 +18,8 @@ interface GreenhouseContentProps {
   /** The header's title while `children` is not shown. */
   title: string;
   skeleton?: ReactNode;
+  /** The width of the body that `children` renders. Defaults to `form`. */
+  width?: BodyProps['width'];
   children: (greenhouse: Greenhouse) => ReactNode;
 }
 
@@ -24,6 +27,7 @@ function GreenhouseContent({
   greenhouseId,
   title,
   skeleton = <SkeletonList />,
+  width = 'form',
   children,
 }: GreenhouseContentProps & { greenhouseId: string }): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +46,7 @@ function GreenhouseContent({
   }
   return (
     <PushedScreen title={title}>
-      <ScreenScrollView width="list">
+      <ScreenScrollView width={width}>
         {state.status === 'error' ? <QueryErrorState reason={state.reason} /> : skeleton}
       </ScreenScrollView>
     </PushedScreen>
@@ -58,9 +62,14 @@ export function GreenhouseGuard({
   ...contentProps
 }: GreenhouseContentProps & { permission?: Permission }): ReactElement {
   const { greenhouseId } = useLocalSearchParams<{ greenhouseId: string }>();
+  const { orgId } = useMembership();
   return (
     <PermissionGuard permission={permission} title={contentProps.title}>
-      <GreenhouseContent key={greenhouseId} greenhouseId={greenhouseId} {...contentProps} />
+      <GreenhouseContent
+        key={`${orgId}/${greenhouseId}`}
+        greenhouseId={greenhouseId}
+        {...contentProps}
+      />
     </PermissionGuard>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -19,12 +20,15 @@ export function useRouteGreenhouse(greenhouseId: string): RouteGreenhouseState {
   const { backend } = useServices();
   const switchOrganisation = useSwitchOrganisation();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const listedState = useGreenhouse(greenhouseId);
   const greenhouse = getQueryData(listedState);
   const [missingStatus, setMissingStatus] = useState<'notFound' | 'removed' | null>(null);
   if (greenhouse !== null && missingStatus !== 'removed') setMissingStatus('removed');
 
-  const needsLookup = listedState.status === 'ready' && missingStatus === null && isOnline;
+  // A covered screen must not switch the organisation of the screen above it.
+  const needsLookup =
+    listedState.status === 'ready' && missingStatus === null && isOnline && isFocused;
   useEffect(() => {
     if (!needsLookup) return;
     return backend.subscribeToDocuments(

@@ -6,18 +6,37 @@ import { Button } from '@/components/Button';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { LoadingScreen } from '@/components/navigation/LoadingScreen';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
-import { MemberSessionContext, useSession } from '@/hooks/useSession';
+import {
+  MemberSessionContext,
+  useIsAccountConfirmed,
+  useSession,
+  type Session,
+} from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
+
+/** Keeps a member's session while it reloads: an unmounted navigator restarts at the Dashboard. */
+function useRetainedSession(): Session {
+  const session = useSession();
+  const [retainedSession, setRetainedSession] = useState(session);
+  const isReloading =
+    session.status === 'loading' &&
+    retainedSession.status === 'member' &&
+    session.account?.userId === retainedSession.account.userId;
+  if (isReloading) return retainedSession;
+  if (session !== retainedSession) setRetainedSession(session);
+  return session;
+}
 
 /** Renders `children` only for a member of an organisation. */
 export function MemberGuard({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const session = useRetainedSession();
+  const isAccountConfirmed = useIsAccountConfirmed();
   const { signOut } = useSignOut();
   const href = useUnstableGlobalHref();
   // The link that opened the app is kept for after sign-in, but a sign-out leaves no link behind.
   const [returnTo, setReturnTo] = useState(href);
-  if (session.status === 'member' && returnTo !== '/') setReturnTo('/');
+  if (session.status === 'member' && isAccountConfirmed && returnTo !== '/') setReturnTo('/');
 
   switch (session.status) {
     case 'member':

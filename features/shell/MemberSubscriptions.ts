@@ -10,9 +10,12 @@ import {
 } from '@/hooks/useGreenhouseData';
 import { useServices } from '@/hooks/useServices';
 
+import { useOrganisationParam } from './useOrganisationParam';
+
 /** The subscriptions that last as long as a member is signed in, whichever screen is open. */
 export function MemberSubscriptions(): null {
   const { pushGateway } = useServices();
+  useOrganisationParam();
 
   // These listeners keep the offline copy complete.
   useGreenhouses();

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { pressButton, pressControl } from '@/test/app/interactions';
+import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
 import { renderShell } from '@/test/app/renderShell';
 import {
   buildGreenhouse,
@@ -21,6 +22,11 @@ const TWO_ORGANISATIONS = {
     greenhouses: [buildGreenhouse({ id: 'orchid-house', orgId: OTHER_ORG_ID, name: 'Orchids' })],
   },
 };
+
+async function selectOrganisation(name: string) {
+  await pressButton(/Switch organisation/);
+  await pressControl('radio', name);
+}
 
 it('sends a signed-out user to Sign in', async () => {
   const app = await renderShell('/', { isSignedIn: false });
@@ -58,8 +64,7 @@ describe('with two organisations', () => {
 
   it('remembers the one chosen in the drawer', async () => {
     const app = await renderShell('/', TWO_ORGANISATIONS);
-    await pressButton(/Switch organisation/);
-    await pressControl('radio', 'School');
+    await selectOrganisation('School');
 
     await app.restart('/');
 
@@ -75,5 +80,62 @@ describe('with two organisations', () => {
   it('switches to the one that a linked greenhouse belongs to', async () => {
     await renderShell('/greenhouses/orchid-house', TWO_ORGANISATIONS);
     expect(screen.getByRole('heading', { name: 'Orchids' })).toBeOnTheScreen();
+  });
+
+  it('tells a removed member which one is now shown', async () => {
+    const app = await renderShell('/', TWO_ORGANISATIONS);
+
+    await app.deleteDocument('memberships', buildMembership().id);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'You are no longer a member of Test Farm. Now showing School.',
+    );
+  });
+
+  it('reports no removal after a switch', async () => {
+    await renderShell('/', TWO_ORGANISATIONS);
+
+    await selectOrganisation('School');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('switches back on return to a greenhouse of the previous one', async () => {
+    const app = await renderShell('/greenhouses/orchid-house', TWO_ORGANISATIONS);
+    await app.setDocuments({ greenhouses: [buildGreenhouse()] });
+    await act(async () => app.pushGateway.emitTap({ greenhouseId: 'melon-house' }));
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Orchids' })).toBeOnTheScreen();
+  });
+});
+
+describe('switching organisation from a changed form', () => {
+  async function switchFromChangedForm() {
+    await renderShell('/', TWO_ORGANISATIONS);
+    await act(async () => router.navigate('/greenhouses/new'));
+    fillFields({ Name: 'East House' });
+    await selectOrganisation('School');
+  }
+
+  it.each([
+    ['Keep editing', 'Test Farm · Owner'],
+    ['Discard', 'School · Viewer'],
+  ])('after %s shows %s', async (answer, expected) => {
+    await switchFromChangedForm();
+
+    await pressButton(answer);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('can be reversed from the Dashboard', async () => {
+    await switchFromChangedForm();
+    await pressButton('Discard');
+
+    await selectOrganisation('Test Farm');
+
+    expect(screen.getByText('Test Farm · Owner')).toBeOnTheScreen();
   });
 });

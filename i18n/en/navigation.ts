@@ -14,6 +14,7 @@ export const navigation = {
   signOut: 'Sign out',
   language: 'Language',
   switchOrganisation: 'Switch organisation',
+  membershipEnded: 'You are no longer a member of {{previous}}. Now showing {{current}}.',
   goToDashboard: 'Go to Dashboard',
   notificationChannel: 'Greenhouse alerts',
   greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data' },

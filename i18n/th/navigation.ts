@@ -17,6 +17,7 @@ export const navigation: Translation<typeof english> = {
   signOut: 'ออกจากระบบ',
   language: 'ภาษา',
   switchOrganisation: 'สลับองค์กร',
+  membershipEnded: 'คุณไม่ได้เป็นสมาชิกของ {{previous}} แล้ว ขณะนี้กำลังแสดง {{current}}',
   goToDashboard: 'ไปที่หน้าหลัก',
   notificationChannel: 'การแจ้งเตือนจากโรงเรือน',
   greenhouseStatus: { normal: 'ปกติ', alert: 'ผิดปกติ', noData: 'ไม่มีข้อมูล' },

@@ -8,7 +8,7 @@ import { PickerDialog } from '@/components/PickerDialog';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useMemberSession, useSwitchOrganisation } from '@/hooks/useSession';
+import { useMemberSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 
 export function DrawerAccount({
@@ -19,14 +19,10 @@ export function DrawerAccount({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { user, membership, organisation, organisations } = useMemberSession();
-  const switchOrganisation = useSwitchOrganisation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function selectOrganisation(orgId: string): void {
-    setIsPickerVisible(false);
-    if (orgId === organisation.id) return;
-    switchOrganisation(orgId);
-    onNavigate('/');
+    if (orgId !== organisation.id) onNavigate(`/?orgId=${orgId}`);
   }
 
   const description = `${organisation.name} · ${t(`common.roles.${membership.role}`)}`;
@@ -41,10 +37,7 @@ export function DrawerAccount({
       <Avatar
         name={user.displayName}
         size={72}
-        style={[
-          styles.avatar,
-          { borderColor: colors.drawerText, backgroundColor: colors.shortcutGreen },
-        ]}
+        style={[styles.avatar, { borderColor: colors.drawerText }]}
       />
       <Text variant="heading" color="drawerText" align="center" numberOfLines={2}>
         {user.displayName}

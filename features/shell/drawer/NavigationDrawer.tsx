@@ -59,7 +59,7 @@ export function NavigationDrawer({
       onClose();
       if (path === pathname) return;
       // The Dashboard stays under every other screen, so that Android's back button returns to it.
-      if (pathname === '/') router.push(path);
+      if (pathname === '/') router.navigate(path);
       else router.dismissTo(path);
     },
     [onClose, pathname],

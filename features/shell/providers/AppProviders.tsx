@@ -10,12 +10,12 @@ import { SessionProvider } from './SessionProvider';
 import { useAccount } from './useAccount';
 
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
-  const { account, isLoading } = useAccount();
+  const { account, isAccountConfirmed } = useAccount();
   return (
     <PreferencesProvider>
       <ToastProvider>
         <QueryProvider userId={account?.userId ?? null}>
-          <SessionProvider account={account} isLoading={isLoading}>
+          <SessionProvider account={account} isAccountConfirmed={isAccountConfirmed}>
             <ClockProvider>
               <PushProvider>{children}</PushProvider>
             </ClockProvider>

@@ -10,6 +10,7 @@ import { useStoredValue } from '@/hooks/useStoredValue';
 
 import { deriveSession, findActiveMembership } from './deriveSession';
 import type { AccountState } from './useAccount';
+import { useMembershipEndToast } from './useMembershipEndToast';
 
 function parseOrgId(storedValue: unknown): string | null {
   return typeof storedValue === 'string' ? storedValue : null;
@@ -21,7 +22,7 @@ function sortByName(organisations: Organisation[]): Organisation[] {
 
 export function SessionProvider({
   account,
-  isLoading,
+  isAccountConfirmed,
   children,
 }: PropsWithChildren<AccountState>): ReactElement {
   const store = useQueryStore();
@@ -42,7 +43,7 @@ export function SessionProvider({
   const organisationPaths = loadedMemberships?.map(({ orgId }) => buildOrganisationPath(orgId));
   const allOrganisations = getQueryData(useLiveQuery(organisationPaths ?? [], sortByName));
 
-  const isSignedOut = userId === null && !isLoading;
+  const isSignedOut = userId === null && isAccountConfirmed;
   useEffect(() => {
     if (isSignedOut) store.retainOfflineKeys([]);
     if (userId !== null && loadedMemberships !== null) {
@@ -71,9 +72,11 @@ export function SessionProvider({
     activeOrganisations,
     allOrganisations,
   ]);
+  useMembershipEndToast(session, loadedMemberships);
+
   const contextValue = useMemo(
-    () => ({ session, switchOrganisation }),
-    [session, switchOrganisation],
+    () => ({ session, isAccountConfirmed, switchOrganisation }),
+    [session, isAccountConfirmed, switchOrganisation],
   );
 
   return <SessionContext value={contextValue}>{children}</SessionContext>;

@@ -5,7 +5,8 @@ import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
 
 export interface AccountState {
-  isLoading: boolean;
+  /** False while `account` is the stored copy, whose session may have ended. */
+  isAccountConfirmed: boolean;
   account: Account | null;
 }
 
@@ -32,5 +33,5 @@ export function useAccount(): AccountState {
     [backend, setAccount],
   );
 
-  return { isLoading: account === null && !hasAuthReported, account };
+  return { isAccountConfirmed: hasAuthReported, account };
 }
