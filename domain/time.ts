@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 /** Milliseconds since 1970-01-01T00:00:00Z. Every stored time has this type. */
 export type EpochMs = number;
 
@@ -21,18 +19,4 @@ export const TIME_OF_DAY_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 export function getMinuteOfDay(timeOfDay: TimeOfDay): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
-}
-
-/** Includes `from` and excludes `to`. A window whose `to` is not after `from` spans midnight. */
-export function isInDailyWindow(
-  time: EpochMs,
-  timezone: string,
-  from: TimeOfDay,
-  to: TimeOfDay,
-): boolean {
-  const { hour, minute } = DateTime.fromMillis(time, { zone: timezone });
-  const minuteOfDay = hour * 60 + minute;
-  const isAfterStart = minuteOfDay >= getMinuteOfDay(from);
-  const isBeforeEnd = minuteOfDay < getMinuteOfDay(to);
-  return from < to ? isAfterStart && isBeforeEnd : isAfterStart || isBeforeEnd;
 }

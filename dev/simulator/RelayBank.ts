@@ -1,4 +1,5 @@
 import type { DeviceCommand, SwitchState } from '@/domain/control/types';
+import { RELAY_CHANNELS } from '@/domain/control/validation';
 import { SECOND_MS, type EpochMs } from '@/domain/time';
 
 /** Keyed by channel. */
@@ -10,8 +11,6 @@ interface RelayRun {
   offlineTimeoutMs: number;
 }
 
-const CHANNELS = [1, 2, 3, 4, 5, 6, 7, 8];
-
 /** A controller's relays, with the timers that turn them off without the server. */
 export class RelayBank {
   private readonly runsByChannel = new Map<number, RelayRun>();
@@ -20,7 +19,7 @@ export class RelayBank {
 
   getStates(): RelayStates {
     return Object.fromEntries(
-      CHANNELS.map((channel) => [channel, this.runsByChannel.has(channel) ? 'on' : 'off']),
+      RELAY_CHANNELS.map((channel) => [channel, this.runsByChannel.has(channel) ? 'on' : 'off']),
     );
   }
 

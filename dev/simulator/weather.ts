@@ -23,7 +23,7 @@ export function getNoise(time: EpochMs, periodMs: number): number {
   return getSimplexNoise(time / periodMs, Math.log(periodMs));
 }
 
-export function getLocalHour(time: EpochMs): number {
+function getLocalHour(time: EpochMs): number {
   return ((time + UTC_OFFSET_MS) % DAY_MS) / HOUR_MS;
 }
 

@@ -3,7 +3,7 @@ import { getAlertKey } from './alertCause';
 import type { Alert } from './types';
 
 /** An alert is a repeat if it opens at most this long after the same alert resolved. */
-export const MAX_REPEAT_GAP_MS = HOUR_MS;
+const MAX_REPEAT_GAP_MS = HOUR_MS;
 
 export interface AlertGroup {
   latestAlert: Alert;

@@ -1,15 +1,8 @@
-import { IANAZone } from 'luxon';
-
+import { isInDailyWindow, listDailyWindows, type DailyHours } from '../dailyWindows';
 import type { Greenhouse } from '../greenhouses/types';
 import { roundToStoredPrecision } from '../metrics';
-import {
-  DAY_MS,
-  getMinuteOfDay,
-  isInDailyWindow,
-  MINUTE_MS,
-  type EpochMs,
-  type TimeRange,
-} from '../time';
+import { mergePeriods } from '../periods';
+import type { EpochMs, TimeRange } from '../time';
 import type { LimitBound, Limits, ThresholdSettings } from './types';
 
 export type GreenhouseClock = Pick<Greenhouse, 'timezone' | 'dayHours'>;
@@ -23,8 +16,9 @@ export interface BoundLimit {
 
 export const NO_LIMITS: Limits = { min: null, max: null };
 
-/** Time zones change their UTC offset only on a quarter hour. */
-const OFFSET_CHANGE_STEP_MS = 15 * MINUTE_MS;
+function getDaytimeHours({ dayHours }: GreenhouseClock): DailyHours {
+  return { activeFrom: dayHours.from, activeTo: dayHours.to };
+}
 
 export function areLimitsEqual(first: Limits | null, second: Limits | null): boolean {
   return first?.min === second?.min && first?.max === second?.max;
@@ -33,12 +27,15 @@ export function areLimitsEqual(first: Limits | null, second: Limits | null): boo
 /** For a reading, `time` is its `ts`. `threshold` is undefined for a metric that has none. */
 export function getLimitsInForce(
   threshold: ThresholdSettings | undefined,
-  { timezone, dayHours }: GreenhouseClock,
+  greenhouse: GreenhouseClock,
   time: EpochMs,
 ): Limits {
   if (threshold === undefined) return NO_LIMITS;
   const { min, max, nightLimits } = threshold;
-  if (nightLimits === null || isInDailyWindow(time, timezone, dayHours.from, dayHours.to)) {
+  if (
+    nightLimits === null ||
+    isInDailyWindow(getDaytimeHours(greenhouse), greenhouse.timezone, time)
+  ) {
     return { min, max };
   }
   return nightLimits;
@@ -52,21 +49,11 @@ export function getViolatedLimit(value: number, { min, max }: Limits): BoundLimi
   return null;
 }
 
-/** The earliest time after `time` at which day can turn to night or night to day. */
-function getNextBoundary(time: EpochMs, { timezone, dayHours }: GreenhouseClock): EpochMs {
-  const zone = IANAZone.create(timezone);
-  const offsetMin = zone.offset(time);
-  const localTimeMs = time + offsetMin * MINUTE_MS;
-  const boundary = Math.min(
-    ...[dayHours.from, dayHours.to].map((timeOfDay) => {
-      const elapsedMs = (localTimeMs - getMinuteOfDay(timeOfDay) * MINUTE_MS) % DAY_MS;
-      return time - elapsedMs + DAY_MS;
-    }),
-  );
-  if (zone.offset(boundary) === offsetMin) return boundary;
-
-  // A daylight-saving change comes first, and the clock's jump can itself cross a boundary.
-  return Math.min(boundary, time - (time % OFFSET_CHANGE_STEP_MS) + OFFSET_CHANGE_STEP_MS);
+/** The times inside `range` at which day turns to night or night to day. */
+function listDayBoundaries(greenhouse: GreenhouseClock, range: TimeRange): EpochMs[] {
+  return mergePeriods(listDailyWindows(getDaytimeHours(greenhouse), greenhouse.timezone, range))
+    .flatMap(({ startTime, endTime }) => [startTime, endTime])
+    .filter((time) => time > range.startTime && time < range.endTime);
 }
 
 /** Splits `range` into consecutive periods, in each of which the limits in force are constant. */
@@ -75,18 +62,12 @@ export function getLimitPeriods(
   greenhouse: GreenhouseClock,
   range: TimeRange,
 ): LimitPeriod[] {
-  const periods: LimitPeriod[] = [];
-  let { startTime } = range;
-  while (startTime < range.endTime) {
-    const limits = getLimitsInForce(threshold, greenhouse, startTime);
-    const endTime = threshold?.nightLimits
-      ? Math.min(getNextBoundary(startTime, greenhouse), range.endTime)
-      : range.endTime;
-
-    const previousPeriod = periods[periods.length - 1];
-    if (previousPeriod && areLimitsEqual(previousPeriod, limits)) previousPeriod.endTime = endTime;
-    else periods.push({ startTime, endTime, ...limits });
-    startTime = endTime;
-  }
-  return periods;
+  const differsAtNight =
+    threshold?.nightLimits && !areLimitsEqual(threshold, threshold.nightLimits);
+  const boundaries = differsAtNight ? listDayBoundaries(greenhouse, range) : [];
+  return [range.startTime, ...boundaries].map((startTime, index) => ({
+    startTime,
+    endTime: boundaries[index] ?? range.endTime,
+    ...getLimitsInForce(threshold, greenhouse, startTime),
+  }));
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type EpochMs } from '../time';
 import type { Alert } from './types';
 
-export const MIN_PUSH_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_PUSH_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** At least the timeout of every function that sends, so a lease expires only after a crash. */
 export const PUSH_LEASE_MS = 5 * MINUTE_MS;

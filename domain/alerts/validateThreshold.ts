@@ -1,4 +1,5 @@
 import type { DayHours } from '../greenhouses/types';
+import { isBetween } from '../isBetween';
 import { METRICS, roundToStoredPrecision, type MetricKey } from '../metrics';
 import { TIME_OF_DAY_PATTERN } from '../time';
 import { NO_LIMITS } from './limits';
@@ -19,12 +20,13 @@ export function roundLimits({ min, max }: Limits): Limits {
 }
 
 function isValidLimit(metric: MetricKey, limit: number | null): boolean {
-  return limit === null || (limit >= METRICS[metric].min && limit <= METRICS[metric].max);
+  return limit === null || isBetween(limit, METRICS[metric]);
 }
 
 function isValidDelay(delayMin: number | null): boolean {
   return (
-    delayMin === null || (Number.isInteger(delayMin) && delayMin >= 0 && delayMin <= MAX_DELAY_MIN)
+    delayMin === null ||
+    (Number.isInteger(delayMin) && isBetween(delayMin, { min: 0, max: MAX_DELAY_MIN }))
   );
 }
 

@@ -1,5 +1,5 @@
 import type { EpochMs, TimeRange } from '../time';
-import { listDailyWindows } from './dailyWindows';
+import { listDailyWindows } from '../dailyWindows';
 import type { SensorRuleSettings } from './types';
 
 const ALL_TIME: TimeRange = { startTime: -Infinity, endTime: Infinity };

@@ -1,7 +1,7 @@
 import { assertFormatVersion, FORMAT_VERSION } from '../readings/formatVersion';
 import { getMonthDocumentId, getMonthStart } from '../readings/monthDocument';
 import { DAY_MS, HOUR_MS, SECOND_MS, type EpochMs, type TimeRange } from '../time';
-import { clipPeriods, mergePeriods, sumDurationsMs } from './periods';
+import { clipPeriods, mergePeriods, sumDurationsMs } from '../periods';
 import type { Equipment, EquipmentRunsDocument } from './types';
 
 /** Above the 22,320 runs of a 1-minute cycle, and at most about 400 KB of `rows`. */

@@ -1,6 +1,6 @@
 import { DAY_MS, type EpochMs, type TimeRange } from '../time';
 import { listActivePeriods } from './activeHours';
-import { clipPeriods } from './periods';
+import { clipPeriods } from '../periods';
 import { getRuleAction, isPastLimit } from './ruleSettings';
 import { listSchedulePeriods } from './schedules';
 import type { Rule, RuleSettings } from './types';

@@ -6,7 +6,7 @@ import { applyCommandResult } from './commandResults';
 import { getCurrentRun } from './equipmentRuns';
 import { evaluateEquipment } from './evaluateEquipment';
 import type { EvaluationInput, SourceSample } from './evaluationInput';
-import { mergePeriods, sumDurationsMs } from './periods';
+import { mergePeriods, sumDurationsMs } from '../periods';
 import { getRuleState } from './ruleStates';
 import { getNextSensorRuleState } from './sensorRuleState';
 import {
@@ -18,7 +18,7 @@ import {
 
 export const PREVIEW_RANGE_MS = 7 * DAY_MS;
 /** This many starts within one hour wear a motor or relay. */
-export const RAPID_CYCLING_START_COUNT = 4;
+const RAPID_CYCLING_START_COUNT = 4;
 
 export interface RulePreviewInput {
   settings: SensorRuleSettings;

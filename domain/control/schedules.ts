@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, type EpochMs, type TimeRange } from '../time';
-import { listDailyWindows } from './dailyWindows';
-import { clipPeriods, mergePeriods } from './periods';
+import { listDailyWindows } from '../dailyWindows';
+import { clipPeriods, mergePeriods } from '../periods';
 import type { ScheduleSettings, SwitchState } from './types';
 
 export const ISO_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];

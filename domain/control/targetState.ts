@@ -26,7 +26,10 @@ function listActiveRules(equipment: Equipment, rules: readonly Rule[]): ActiveRu
       const state = getRuleState(equipment, rule.id);
       return state.status === 'idle' ? [] : [{ rule, state }];
     })
-    .sort((a, b) => b.state.since - a.state.since || (a.rule.id < b.rule.id ? -1 : 1));
+    .sort(
+      (first, second) =>
+        second.state.since - first.state.since || (first.rule.id < second.rule.id ? -1 : 1),
+    );
 }
 
 /** The most recently triggered rules decide, or else all released rules. Among them, off wins. */

@@ -1,7 +1,8 @@
+import { isBetween } from '../isBetween';
 import { METRICS } from '../metrics';
 import { validateName, type NameError } from '../names';
 import { TIME_OF_DAY_PATTERN } from '../time';
-import { getWindowLengthMin } from './dailyWindows';
+import { getWindowLengthMin } from '../dailyWindows';
 import { isPastReleaseValue } from './ruleSettings';
 import type { Equipment, EquipmentSettings, ScheduleSettings, SensorRuleSettings } from './types';
 
@@ -39,17 +40,12 @@ export interface ScheduleErrors {
   offMin?: DurationError;
 }
 
-/** False for NaN. */
-function isBetween(value: number, min: number, max: number): boolean {
-  return value >= min && value <= max;
-}
-
 function isValidTime(time: string | null): boolean {
   return time !== null && TIME_OF_DAY_PATTERN.test(time);
 }
 
-export function isValidDuration(durationMin: number): boolean {
-  return Number.isInteger(durationMin) && isBetween(durationMin, 1, MAX_DURATION_MIN);
+function isValidDuration(durationMin: number): boolean {
+  return Number.isInteger(durationMin) && isBetween(durationMin, { min: 1, max: MAX_DURATION_MIN });
 }
 
 /** `otherEquipment` excludes the equipment that is being edited. */
@@ -80,8 +76,9 @@ export function validateRule(rule: SensorRuleSettings): RuleErrors {
   const { min, max } = METRICS[rule.metric];
   const errors: RuleErrors = {};
   if (rule.equipmentId === '') errors.equipmentId = 'equipmentRequired';
-  if (!isBetween(rule.value, min, max)) errors.value = 'valueOutOfRange';
-  if (!isBetween(rule.hysteresis, 0, max - min)) errors.hysteresis = 'hysteresisOutOfRange';
+  if (!isBetween(rule.value, { min, max })) errors.value = 'valueOutOfRange';
+  if (!isBetween(rule.hysteresis, { min: 0, max: max - min }))
+    errors.hysteresis = 'hysteresisOutOfRange';
   else if (errors.value === undefined && !canTurnOff(rule)) errors.hysteresis = 'neverTurnsOff';
 
   for (const field of ['durationMin', 'cooldownMin'] as const) {

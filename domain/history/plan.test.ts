@@ -40,11 +40,11 @@ describe('planHistory', () => {
   });
 
   it('keeps the documents of a preset while time passes within a UTC day', () => {
-    const planAt = (now) => planHistory(resolveRange({ kind: '30d' }, 'Asia/Bangkok', now), now);
+    const getPlanAt = (now) => planHistory(resolveRange({ kind: '30d' }, 'Asia/Bangkok', now), now);
 
-    const { range, ...expected } = planAt(NOW);
+    const { range, ...expected } = getPlanAt(NOW);
 
-    expect(planAt(NOW + HOUR_MS)).toMatchObject(expected);
+    expect(getPlanAt(NOW + HOUR_MS)).toMatchObject(expected);
   });
 
   it.each([

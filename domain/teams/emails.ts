@@ -1,5 +1,5 @@
 /** The longest address that SMTP can deliver to. */
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 export type EmailError = 'emailRequired' | 'emailInvalid';
 

@@ -6,7 +6,7 @@ import { CHART_PADDING } from '@/components/charts/chartLayout';
 import { EquipmentIcon } from '@/components/EquipmentIcon';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import { sumDurationsMs } from '@/domain/control/periods';
+import { sumDurationsMs } from '@/domain/periods';
 import type { Equipment } from '@/domain/control/types';
 import { listRunBars } from '@/domain/history/runBars';
 import type { TimeRange } from '@/domain/time';

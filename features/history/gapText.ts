@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { sumDurationsMs } from '@/domain/control/periods';
+import { sumDurationsMs } from '@/domain/periods';
 import type { EpochMs, TimeRange } from '@/domain/time';
 import type { Formatters } from '@/i18n/formatters';
 

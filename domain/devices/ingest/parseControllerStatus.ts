@@ -1,5 +1,6 @@
 import type { SwitchState } from '../../control/types';
 import { RELAY_CHANNELS } from '../../control/validation';
+import { isBetween } from '../../isBetween';
 import { parseNumber } from './parseNumber';
 import { createWarning, truncateText, type FieldWarning } from './warnings';
 
@@ -38,7 +39,8 @@ function parseSsid(value: unknown): ParsedField<string> {
 function parseRssi(value: unknown): ParsedField<number> {
   const { min, max } = RSSI_RANGE_DBM;
   const rssi = parseNumber(value);
-  if (rssi !== null && rssi >= min && rssi <= max) return { value: Math.round(rssi), warnings: [] };
+  if (rssi !== null && isBetween(rssi, RSSI_RANGE_DBM))
+    return { value: Math.round(rssi), warnings: [] };
   return ignoreField('rssi', value, `is not a number from ${min} to ${max}`);
 }
 

@@ -1,3 +1,4 @@
+import { isBetween } from '../../isBetween';
 import {
   METRICS,
   SENSOR_METRIC_KEYS,
@@ -21,10 +22,6 @@ export interface ParsedMetrics {
   warnings: FieldWarning[];
 }
 
-function isInRange(value: number, { min, max }: { min: number; max: number }): boolean {
-  return value >= min && value <= max;
-}
-
 function parseMetric(
   metric: SensorMetricKey,
   field: unknown,
@@ -36,9 +33,9 @@ function parseMetric(
   if (receivedValue === null) return { reason: 'notANumber', receivedValue };
 
   const value = applyCalibration(receivedValue, calibration);
-  if (isInRange(value, METRICS[metric])) return value;
+  if (isBetween(value, METRICS[metric])) return value;
 
-  const isMicrosiemens = metric === 'soilEcMsCm' && isInRange(value, MICROSIEMENS_RANGE);
+  const isMicrosiemens = metric === 'soilEcMsCm' && isBetween(value, MICROSIEMENS_RANGE);
   return { reason: isMicrosiemens ? 'looksLikeMicrosiemens' : 'outOfRange', receivedValue };
 }
 

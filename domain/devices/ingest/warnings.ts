@@ -1,5 +1,5 @@
 /** A controller has little memory for the reply, so both limits are small. */
-export const MAX_WARNING_COUNT = 20;
+const MAX_WARNING_COUNT = 20;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface FieldWarning {

@@ -1,9 +1,10 @@
-import type { TimeRange } from '../time';
+import type { TimeRange } from './time';
 
 /** Sorts the periods and joins those that touch or overlap. */
 export function mergePeriods(periods: readonly TimeRange[]): TimeRange[] {
   const mergedPeriods: TimeRange[] = [];
-  for (const { startTime, endTime } of [...periods].sort((a, b) => a.startTime - b.startTime)) {
+  const sortedPeriods = [...periods].sort((first, second) => first.startTime - second.startTime);
+  for (const { startTime, endTime } of sortedPeriods) {
     const previous = mergedPeriods.at(-1);
     if (previous && startTime <= previous.endTime) {
       previous.endTime = Math.max(previous.endTime, endTime);

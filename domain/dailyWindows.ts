@@ -7,8 +7,9 @@ import {
   type EpochMs,
   type TimeOfDay,
   type TimeRange,
-} from '../time';
+} from './time';
 
+/** Excludes `activeTo`, which is on the next day unless it is after `activeFrom`. */
 export interface DailyHours {
   activeFrom: TimeOfDay;
   activeTo: TimeOfDay;
@@ -81,4 +82,8 @@ export function listDailyWindows(
     if (window.startTime < range.endTime && window.endTime > range.startTime) windows.push(window);
   }
   return windows;
+}
+
+export function isInDailyWindow(hours: DailyHours, timezone: string, time: EpochMs): boolean {
+  return listDailyWindows(hours, timezone, { startTime: time, endTime: time + 1 }).length > 0;
 }
