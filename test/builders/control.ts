@@ -12,7 +12,7 @@ import { GREENHOUSE_ID, NOW, ORG_ID } from './organisation';
 
 export const EQUIPMENT_ID = 'exhaust-fan';
 export const RULE_ID = 'heat-rule';
-export const SCHEDULE_ID = 'day-schedule';
+const SCHEDULE_ID = 'day-schedule';
 export const USER_CAUSE: UserCause = { kind: 'user', userId: 'owner', userName: 'Test owner' };
 
 const COMMON_FIELDS = { orgId: ORG_ID, greenhouseId: GREENHOUSE_ID, createdAt: NOW };

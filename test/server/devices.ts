@@ -6,7 +6,7 @@ import { buildDevice, buildPendingDevice, buildReading } from '@/test/builders/d
 
 import type { TestContext } from './testContext';
 
-export const PAIRING_CODE = 'W3RT7HN2';
+const PAIRING_CODE = 'W3RT7HN2';
 
 type ReadingFields = Record<string, unknown>;
 

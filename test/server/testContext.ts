@@ -93,6 +93,16 @@ export class TestContext {
     await this.firestore.collection(name).doc(document.id).set(document);
   }
 
+  async setDocuments<Name extends ServerCollectionName>(
+    name: Name,
+    documents: ServerDocuments[Name][],
+  ) {
+    const batch = this.firestore.batch();
+    for (const document of documents)
+      batch.set(this.firestore.collection(name).doc(document.id), document);
+    await batch.commit();
+  }
+
   async getDocument<Name extends ServerCollectionName>(name: Name, id: string) {
     const snapshot = await getCollection(this.firestore, name).doc(id).get();
     return snapshot.data();

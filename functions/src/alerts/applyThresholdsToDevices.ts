@@ -4,6 +4,7 @@ import { hasFreshReading } from '@/domain/devices/deviceStatus';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import type { Transaction } from '../core/transaction';
+import { buildActiveDevicesQuery } from '../devices/queries';
 import { writeAlertChanges } from './alertWrites';
 
 /** Evaluates changed thresholds at once, against each device's latest reading if it is fresh. */
@@ -14,7 +15,7 @@ export async function applyThresholdsToDevices(
 ): Promise<void> {
   const { now } = transaction.context;
   const devices = await transaction.queryDocuments('devices', (collection) =>
-    collection.where('greenhouseId', '==', greenhouse.id).where('removedAt', '==', null),
+    buildActiveDevicesQuery(collection, greenhouse.id),
   );
   for (const device of devices) {
     const reading = hasFreshReading(device, now) ? device.latestReading : null;

@@ -1,13 +1,9 @@
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import { buildThreshold } from '@/test/builders/alerts';
 import { createAlertFixture, listAlerts } from '@/test/server/alerts';
+import { recordOperations } from '@/test/server/recordOperations';
 
-import { Transaction } from '../core/transaction';
-
-const ALERT_COLLECTION_NAMES = ['thresholds', 'alerts', 'pendingPushes', 'pushRateLimits'];
-const METHOD_NAMES = ['getDocument', 'queryDocuments', 'setDocument', 'updateDocument'] as const;
-
-afterEach(() => jest.restoreAllMocks());
+const ALERT_PATH_PATTERN = /^(thresholds|alerts|pendingPushes|pushRateLimits)/;
 
 describe('an ingest that changes no alert', () => {
   it('makes one query for thresholds and no other alert operation, with six alerts open', async () => {
@@ -17,13 +13,10 @@ describe('an ingest that changes no alert', () => {
     }
     await sendValues('airTempC', [30]);
     expect(await listAlerts(context)).toHaveLength(6);
-    const spies = METHOD_NAMES.map((methodName) => jest.spyOn(Transaction.prototype, methodName));
 
-    await sendValues('airTempC', [31]);
+    const operations = await recordOperations(() => sendValues('airTempC', [31]));
 
-    const collectionNames = spies.flatMap((spy) => spy.mock.calls.map(([name]) => name));
-    expect(collectionNames.filter((name) => ALERT_COLLECTION_NAMES.includes(name))).toEqual([
-      'thresholds',
-    ]);
+    const paths = [...operations.collectionsReadInTransactions, ...operations.writtenPaths];
+    expect(paths.filter((path) => ALERT_PATH_PATTERN.test(path))).toEqual(['thresholds']);
   });
 });

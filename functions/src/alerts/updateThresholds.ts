@@ -11,24 +11,18 @@ import { METRIC_KEYS } from '@/domain/metrics';
 
 import { requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
 import { defineCallable } from '../core/defineCallable';
-import { CallableError } from '../core/errors';
+import { assertNoFieldErrors } from '../core/fieldErrors';
 import { writeLogEntry } from '../core/logEntries';
 import { idSchema } from '../core/schemas';
 import { runTransaction, type Transaction } from '../core/transaction';
 import { applyThresholdsToDevices } from './applyThresholdsToDevices';
 import { listThresholds } from './queries';
-import { dayHoursSchema, thresholdInputsSchema } from './thresholdSchemas';
+import { dayHoursSchema, thresholdInputsSchema } from './schemas';
 
-function requireValidThreshold(threshold: ThresholdSettings): void {
-  const [firstError] = Object.entries(validateThreshold(threshold));
-  if (firstError === undefined) return;
-
-  const [field, errorCode] = firstError;
-  throw new CallableError(
-    errorCode === 'minNotBelowMax' ? 'minNotBelowMax' : 'invalidInput',
-    `${field} is invalid (${errorCode}) in threshold ${JSON.stringify(threshold)}`,
-    'invalid-argument',
-  );
+function assertValidThreshold(threshold: ThresholdSettings): void {
+  const errors = validateThreshold(threshold);
+  const isInverted = Object.values(errors).includes('minNotBelowMax');
+  assertNoFieldErrors(errors, threshold, isInverted ? 'minNotBelowMax' : 'invalidInput');
 }
 
 function saveThreshold(
@@ -38,7 +32,7 @@ function saveThreshold(
   input: ThresholdInput,
 ): ThresholdSettings {
   const after = applyThresholdInput(before, input);
-  requireValidThreshold(after);
+  assertValidThreshold(after);
   if (areThresholdsEqual(before, after)) return before;
 
   const { id: greenhouseId, orgId, name } = access.greenhouse;

@@ -1,11 +1,11 @@
 import type { Equipment } from '@/domain/control/types';
 import type { Permission } from '@/domain/permissions';
-import type { LogEntry } from '@/domain/usageLog/types';
 
 import { requireDocument, requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
 import type { ServerDocuments } from '../core/collections';
 import type { CallContext } from '../core/context';
 import { CallableError } from '../core/errors';
+import type { LogTarget } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
 
 export async function requireEquipmentAccess(
@@ -36,8 +36,6 @@ export async function requireGreenhouseDocument<Name extends 'devices' | 'equipm
   return document;
 }
 
-export function getEquipmentLogTarget(
-  equipment: Equipment,
-): Pick<LogEntry, 'targetType' | 'targetId' | 'targetName'> {
+export function getEquipmentLogTarget(equipment: Equipment): LogTarget {
   return { targetType: 'equipment', targetId: equipment.id, targetName: equipment.name };
 }

@@ -106,17 +106,10 @@ describe('evaluateDueEquipment', () => {
 
   it('processes more than one page of due equipment in a run', async () => {
     const { context } = await createControlFixture();
-    const batch = context.firestore.batch();
-    for (let index = 0; index < 201; index += 1) {
-      const equipment = buildEquipment({
-        id: `fan${index}`,
-        state: 'on',
-        runEndsAt: NOW,
-        dueAt: NOW,
-      });
-      batch.set(context.firestore.doc(`equipment/${equipment.id}`), equipment);
-    }
-    await batch.commit();
+    const fans = Array.from({ length: 201 }, (_, index) =>
+      buildEquipment({ id: `fan${index}`, state: 'on', runEndsAt: NOW, dueAt: NOW }),
+    );
+    await context.setDocuments('equipment', fans);
 
     await evaluateDueEquipment(context.getRequestContext());
 

@@ -80,6 +80,30 @@ describe('a cycle of 3 minutes on and 3 off, whose controller sends readings but
   });
 });
 
+describe('a moisture sensor that sends only nulls after starting a pump', () => {
+  async function failSensor() {
+    const pump = await createControlFixture('pump');
+    await pump.saveRule(MOISTURE_LIMIT);
+    for (const soilMoisturePct of [20, null, null, null, null]) {
+      await pump.sendNextReading({ soilMoisturePct });
+      await pump.completeCommands();
+    }
+    return pump;
+  }
+
+  it('stops the pump', async () => {
+    const pump = await failSensor();
+
+    expect(await pump.listSwitches()).toEqual(['on ruleTriggered', 'off sensorFault']);
+  });
+
+  it('opens a sensorFault alert', async () => {
+    const pump = await failSensor();
+
+    expect(await pump.context.listDocuments('alerts')).toMatchObject([{ kind: 'sensorFault' }]);
+  });
+});
+
 describe('control under field faults', () => {
   it('commands a fan on again after its controller reboots', async () => {
     const fan = await createControlFixture();
@@ -88,19 +112,6 @@ describe('control under field faults', () => {
     await fan.sendNextReading({ relayStates: { 1: 'off' } });
 
     expect(await fan.listSwitches()).toEqual(['on user', 'on restore']);
-  });
-
-  it('stops a pump whose moisture sensor sends only nulls', async () => {
-    const pump = await createControlFixture('pump');
-    await pump.saveRule(MOISTURE_LIMIT);
-
-    for (const soilMoisturePct of [20, null, null, null, null]) {
-      await pump.sendNextReading({ soilMoisturePct });
-      await pump.completeCommands();
-    }
-
-    expect(await pump.listSwitches()).toEqual(['on ruleTriggered', 'off sensorFault']);
-    expect(await pump.context.listDocuments('alerts')).toMatchObject([{ kind: 'sensorFault' }]);
   });
 
   it('runs through midnight and stops at 06:00 with active hours of 18:00 to 06:00', async () => {

@@ -17,7 +17,7 @@ import { deviceIdSchema, validateFields } from '../deviceApi/requestParsing';
 import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { buildPendingCommandsQuery } from './queries';
-import { loadCommand, storeCommand } from './storeEquipmentUpdate';
+import { loadCommand, storeCommand } from './commandDocuments';
 
 const querySchema = Joi.object<{ deviceId: string }>({ deviceId: deviceIdSchema });
 

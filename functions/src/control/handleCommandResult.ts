@@ -14,7 +14,8 @@ import { parseJsonBody } from '../deviceApi/requestParsing';
 import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { evaluateWithoutReading } from './evaluateWithoutReading';
-import { loadCommand, reportEquipmentFault, storeCommand } from './storeEquipmentUpdate';
+import { loadCommand, storeCommand } from './commandDocuments';
+import { reportEquipmentFault } from './storeEquipmentUpdate';
 import { storeFinishedRun } from './storeFinishedRun';
 
 const bodySchema = Joi.object<{ commandId: string; result: CommandResult }>({

@@ -7,6 +7,7 @@ import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { EpochMs } from '@/domain/time';
 
 import type { Transaction } from '../core/transaction';
+import { buildActiveDevicesQuery } from '../devices/queries';
 
 export function listRules(
   transaction: Transaction,
@@ -32,7 +33,7 @@ export async function loadControlSnapshot(
   const [rules, devices] = await Promise.all([
     listRules(transaction, 'greenhouseId', greenhouse.id),
     transaction.queryDocuments('devices', (collection) =>
-      collection.where('greenhouseId', '==', greenhouse.id).where('removedAt', '==', null),
+      buildActiveDevicesQuery(collection, greenhouse.id),
     ),
   ]);
   return { rules, devices, timezone: greenhouse.timezone, now: transaction.context.now };

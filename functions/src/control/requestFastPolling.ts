@@ -7,6 +7,7 @@ import type { RequestContext } from '../core/context';
 import { defineCallable } from '../core/defineCallable';
 import { idSchema } from '../core/schemas';
 import { runTransaction } from '../core/transaction';
+import { buildActiveDevicesQuery } from '../devices/queries';
 
 /** Limits the write rate of a Device document when a whole class opens the greenhouse at once. */
 const MIN_EXTENSION_MS = 5 * SECOND_MS;
@@ -17,10 +18,8 @@ export async function startFastPolling(
   greenhouseId: string,
 ): Promise<void> {
   const fastPollingUntil = now + FAST_POLLING_DURATION_MS;
-  const { docs } = await getCollection(firestore, 'devices')
-    .where('greenhouseId', '==', greenhouseId)
-    .where('removedAt', '==', null)
-    .get();
+  const devices = getCollection(firestore, 'devices');
+  const { docs } = await buildActiveDevicesQuery(devices, greenhouseId).get();
   const outdatedDocuments = docs.filter((document) => {
     const device = document.data();
     const extensionMs = fastPollingUntil - (device.fastPollingUntil ?? 0);

@@ -1,37 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { Timestamp } from 'firebase-admin/firestore';
-
 import { isEquipmentFault } from '@/domain/control/commandResults';
 import { isCommandUnsuccessful, type EquipmentUpdate } from '@/domain/control/commands';
 import type { Command, Equipment } from '@/domain/control/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import { DAY_MS } from '@/domain/time';
 
 import { openEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
 import { writeLogEntry } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
+import { storeCommand } from './commandDocuments';
 import { getEquipmentLogTarget } from './equipmentAccess';
-
-/** The usage log and `equipmentRuns` keep the history for longer. */
-const COMMAND_RETENTION_MS = 90 * DAY_MS;
-
-export function storeCommand(transaction: Transaction, command: Command): void {
-  const document = {
-    ...command,
-    deleteAt: Timestamp.fromMillis(command.createdAt + COMMAND_RETENTION_MS),
-  };
-  transaction.setDocument('commands', document);
-}
-
-/** Omits `deleteAt`, which must not reach the copies of the command in the Equipment document. */
-export async function loadCommand(transaction: Transaction, id: string): Promise<Command | null> {
-  const document = await transaction.getDocument('commands', id);
-  if (document === null) return null;
-
-  const { deleteAt, ...command }: Command & { deleteAt?: Timestamp } = document;
-  return command;
-}
 
 /** Opens an `equipmentFault` alert if the outcome of `command` calls for one. */
 export async function reportEquipmentFault(

@@ -9,7 +9,7 @@ type LogScope =
   | { membership: Membership; greenhouse?: Greenhouse }
   | { membership?: undefined; greenhouse: Greenhouse };
 
-type LogTarget = Pick<LogEntry, 'targetType' | 'targetId' | 'targetName'>;
+export type LogTarget = Pick<LogEntry, 'targetType' | 'targetId' | 'targetName'>;
 
 export function writeLogEntry(
   transaction: Transaction,

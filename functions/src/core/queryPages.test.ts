@@ -11,9 +11,10 @@ describe('processQueryResults', () => {
     const context = await createTestContext();
     const devices = getCollection(context.firestore, 'devices');
     const expectedIds = Array.from({ length: 401 }, (_, index) => `device-${1000 + index}`);
-    const batch = context.firestore.batch();
-    for (const id of expectedIds) batch.set(devices.doc(id), buildDevice({ id }));
-    await batch.commit();
+    await context.setDocuments(
+      'devices',
+      expectedIds.map((id) => buildDevice({ id })),
+    );
     const visitedIds: string[] = [];
 
     await processQueryResults('test', devices.orderBy('orgId'), ({ id }) => {

@@ -6,15 +6,10 @@ import type { DeviceCredential, PairingCode } from '@/domain/devices/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
-import type { Transaction } from '../core/transaction';
-import { generateSecret, hashSecret } from '../devices/credentials';
 import { DeviceApiError } from './errors';
 import { getBearerToken } from './requestParsing';
 import { runDeviceTransaction } from './runDeviceTransaction';
 import type { DeviceRequest } from './types';
-
-/** Bounds the comparisons that one request can cause. The oldest pending secret is dropped. */
-const MAX_PENDING_SECRET_COUNT = 25;
 
 export type AuthenticatedDevice = { deviceId: string; greenhouseId: string } & (
   { method: 'secret' } | { method: 'pairingCode'; pairingCodeHash: string }
@@ -115,22 +110,4 @@ export async function authenticateDevice(
   const isValidSecret = await verifySecret(context, credential, token);
   if (!isValidSecret) throw createAuthenticationError(deviceId);
   return { deviceId, greenhouseId, method: 'secret' };
-}
-
-/** Earlier pending secrets stay valid, because the server cannot know which reply arrived. */
-export async function issuePendingSecret(
-  transaction: Transaction,
-  deviceId: string,
-  pairingCodeHash: string,
-): Promise<string> {
-  const credential = await transaction.getDocument('deviceCredentials', deviceId);
-  if (credential?.pairingCode?.hash !== pairingCodeHash) throw createAuthenticationError(deviceId);
-
-  const secret = generateSecret();
-  const hashes = [...credential.pendingSecretHashes, await hashSecret(secret)];
-  transaction.updateDocument('deviceCredentials', deviceId, {
-    pairingCode: { ...credential.pairingCode, hasIssuedSecret: true },
-    pendingSecretHashes: hashes.slice(-MAX_PENDING_SECRET_COUNT),
-  });
-  return secret;
 }

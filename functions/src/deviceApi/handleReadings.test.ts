@@ -15,9 +15,9 @@ beforeEach(async () => {
 
 /** Readings that end at `NOW`, newest first. */
 function buildPastReadings(count: number, intervalMs: number) {
-  return Array.from({ length: count }, (_, index) => ({
-    ...buildReading({ ts: NOW - index * intervalMs }),
-  }));
+  return Array.from({ length: count }, (_, index) =>
+    buildReading({ ts: NOW - index * intervalMs }),
+  );
 }
 
 describe('a single reading', () => {

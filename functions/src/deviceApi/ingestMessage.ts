@@ -16,11 +16,8 @@ import { applyReadingToControl } from '../control/deviceEvents';
 import { writeLogEntry } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
 import { getDeviceLogTarget } from '../devices/deviceAccess';
-import {
-  createAuthenticationError,
-  issuePendingSecret,
-  type AuthenticatedDevice,
-} from './authenticateDevice';
+import { createAuthenticationError, type AuthenticatedDevice } from './authenticateDevice';
+import { issuePendingSecret } from './issuePendingSecret';
 import { storeRows, type StoreResult } from './storeRows';
 
 /** The body of `POST /readings`, after its shape has been checked. */

@@ -5,35 +5,25 @@ import {
   isSameCalibration,
   validateCalibration,
 } from '@/domain/devices/calibration';
-import type { Calibration } from '@/domain/devices/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 
 import { defineCallable } from '../core/defineCallable';
+import { assertNoFieldErrors } from '../core/fieldErrors';
 import { writeLogEntry } from '../core/logEntries';
 import { idSchema } from '../core/schemas';
 import { runTransaction } from '../core/transaction';
 import { getDeviceLogTarget, requireDeviceAccess } from './deviceAccess';
-
-const calibrationSchema = Joi.object({ scale: Joi.number(), offset: Joi.number() }).custom(
-  (calibration: Calibration, helpers) => {
-    const [error] = Object.values(validateCalibration(calibration));
-    if (error === undefined) return calibration;
-    const { scale, offset } = calibration;
-    return helpers.message({
-      custom: `{{#label}} with scale ${scale} and offset ${offset} is invalid: ${error}`,
-    });
-  },
-);
 
 /** Applies to the readings that arrive from now on; stored readings do not change. */
 export const calibrateDevice = defineCallable<'calibrateDevice'>(
   {
     deviceId: idSchema,
     metric: Joi.valid(...SENSOR_METRIC_KEYS),
-    calibration: calibrationSchema.allow(null),
+    calibration: Joi.object({ scale: Joi.number(), offset: Joi.number() }).allow(null),
   },
   ({ deviceId, metric, calibration }, context) =>
     runTransaction(context, async (transaction) => {
+      if (calibration !== null) assertNoFieldErrors(validateCalibration(calibration), calibration);
       const { device, ...access } = await requireDeviceAccess(
         transaction,
         deviceId,

@@ -1,10 +1,10 @@
 import type { Device } from '@/domain/devices/types';
 import type { Permission } from '@/domain/permissions';
-import type { LogEntry } from '@/domain/usageLog/types';
 
 import { requireDocument, requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
 import type { CallContext } from '../core/context';
 import { CallableError } from '../core/errors';
+import type { LogTarget } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
 
 export interface DeviceAccess extends GreenhouseAccess {
@@ -24,8 +24,6 @@ export async function requireDeviceAccess(
   return { ...access, device };
 }
 
-export function getDeviceLogTarget(
-  device: Device,
-): Pick<LogEntry, 'targetType' | 'targetId' | 'targetName'> {
+export function getDeviceLogTarget(device: Device): LogTarget {
   return { targetType: 'device', targetId: device.id, targetName: device.name };
 }

@@ -30,8 +30,11 @@ describe('a removed device', () => {
     expect(reply.status).toBe(401);
   });
 
-  it('keeps its name and its readings', async () => {
+  it('keeps its name', async () => {
     expect(await device.getDocument()).toMatchObject({ name: 'North controller', removedAt: NOW });
+  });
+
+  it('keeps its readings', async () => {
     expect(await listReadings(context)).toHaveLength(1);
   });
 

@@ -90,12 +90,11 @@ describe('aggregateMarkedDays', () => {
 
   it('continues after a whole page of days that fail', async () => {
     const context = await createTestContext();
-    const batch = context.firestore.batch();
-    for (let index = 0; index < AGGREGATION_PAGE_SIZE; index += 1) {
-      const day = buildDayDocument({ id: `A${index}`, deviceId: `A${index}`, formatVersion: 2 });
-      batch.set(context.firestore.doc(`readings/${day.id}`), day);
-    }
-    await Promise.all([batch.commit(), storeReadings(context, [buildReading()])]);
+    const unreadableDays = Array.from({ length: AGGREGATION_PAGE_SIZE }, (_, index) =>
+      buildDayDocument({ id: `A${index}`, deviceId: `A${index}`, formatVersion: 2 }),
+    );
+    await context.setDocuments('readings', unreadableDays);
+    await storeReadings(context, [buildReading()]);
 
     await runAggregation(context);
 

@@ -6,9 +6,9 @@ import { validateEquipment } from '@/domain/control/validation';
 
 import { CallableError } from '../../core/errors';
 import type { Transaction } from '../../core/transaction';
-import { assertNoFieldErrors } from '../fieldErrors';
+import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { buildPendingCommandsQuery, listEquipment } from '../queries';
-import { storeCommand } from '../storeEquipmentUpdate';
+import { storeCommand } from '../commandDocuments';
 
 async function listOtherEquipment(
   transaction: Transaction,

@@ -7,7 +7,7 @@ import { requestIdSchema } from '../../core/schemas';
 import { requireDeviceAccess } from '../../devices/deviceAccess';
 import { getEquipmentLogTarget } from '../equipmentAccess';
 import { allocateChannel } from './channels';
-import { equipmentSettingsSchemas } from './equipmentSettings';
+import { equipmentSettingsSchemas } from './schemas';
 
 export const createEquipment = defineCallable<'createEquipment'>(
   { requestId: requestIdSchema, ...equipmentSettingsSchemas },

@@ -5,7 +5,7 @@ import { defineCallable } from '../../core/defineCallable';
 import { idSchema } from '../../core/schemas';
 import { runTransaction } from '../../core/transaction';
 import { requireEquipmentAccess } from '../equipmentAccess';
-import { storeCommand } from '../storeEquipmentUpdate';
+import { storeCommand } from '../commandDocuments';
 import { releaseChannel } from './channels';
 import { deleteEquipment } from './deleteEquipment';
 

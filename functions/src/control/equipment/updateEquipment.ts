@@ -19,10 +19,11 @@ import {
   requireGreenhouseDocument,
 } from '../equipmentAccess';
 import { loadControlSnapshot } from '../queries';
-import { storeCommand, storeEquipmentUpdate } from '../storeEquipmentUpdate';
+import { storeCommand } from '../commandDocuments';
+import { storeEquipmentUpdate } from '../storeEquipmentUpdate';
 import { storeFinishedRun } from '../storeFinishedRun';
 import { allocateChannel, releaseChannel } from './channels';
-import { equipmentSettingsSchemas } from './equipmentSettings';
+import { equipmentSettingsSchemas } from './schemas';
 
 async function assertEditAllowed(
   transaction: Transaction,

@@ -108,14 +108,10 @@ describe('saveRule', () => {
 
   it('refuses a rule beyond the limit of the greenhouse', async () => {
     const fan = await createControlFixture();
-    const batch = fan.context.firestore.batch();
-    for (let index = 0; index < MAX_RULES_PER_GREENHOUSE; index += 1) {
-      batch.set(
-        fan.context.firestore.doc(`rules/rule${index}`),
-        buildSensorRule({ id: `rule${index}` }),
-      );
-    }
-    await batch.commit();
+    const rules = Array.from({ length: MAX_RULES_PER_GREENHOUSE }, (_, index) =>
+      buildSensorRule({ id: `rule${index}` }),
+    );
+    await fan.context.setDocuments('rules', rules);
 
     await expect(fan.saveRule()).rejects.toMatchObject({ details: { reason: 'ruleLimitReached' } });
   });

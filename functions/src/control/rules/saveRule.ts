@@ -8,7 +8,7 @@ import { defineCallable } from '../../core/defineCallable';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { idSchema, timeOfDaySchema } from '../../core/schemas';
 import type { Transaction } from '../../core/transaction';
-import { assertNoFieldErrors } from '../fieldErrors';
+import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { commonRuleSchemas } from './schemas';
 import { storeRule } from './storeRule';
 

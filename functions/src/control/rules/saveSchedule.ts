@@ -7,7 +7,7 @@ import { validateSchedule } from '@/domain/control/validation';
 import { defineCallable } from '../../core/defineCallable';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { timeOfDaySchema } from '../../core/schemas';
-import { assertNoFieldErrors } from '../fieldErrors';
+import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { commonRuleSchemas } from './schemas';
 import { storeRule } from './storeRule';
 

@@ -3,21 +3,17 @@ import { getRuleSettings } from '@/domain/control/ruleSettings';
 import { createRule } from '@/domain/control/ruleSources';
 import type { Equipment, Rule, RuleSettings } from '@/domain/control/types';
 import { MAX_RULES_PER_GREENHOUSE } from '@/domain/control/validation';
-import type { LogEntry } from '@/domain/usageLog/types';
 
 import { requireGreenhouseAccess } from '../../core/access';
 import type { CallContext } from '../../core/context';
 import { CallableError } from '../../core/errors';
-import { writeLogEntry } from '../../core/logEntries';
+import { writeLogEntry, type LogTarget } from '../../core/logEntries';
 import type { Transaction } from '../../core/transaction';
 import { requireGreenhouseDocument } from '../equipmentAccess';
 import { loadControlSnapshot } from '../queries';
 import { storeEquipmentUpdate } from '../storeEquipmentUpdate';
 
-export function getRuleLogTarget(
-  rule: Rule,
-  equipment: Equipment,
-): Pick<LogEntry, 'targetType' | 'targetId' | 'targetName'> {
+export function getRuleLogTarget(rule: Rule, equipment: Equipment): LogTarget {
   return { targetType: 'rule', targetId: rule.id, targetName: equipment.name };
 }
 

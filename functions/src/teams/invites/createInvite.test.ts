@@ -1,7 +1,7 @@
 import { GREENHOUSE_ID, NOW, ORG_ID, OTHER_ORG_ID } from '@/test/builders/organisation';
 import { buildInvite, INVITE_ID } from '@/test/builders/teams';
 import { createInviteContext } from '@/test/server/teams';
-import { createTestContext, type TestContext } from '@/test/server/testContext';
+import { createTestContext } from '@/test/server/testContext';
 
 const input = {
   orgId: ORG_ID,
@@ -9,15 +9,6 @@ const input = {
   role: 'viewer' as const,
   greenhouseIds: [GREENHOUSE_ID],
 };
-
-async function storePendingInvites(context: TestContext, inviteCount: number) {
-  const batch = context.firestore.batch();
-  for (let index = 0; index < inviteCount; index++) {
-    const invite = buildInvite({ id: `invite-${index}`, email: `${index}@example.com` });
-    batch.set(context.firestore.doc(`invites/${invite.id}`), invite);
-  }
-  await batch.commit();
-}
 
 describe('createInvite', () => {
   it('stores a pending invite for 7 days, with a normalised email', async () => {
@@ -117,7 +108,10 @@ describe('createInvite', () => {
 
   it('refuses an organisation with 1,000 members and pending invites', async () => {
     const context = await createTestContext();
-    await storePendingInvites(context, 999);
+    const invites = Array.from({ length: 999 }, (_, index) =>
+      buildInvite({ id: `invite-${index}`, email: `${index}@example.com` }),
+    );
+    await context.setDocuments('invites', invites);
 
     const result = context.callFunction('createInvite', input);
 
