@@ -1,13 +1,15 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  View,
   type AccessibilityProps,
+  type PressableStateCallbackType,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { OPACITY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,12 +21,22 @@ export const PressSuppressedContext = createContext(false);
 
 interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'testID'> {
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   /** Use `opacity` where the touch target is larger than the visible shape. */
   feedback?: 'ripple' | 'opacity';
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+/** Tints a pressed or hovered control. Android draws its own ripple. */
+function StateLayer({ pressed, hovered }: PressableStateCallbackType): ReactElement | null {
+  const { colors } = useTheme();
+  if (Platform.OS === 'android' || !(pressed || hovered)) return null;
+  return (
+    <View
+      style={[styles.stateLayer, { backgroundColor: colors.ripple }, !pressed && styles.hovered]}
+    />
+  );
 }
 
 /** The base of every control: a role, press feedback and keyboard operation. */
@@ -58,17 +70,20 @@ export function Touchable({
       </Pressable>
     );
   }
+  // Paper's TouchableRipple would add Paper's default icon font, 1.3 MB, to every bundle.
   return (
-    <TouchableRipple
+    <Pressable
       {...pressableProps}
-      borderless
-      background={{ color: colors.ripple, foreground: true }}
-      rippleColor={colors.ripple}
-      underlayColor={colors.ripple}
-      style={[styles.focusRing, style]}
+      android_ripple={{ color: colors.ripple, foreground: true }}
+      style={[styles.focusRing, styles.clipped, style]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {(state) => (
+        <>
+          {children}
+          <StateLayer {...state} />
+        </>
+      )}
+    </Pressable>
   );
 }
 
@@ -76,4 +91,7 @@ const styles = StyleSheet.create({
   // An inset focus ring is not clipped by a parent with `overflow: hidden`.
   focusRing: { outlineOffset: -2 },
   pressed: { opacity: OPACITY.pressed },
+  clipped: { overflow: 'hidden' },
+  stateLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  hovered: { opacity: 0.5 },
 });

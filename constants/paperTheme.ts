@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 import { FONT_FAMILIES } from './typography';
@@ -10,7 +10,9 @@ const fonts = configureFonts({
 /** Sets every MD3 colour role, so that none keeps Paper's default palette. */
 export function createPaperTheme({ colorScheme, colors }: Theme): MD3Theme {
   return {
-    ...(colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme),
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, so that import would bundle all of Paper.
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
     fonts,
     colors: {
       primary: colors.primary,
