@@ -1,8 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { listSeriousViolations } from './scenes/accessibility';
 import { SCENES } from './scenes/catalogue';
 import { listEnglishWords } from './scenes/englishWords';
+import { test } from './scenes/fixtures';
 import { openScene } from './scenes/openScene';
 import { applyVariant } from './scenes/variants';
 
@@ -21,28 +22,25 @@ for (const scene of SCENES.filter(({ isAudited }) => isAudited)) {
   test.describe(`${scene.name} in Thai`, () => {
     // Opening a scene takes longer than checking it, so its tests run in order on one page.
     test.describe.configure({ mode: 'default' });
-    let page: Page;
 
-    test.beforeAll(async ({ browser }) => {
-      page = await openScene(browser, scene, 'th');
-    });
+    test.beforeAll(({ scenePage }) => openScene(scenePage, scene, 'th'));
 
-    test.afterAll(() => page.context().close());
-
-    test('has no English text or accessibility label', async () => {
-      expect(await listEnglishWords(page.locator('body'))).toEqual([]);
+    test('has no English text or accessibility label', async ({ scenePage }) => {
+      expect(await listEnglishWords(scenePage.locator('body'))).toEqual([]);
     });
 
     for (const colorScheme of ['light', 'dark'] as const) {
-      test(`has no serious accessibility violation in ${colorScheme} mode`, async () => {
-        await applyVariant(page, colorScheme);
+      test(`has no serious accessibility violation in ${colorScheme} mode`, async ({
+        scenePage,
+      }) => {
+        await applyVariant(scenePage, colorScheme);
 
-        expect(await listSeriousViolations(page)).toEqual([]);
+        expect(await listSeriousViolations(scenePage)).toEqual([]);
       });
     }
 
-    test('logs no error or warning', async () => {
-      expect(await listConsoleProblems(page)).toEqual([]);
+    test('logs no error or warning', async ({ scenePage }) => {
+      expect(await listConsoleProblems(scenePage)).toEqual([]);
     });
   });
 }

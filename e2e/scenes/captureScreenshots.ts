@@ -1,8 +1,7 @@
-import { test } from '@playwright/test';
-
 import { LOCALES } from '@/domain/teams/types';
 
 import { SCENES } from './catalogue';
+import { test } from './fixtures';
 import { openScene } from './openScene';
 import { applyVariant, VARIANTS, type VariantName } from './variants';
 
@@ -17,13 +16,12 @@ const variantNames = (process.env.VARIANTS?.split(',') ?? Object.keys(VARIANTS))
 
 for (const locale of LOCALES) {
   for (const scene of SCENES) {
-    test(`${scene.name} @${locale}`, async ({ browser }) => {
-      const page = await openScene(browser, scene, locale);
+    test(`${scene.name} @${locale}`, async ({ scenePage: page }) => {
+      await openScene(page, scene, locale);
       for (const variantName of variantNames) {
         await applyVariant(page, variantName);
         await page.screenshot({ path: `screenshots/${locale}-${variantName}/${scene.name}.png` });
       }
-      await page.context().close();
     });
   }
 }

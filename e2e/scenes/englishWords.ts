@@ -3,7 +3,8 @@ import type { Locator } from '@playwright/test';
 import { LATIN_TERMS_PATTERN } from '@/test/latinTerms';
 
 /** Email addresses, URLs, WiFi names, pairing values, and the language switch's own label. */
-const UNTRANSLATED_PATTERN = /\S+@example\.com|http\S+|\S+-(2\.4G\w*|AP)|\b[A-Z\d]{8}\b|English/g;
+const UNTRANSLATED_PATTERN =
+  /\S+@example\.com|http\S+|\S+-(2\.4G\w*|AP)|\b[A-Z\d]{4}-[A-Z\d]{4}\b|English/g;
 
 /** Includes the text that only a screen reader receives. */
 export async function listEnglishWords(region: Locator) {

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { FUNCTIONS_REGION, type CallableName } from '@/domain/callables';
 import { NOW } from '@/test/builders/organisation';
@@ -15,9 +15,9 @@ const BACKGROUND_CALL_RESULTS: Scene['callResults'] = {
 };
 
 /** No call reaches the server, so scenes can share a farm. */
-export async function interceptCalls(context: BrowserContext, scene: Scene, farm: SeededFarm) {
+export async function interceptCalls(page: Page, scene: Scene, farm: SeededFarm) {
   const results = { ...BACKGROUND_CALL_RESULTS, ...scene.callResults };
-  await context.route(`**/${FUNCTIONS_REGION}/*`, async (route) => {
+  await page.route(`**/${FUNCTIONS_REGION}/*`, async (route) => {
     const callableName = route.request().url().split('/').at(-1) as CallableName;
     const reason = scene.callRefusals?.[callableName];
     if (reason !== undefined) {
@@ -35,11 +35,11 @@ function encodeCollectionSelector(collectionName: string) {
   return encodeURIComponent(`"collectionId":"${collectionName}"`);
 }
 
-export async function interceptQueries(context: BrowserContext, scene: Scene) {
+export async function interceptQueries(page: Page, scene: Scene) {
   const collectionName = scene.pendingCollection ?? scene.failingCollection;
   if (collectionName === undefined) return;
   const selector = encodeCollectionSelector(collectionName);
-  await context.route(/\/Listen\/channel/, async (route) => {
+  await page.route(/\/Listen\/channel/, async (route) => {
     const body = route.request().postData() ?? '';
     if (!body.includes(selector)) {
       await route.continue();

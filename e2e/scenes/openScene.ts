@@ -1,4 +1,4 @@
-import { expect, type Browser, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { PUSH_PERMISSION_KEY } from '@/dev/fakes/pushStorageKeys';
 import type { Locale } from '@/domain/teams/types';
@@ -10,6 +10,11 @@ import { getSharedFarm, insertIds, seedFarm, type SeededFarm } from './farms/see
 import { interceptCalls, interceptQueries } from './interceptRequests';
 import { waitForText } from './steps';
 import type { Scene, SceneContext } from './types';
+import { applyVariant } from './variants';
+import { waitForStableDocument } from './waitForStableDocument';
+
+/** A document of the app's origin, and so with its local storage, in which the app does not run. */
+const BLANK_PATH = '/blank';
 
 async function getUser({ account = 'owner' }: Scene, farm: SeededFarm) {
   if (account === 'signedOut') return null;
@@ -29,44 +34,40 @@ async function listStorageEntries(scene: Scene, locale: Locale, farm: SeededFarm
   ];
 }
 
-/** Resolves once two successive samples of the document are equal. */
-export async function waitForStableDocument(page: Page) {
-  let previousContent = '';
-  const isUnchanged = async () => {
-    const content = await page.locator('body').innerHTML();
-    const isEqual = content === previousContent;
-    previousContent = content;
-    return isEqual;
-  };
-  await expect.poll(isUnchanged, { intervals: [150] }).toBe(true);
-}
-
 async function waitForContent({ page, locale }: SceneContext, scene: Scene) {
   const name = createI18n(locale).t('common.loading');
   const loadingIndicators = page.getByRole('progressbar', { name });
-  await page.getByRole('main').waitFor();
   if (scene.pendingCollection === undefined) await expect(loadingIndicators).toHaveCount(0);
   else await loadingIndicators.first().waitFor();
 }
 
-/** Opens `scene` in a new browser context, which the caller closes. */
-export async function openScene(browser: Browser, scene: Scene, locale: Locale) {
+/** Stops the previous scene and replaces its stored state. */
+async function resetPage(page: Page, storageEntries: { name: string; value: string }[]) {
+  await page.context().setOffline(false);
+  await page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(BLANK_PATH);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.evaluate((entries) => {
+    localStorage.clear();
+    for (const { name, value } of entries) localStorage.setItem(name, value);
+  }, storageEntries);
+  await applyVariant(page, 'light');
+}
+
+export async function openScene(page: Page, scene: Scene, locale: Locale) {
   const { farm: farmName = 'typical', steps = [] } = scene;
   const farm = await (scene.changesFarm ? seedFarm : getSharedFarm)(farmName, locale);
-  const browserContext = await browser.newContext({ reducedMotion: 'reduce' });
-  const page = await browserContext.newPage();
-  await page.addInitScript(
-    (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
-    await listStorageEntries(scene, locale, farm),
-  );
-  await interceptCalls(browserContext, scene, farm);
-  await interceptQueries(browserContext, scene);
+  await resetPage(page, await listStorageEntries(scene, locale, farm));
+  await interceptCalls(page, scene, farm);
+  await interceptQueries(page, scene);
 
   const context = { page, locale, farm };
   await page.goto(insertIds(scene.path, farm));
+  await page.getByRole('main').waitFor();
   await waitForContent(context, scene);
   for (const step of [...steps, waitForText(scene.expectedText)]) await step(context);
   await waitForContent(context, scene);
+  // The last pressed control would otherwise keep its hover colour.
+  await page.mouse.move(0, 0);
   await waitForStableDocument(page);
-  return page;
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { waitForStableDocument } from './openScene';
+import { waitForStableDocument } from './waitForStableDocument';
 
 const MAX_HEIGHT = 2400;
 
@@ -17,12 +17,15 @@ export type VariantName = keyof typeof VARIANTS;
 async function measureOverflowHeight(page: Page) {
   // A dialog has to fit the smallest window, so it gets no extra height.
   if ((await page.getByRole('dialog').count()) > 0) return 0;
-  return page.getByRole('main').evaluate((main) => {
-    const overflowHeights = [...main.querySelectorAll('div')]
-      .filter((element) => getComputedStyle(element).overflowY === 'auto')
-      .map((element) => element.scrollHeight - element.clientHeight);
-    return Math.max(0, ...overflowHeights);
-  });
+  return page
+    .getByRole('main')
+    .locator('div')
+    .evaluateAll((elements) => {
+      const overflowHeights = elements
+        .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .map((element) => element.scrollHeight - element.clientHeight);
+      return Math.max(0, ...overflowHeights);
+    });
 }
 
 export async function applyVariant(page: Page, variantName: VariantName) {

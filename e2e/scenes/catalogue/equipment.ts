@@ -52,7 +52,7 @@ export const EQUIPMENT_SCENES: Scene[] = [
     name: 'equipment-edit',
     path: '/greenhouses/[greenhouseId]/equipment/[equipmentId]',
     farm: 'extreme',
-    expectedText: 'equipment.removal.action',
+    expectedText: 'equipment.form.save',
     isAudited: true,
   },
   {

@@ -32,7 +32,7 @@ export const MEMBER_SCENES: Scene[] = [
     path: '/users',
     farm: 'extreme',
     steps: [pressControlContaining('button', 'common.roles.operator')],
-    expectedText: 'members.removal.open',
+    expectedText: 'members.access.role',
   },
   {
     name: 'members-edit-refused',
