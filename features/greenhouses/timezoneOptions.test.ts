@@ -27,3 +27,9 @@ it('names the city and country in Thai', () => {
     description: 'ไทย · UTC+7',
   });
 });
+
+it('has a Thai name for every city', () => {
+  const labels = listTimezoneOptions('th').map(({ label }) => label);
+
+  expect(labels.filter((label) => /[a-z]/i.test(label))).toEqual([]);
+});
