@@ -7,7 +7,6 @@ import { Pill } from './Pill';
 interface DropdownPillProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** Fills the pill, to show that a filter is in force. */
   highlighted?: boolean;
-  searchable?: boolean;
 }
 
 export function DropdownPill<Value extends OptionValue>({
@@ -17,7 +16,6 @@ export function DropdownPill<Value extends OptionValue>({
   onChange,
   disabled,
   highlighted,
-  searchable,
 }: DropdownPillProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -38,7 +36,6 @@ export function DropdownPill<Value extends OptionValue>({
         title={label}
         options={options}
         selectedValues={[value]}
-        searchable={searchable}
         onSelect={onChange}
         onDismiss={() => setIsOpen(false)}
       />

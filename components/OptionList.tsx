@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -10,13 +10,15 @@ import { TextField } from './form/TextField';
 import { filterOptions, type Option, type OptionValue } from './options';
 import { Text } from './Text';
 
+/** A list with at least this many options gets a search field. */
+const MIN_SEARCHABLE_OPTION_COUNT = 12;
+
 export interface OptionListProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   selectedValues: readonly Value[];
   /** Called with the pressed option's value, whether or not it is selected. */
   onSelect: (value: Value) => void;
   multiple?: boolean;
-  searchable?: boolean;
 }
 
 /** The virtualised body of a PickerDialog. */
@@ -25,12 +27,13 @@ export function OptionList<Value extends OptionValue>({
   selectedValues,
   onSelect,
   multiple = false,
-  searchable = false,
 }: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   // A searchable list is long, so it starts with the values that were selected when it opened.
-  const [pinnedValues] = useState(searchable ? selectedValues : []);
+  const [initialValues] = useState(selectedValues);
+  const pinnedValues = isSearchable ? initialValues : [];
   const matches = filterOptions(options, query);
   const orderedMatches = [
     ...matches.filter(({ value }) => pinnedValues.includes(value)),
@@ -38,8 +41,8 @@ export function OptionList<Value extends OptionValue>({
   ];
 
   return (
-    <View style={[styles.container, searchable && styles.fixedHeight]}>
-      {searchable && (
+    <View style={[styles.container, isSearchable && styles.fixedHeight]}>
+      {isSearchable && (
         <TextField
           label={t('common.search')}
           value={query}
@@ -54,7 +57,10 @@ export function OptionList<Value extends OptionValue>({
       <FlatList
         data={orderedMatches}
         keyExtractor={({ value }) => String(value)}
-        initialNumToRender={12}
+        // On the web, a list in a Modal counts as nested in the list that opened the Modal. It would
+        // get no ScrollView, and would render the rows for the other list's scroll position.
+        renderScrollComponent={(scrollProps) => <ScrollView {...scrollProps} />}
+        initialNumToRender={Platform.OS === 'web' ? options.length : 12}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -5,10 +5,10 @@ import { Dialog, type DialogProps } from './Dialog';
 import { OptionList, type OptionListProps } from './OptionList';
 import type { OptionValue } from './options';
 
-type PickerDialogProps<Value extends OptionValue> = OptionListProps<Value> &
+type PickerDialogProps<Value extends OptionValue> = Omit<OptionListProps<Value>, 'multiple'> &
   Pick<DialogProps, 'visible' | 'title' | 'onDismiss'>;
 
-/** A single choice dismisses the dialog. With `multiple`, it stays open until Done. */
+/** A choice dismisses the dialog. */
 export function PickerDialog<Value extends OptionValue>({
   visible,
   title,
@@ -19,7 +19,7 @@ export function PickerDialog<Value extends OptionValue>({
   const { t } = useTranslation();
 
   function handleSelect(value: Value): void {
-    if (!listProps.multiple) onDismiss();
+    onDismiss();
     onSelect(value);
   }
 
@@ -30,11 +30,7 @@ export function PickerDialog<Value extends OptionValue>({
       onDismiss={onDismiss}
       dismissOnBackdropPress
       scrollable={false}
-      actions={[
-        listProps.multiple
-          ? { label: t('common.done'), onPress: onDismiss }
-          : { label: t('common.cancel'), variant: 'outline', onPress: onDismiss },
-      ]}
+      actions={[{ label: t('common.cancel'), variant: 'outline', onPress: onDismiss }]}
     >
       <OptionList {...listProps} onSelect={handleSelect} />
     </Dialog>

@@ -36,7 +36,7 @@ export function RenameDialog({
       const result = await onSave(normaliseName(value.name));
       if (result.status !== 'success') return;
       onDismiss();
-      showToast({ kind: 'success', message: t('common.saved') });
+      showToast({ message: t('common.saved') });
     },
   });
 
@@ -50,7 +50,9 @@ export function RenameDialog({
       onDismiss={onDismiss}
     >
       <form.AppField name="name" validators={{ onChange: ({ value }) => validateName(value) }}>
-        {(field) => <field.TextField label={label} autoComplete={autoComplete} submitOnReturn />}
+        {(field) => (
+          <field.TextField autoFocus label={label} autoComplete={autoComplete} submitOnReturn />
+        )}
       </form.AppField>
     </ConfirmDialog>
   );

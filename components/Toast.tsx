@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { MAX_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import type { ToastOptions } from '@/hooks/useToast';
@@ -11,7 +11,6 @@ import type { ToastOptions } from '@/hooks/useToast';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'inverseSuccess' },
@@ -23,7 +22,7 @@ interface ToastProps extends ToastOptions {
   onDismiss: () => void;
 }
 
-export function Toast({ message, kind = 'success', action, onDismiss }: ToastProps): ReactElement {
+export function Toast({ message, kind = 'success', onDismiss }: ToastProps): ReactElement {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
   useAnnouncement(message);
@@ -37,20 +36,6 @@ export function Toast({ message, kind = 'success', action, onDismiss }: ToastPro
       <Text role="alert" variant="bodySmall" color="onInverseSurface" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable
-          feedback="opacity"
-          style={styles.action}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        >
-          <Text variant="label" color="inversePrimary">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       <IconButton
         icon="close"
         label={t('common.dismiss')}
@@ -72,10 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
   },
   message: { flex: 1, margin: SPACING.md },
-  action: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

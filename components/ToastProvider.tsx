@@ -10,8 +10,8 @@ import { Toast } from './Toast';
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
-function getDurationMs({ kind, action }: ToastOptions): number {
-  return kind === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+function getDurationMs({ kind }: ToastOptions): number {
+  return kind === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

@@ -12,7 +12,6 @@ export interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  onLongPress?: () => void;
   /** `value` is requested and not yet confirmed. The toggle stays usable, so that it can be undone. */
   pending?: boolean;
   disabled?: boolean;
@@ -25,7 +24,6 @@ export function Toggle({
   label,
   value,
   onChange,
-  onLongPress,
   pending = false,
   disabled = false,
   style,
@@ -45,7 +43,6 @@ export function Toggle({
       disabled={disabled}
       feedback="opacity"
       onPress={handlePress}
-      onLongPress={onLongPress}
       style={[styles.target, style]}
     >
       {children}

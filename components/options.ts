@@ -1,8 +1,5 @@
 import type { IconName } from './Icon';
 
-/** A list with at least this many options gets a search field. */
-export const MIN_SEARCHABLE_OPTION_COUNT = 10;
-
 export type OptionValue = string | number | null;
 
 export interface Option<Value extends OptionValue> {
@@ -22,6 +19,12 @@ export interface SingleChoiceProps<Value extends OptionValue> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+}
+
+export function buildNameOptions(
+  documents: readonly { id: string; name: string }[],
+): Option<string>[] {
+  return documents.map(({ id, name }) => ({ value: id, label: name }));
 }
 
 /** Whether `text` contains every word of `query`, ignoring case. */

@@ -57,7 +57,6 @@ const LIGHT_COLORS = {
   drawerTextSecondary: '#DDE4E9',
   drawerDanger: '#FFD0CC',
   drawerDotSuccess: '#7BD88F',
-  drawerDotWarning: '#FFB84D',
   drawerDotError: '#FF8A80',
   drawerDotNeutral: '#B8C2CA',
 };

@@ -6,7 +6,7 @@ import type { Equipment } from '@/domain/control/types';
 import { listActiveDevices } from '@/domain/devices/metricSources';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import type { EpochMs } from '@/domain/time';
+import { sortByCreationTime } from '@/domain/sortByCreationTime';
 import { buildThresholdQueries, buildUnresolvedAlertQueries } from '@/firebase/alerts';
 import { buildDeviceQueries } from '@/firebase/devices';
 import { sortDocuments } from '@/firebase/documentOrder';
@@ -22,12 +22,6 @@ import { useMembership } from './useSession';
 
 // Each hook listens to every greenhouse that the member may see, and filters by `greenhouseId` on
 // the phone. A greenhouse therefore opens with no new read, and offline even if it never was opened.
-
-function sortByCreationTime<Document extends { createdAt: EpochMs }>(
-  documents: Document[],
-): Document[] {
-  return [...documents].sort((first, second) => first.createdAt - second.createdAt);
-}
 
 function sortNewestFirst(alerts: Alert[]): Alert[] {
   return sortDocuments<'alerts'>(alerts, ['openedAt', 'desc']);

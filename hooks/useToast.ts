@@ -6,7 +6,6 @@ export interface ToastOptions {
   message: string;
   /** Defaults to `success`. */
   kind?: 'success' | 'error' | 'info';
-  action?: { label: string; onPress: () => void };
 }
 
 export type ShowToast = (options: ToastOptions) => void;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Resolution } from '@/domain/history/plan';
+import { useTimezoneNote } from '@/hooks/useTimezoneNote';
 
 import { Text } from '../Text';
-import { useTimezoneNote } from './useTimezoneNote';
 
 interface ChartFootnoteProps {
   timezone: string;

@@ -10,9 +10,8 @@ import { Touchable } from '../Touchable';
 import { FIELD_PADDING, FieldFrame, type FieldProps } from './FieldFrame';
 
 interface PressableFieldProps extends FieldProps {
-  /** An empty string shows `placeholder`. */
+  /** An empty string shows a prompt to choose. */
   valueText: string;
-  placeholder?: string;
   icon: IconName;
   isOpen: boolean;
   onPress: () => void;
@@ -21,14 +20,13 @@ interface PressableFieldProps extends FieldProps {
 /** A field that shows its value and opens a picker. */
 export function PressableField({
   valueText,
-  placeholder,
   icon,
   isOpen,
   onPress,
   ...fieldProps
 }: PressableFieldProps): ReactElement {
   const { t } = useTranslation();
-  const displayedText = valueText || (placeholder ?? t('common.choose'));
+  const displayedText = valueText || t('common.choose');
   return (
     <FieldFrame {...fieldProps} focused={isOpen}>
       <Touchable

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import type { OptionValue } from '../options';
 import { SegmentedControl, type SegmentedControlProps } from '../SegmentedControl';
 import { ToggleRow, type ToggleRowProps } from '../ToggleRow';
-import { CheckboxGroup, RadioGroup, type ChoiceGroupProps } from './ChoiceGroup';
-import { DateField, type DateFieldProps } from './DateField';
 import { useChoiceBinding, useTextBinding } from './fieldBindings';
 import { FieldMessage } from './FieldMessage';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { PasswordField } from './PasswordField';
-import { MultiSelectField, SelectField, type SelectFieldProps } from './SelectField';
+import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 import { TimeField, type TimeFieldProps } from './TimeField';
 
@@ -39,22 +37,6 @@ function BoundNumberField({
 
 function BoundSelectField(props: SelectFieldProps<OptionValue>): ReactElement {
   return <SelectField {...props} {...useChoiceBinding<OptionValue>(props.error)} />;
-}
-
-function BoundMultiSelectField(props: SelectFieldProps<OptionValue>): ReactElement {
-  return <MultiSelectField {...props} {...useChoiceBinding<OptionValue[]>(props.error)} />;
-}
-
-function BoundRadioGroup(props: ChoiceGroupProps<OptionValue>): ReactElement {
-  return <RadioGroup {...props} {...useChoiceBinding<OptionValue>(props.error)} />;
-}
-
-function BoundCheckboxGroup(props: ChoiceGroupProps<OptionValue>): ReactElement {
-  return <CheckboxGroup {...props} {...useChoiceBinding<OptionValue[]>(props.error)} />;
-}
-
-function BoundDateField(props: BoundProps<DateFieldProps>): ReactElement {
-  return <DateField {...props} {...useChoiceBinding<string>(props.error)} />;
 }
 
 function BoundTimeField(props: BoundProps<TimeFieldProps>): ReactElement {
@@ -89,10 +71,6 @@ export const boundFields = {
   PasswordField: BoundPasswordField,
   NumberField: BoundNumberField,
   SelectField: BoundSelectField,
-  MultiSelectField: BoundMultiSelectField,
-  RadioGroup: BoundRadioGroup,
-  CheckboxGroup: BoundCheckboxGroup,
-  DateField: BoundDateField,
   TimeField: BoundTimeField,
   SegmentedControl: BoundSegmentedControl,
   ToggleRow: BoundToggleRow,

@@ -9,7 +9,7 @@ import { useMembership } from '@/hooks/useSession';
 
 import { PermissionGuard } from './PermissionGuard';
 import { PushedScreen } from './PushedScreen';
-import { QueryErrorState } from './QueryErrorState';
+import { QueryFallback } from './QueryFallback';
 import { ScreenScrollView, type BodyProps } from './ScreenBody';
 import { UnavailableScreen } from './UnavailableScreen';
 import { useRouteGreenhouse } from './useRouteGreenhouse';
@@ -47,7 +47,7 @@ function GreenhouseContent({
   return (
     <PushedScreen title={title}>
       <ScreenScrollView width={width}>
-        {state.status === 'error' ? <QueryErrorState reason={state.reason} /> : skeleton}
+        <QueryFallback state={state} skeleton={skeleton} />
       </ScreenScrollView>
     </PushedScreen>
   );

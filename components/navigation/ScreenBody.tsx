@@ -28,7 +28,7 @@ const CONTENT_WIDTHS = { form: MAX_WIDTH.form, list: 800, page: MAX_WIDTH.page }
 /** A top-level screen's title, which scrolls with the body. */
 export const ScreenHeadingContext = createContext<ReactNode>(null);
 
-interface BodyProps {
+export interface BodyProps {
   /** The content's largest width on a wide window. Defaults to `page`. */
   width?: keyof typeof CONTENT_WIDTHS;
   /** Adds pull to refresh, which synchronises every open query. */

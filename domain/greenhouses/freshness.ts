@@ -3,8 +3,17 @@ import { listActiveDevices } from '../devices/metricSources';
 import type { Device } from '../devices/types';
 import type { EpochMs } from '../time';
 
+export type SetupStatus = 'noDevices' | 'noReadings';
+
+/** What the greenhouse lacks before it can show values. Null once it has a reading. */
+export function getSetupStatus(devices: readonly Device[]): SetupStatus | null {
+  const activeDevices = listActiveDevices(devices);
+  if (activeDevices.length === 0) return 'noDevices';
+  return activeDevices.every((device) => device.latestReading === null) ? 'noReadings' : null;
+}
+
 export type GreenhouseFreshness =
-  | { status: 'noDevices' | 'noReadings' }
+  | { status: SetupStatus }
   /** `stale` is the grey "No data" card. `ageMs` is the age of the newest reading. */
   | { status: 'fresh' | 'stale'; ageMs: number };
 
@@ -13,11 +22,11 @@ export function getGreenhouseFreshness(
   devices: readonly Device[],
   now: EpochMs,
 ): GreenhouseFreshness {
-  const activeDevices = listActiveDevices(devices);
-  if (activeDevices.length === 0) return { status: 'noDevices' };
+  const setupStatus = getSetupStatus(devices);
+  if (setupStatus !== null) return { status: setupStatus };
 
+  const activeDevices = listActiveDevices(devices);
   const readingTimes = activeDevices.flatMap((device) => device.latestReading?.ts ?? []);
-  if (readingTimes.length === 0) return { status: 'noReadings' };
 
   return {
     status: activeDevices.some((device) => hasFreshReading(device, now)) ? 'fresh' : 'stale',

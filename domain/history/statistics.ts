@@ -3,6 +3,8 @@ import type { Limits } from '../alerts/types';
 import { combineAggregates } from '../readings/aggregation';
 import type { Series, SeriesPoint } from './series';
 
+export const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
+
 export interface Statistics {
   min: number;
   /** The mean of the readings, not of the hourly averages. */

@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getGreenhousePath } from '@/constants/paths';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
 import { useMembership } from '@/hooks/useSession';
@@ -21,7 +22,7 @@ function NewAlertsBanner(): ReactElement | null {
   if (latestAlert === undefined || greenhouse === undefined) return null;
 
   const isSingleAlert = newAlerts.length === 1;
-  const greenhousePath = `/greenhouses/${greenhouse.id}`;
+  const greenhousePath = getGreenhousePath(greenhouse.id);
 
   function openAlerts(): void {
     markAsSeen();

@@ -9,6 +9,7 @@ import { Divider } from '@/components/Divider';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import type { AlertGroup } from '@/domain/alerts/groupRepeatedAlerts';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -62,7 +63,7 @@ export const AlertCard = memo(function AlertCard({
         title={title}
         subtitle={needsDeviceName ? `${body}\n${alert.deviceName}` : body}
         leading={<IconBadge icon={getAlertIcon(alert)} tone={tone} />}
-        onPress={() => router.navigate(`/greenhouses/${greenhouse.id}`)}
+        onPress={() => router.navigate(getGreenhousePath(greenhouse.id))}
       />
       <View style={styles.details}>
         <AlertAdvice alert={alert} />

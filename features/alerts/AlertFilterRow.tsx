@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DropdownPill } from '@/components/DropdownPill';
+import { buildNameOptions } from '@/components/options';
 import { Pill } from '@/components/Pill';
 import { PillRow } from '@/components/PillRow';
 import { ALERT_KINDS } from '@/domain/alerts/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import type { AlertFilterState } from './useAlertFilters';
-
-const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
 interface AlertFilterRowProps extends AlertFilterState {
   greenhouses: Greenhouse[];
@@ -45,14 +44,13 @@ export function AlertFilterRow({
       ))}
       {greenhouses.length > 1 && (
         <DropdownPill
-          label={t('alerts.filters.greenhouse')}
+          label={t('greenhouses.title')}
           options={[
             { value: null, label: t('alerts.filters.allGreenhouses') },
-            ...greenhouses.map(({ id, name }) => ({ value: id, label: name })),
+            ...buildNameOptions(greenhouses),
           ]}
           value={greenhouseId}
           highlighted={greenhouseId !== null}
-          searchable={greenhouses.length >= MIN_SEARCHABLE_OPTION_COUNT}
           onChange={(value) => updateFilters({ greenhouseId: value })}
         />
       )}

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { NextPageFooter } from '@/components/NextPageFooter';
+import { PushPermissionNotice } from '@/components/PushPermissionNotice';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/SkeletonList';
 import { isAlertInScope } from '@/domain/alerts/alertGroups';
 
 import { AlertCard } from './AlertCard';
 import { AlertFilterRow } from './AlertFilterRow';
 import { NoAlerts } from './NoAlerts';
-import { PushPermissionNotice } from './PushPermissionNotice';
 import { useAlertFilters } from './useAlertFilters';
 import { useAlertRows, type AlertListData, type AlertRow } from './useAlertRows';
 
@@ -40,8 +39,7 @@ export function AlertList({ greenhouses, unresolvedAlerts }: AlertListData): Rea
   }
 
   function renderEmptyList(): ReactElement {
-    if (state.status === 'loading') return <SkeletonList />;
-    if (state.status === 'error') return <QueryErrorState reason={state.reason} />;
+    if (state.status !== 'ready') return <QueryFallback state={state} />;
     const mayHideAlerts = showsResolved
       ? filters.greenhouseId !== null || filters.kind !== null
       : hiddenUnresolvedCount > 0;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { usePermission } from '@/hooks/useSession';
 
@@ -21,7 +22,7 @@ export function MissingLimitsNotice({
   const count = otherGreenhouses.length;
   const setupAction = {
     label: t('alerts.missingLimits.action'),
-    onPress: () => router.navigate(`/greenhouses/${greenhouse.id}/thresholds?setup=true`),
+    onPress: () => router.navigate(getGreenhousePath(greenhouse.id, 'thresholds?setup=true')),
   };
   return (
     <Notice

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useAppForm } from '@/components/form/useAppForm';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { normaliseEmail, validateEmail } from '@/domain/teams/emails';
 import { getFailureReason } from '@/firebase/backendError';
@@ -13,7 +14,6 @@ import { useServices } from '@/hooks/useServices';
 import { AttemptButton } from './AttemptButton';
 import { BackToSignInButton } from './BackToSignInButton';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { FormCard } from './FormCard';
 import { useAuthAttempt } from './useAuthAttempt';
 
 export function ResetPasswordScreen(): ReactElement {
@@ -43,7 +43,7 @@ export function ResetPasswordScreen(): ReactElement {
     <EntryScreen title={t('auth.reset.title')}>
       {recipient === null ? (
         <form.AppForm>
-          <FormCard heading={{ title: t('auth.reset.title'), message: t('auth.reset.message') }}>
+          <EntryCard heading={{ title: t('auth.reset.title'), message: t('auth.reset.message') }}>
             <form.AppField
               name="email"
               validators={{ onChange: ({ value }) => validateEmail(value) }}
@@ -54,7 +54,7 @@ export function ResetPasswordScreen(): ReactElement {
             </form.AppField>
             <AttemptButton label={t('auth.reset.submit')} state={state} />
             <BackToSignInButton />
-          </FormCard>
+          </EntryCard>
         </form.AppForm>
       ) : (
         <EmptyState

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useAppForm } from '@/components/form/useAppForm';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { SPACING } from '@/constants/theme';
 import { normaliseEmail, validateEmail } from '@/domain/teams/emails';
@@ -13,7 +14,6 @@ import { useServices } from '@/hooks/useServices';
 
 import { AttemptButton } from './AttemptButton';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { FormCard } from './FormCard';
 import { validateCurrentPassword } from './passwords';
 import { SignedOutGuard } from './SignedOutGuard';
 import { useAuthAttempt } from './useAuthAttempt';
@@ -40,7 +40,7 @@ export function SignInScreen(): ReactElement {
     <SignedOutGuard>
       <EntryScreen title={t('auth.signIn')} largeLogo>
         <form.AppForm>
-          <FormCard>
+          <EntryCard>
             <form.AppField
               name="email"
               validators={{ onChange: ({ value }) => validateEmail(value) }}
@@ -75,7 +75,7 @@ export function SignInScreen(): ReactElement {
               onPress={() => router.navigate({ pathname: '/sign-up', params: { returnTo } })}
             />
             {Platform.OS !== 'web' && <HostedSignInButton />}
-          </FormCard>
+          </EntryCard>
         </form.AppForm>
       </EntryScreen>
     </SignedOutGuard>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { useAppForm } from '@/components/form/useAppForm';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { validateName } from '@/domain/names';
 import { validateEmail } from '@/domain/teams/emails';
@@ -13,7 +14,6 @@ import { useSession } from '@/hooks/useSession';
 import { AttemptButton } from './AttemptButton';
 import { BackToSignInButton } from './BackToSignInButton';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { FormCard } from './FormCard';
 import { validateNewPassword } from './passwords';
 import { SignedOutGuard } from './SignedOutGuard';
 import { useReturnPath } from './useReturnPath';
@@ -43,7 +43,7 @@ export function SignUpScreen(): ReactElement {
     <SignedOutGuard awaitingMembership={isAwaitingMembership}>
       <EntryScreen title={t('auth.createAccount')}>
         <form.AppForm>
-          <FormCard heading={{ title: t('auth.signUpTitle'), message }}>
+          <EntryCard heading={{ title: t('auth.signUpTitle'), message }}>
             <form.AppField
               name="displayName"
               validators={{ onChange: ({ value }) => validateName(value) }}
@@ -101,7 +101,7 @@ export function SignUpScreen(): ReactElement {
             </form.AppField>
             <AttemptButton label={t('auth.createAccount')} state={state} />
             <BackToSignInButton />
-          </FormCard>
+          </EntryCard>
         </form.AppForm>
       </EntryScreen>
     </SignedOutGuard>

@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MIN_COMPARED_GREENHOUSES } from '@/domain/history/comparison';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
@@ -19,12 +20,12 @@ function TooFewGreenhouses({ onlyGreenhouse }: { onlyGreenhouse?: Greenhouse }):
   const { t } = useTranslation();
   const canAddGreenhouse = usePermission('manageGreenhouses');
   const addAction = {
-    label: t('compare.tooFew.addGreenhouse'),
+    label: t('greenhouses.add'),
     onPress: () => router.navigate('/greenhouses/new'),
   };
   const historyAction = onlyGreenhouse && {
     label: t('compare.tooFew.openHistory'),
-    onPress: () => router.navigate(`/greenhouses/${onlyGreenhouse.id}/history`),
+    onPress: () => router.navigate(getGreenhousePath(onlyGreenhouse.id, 'history')),
   };
   return (
     <EmptyState
@@ -55,7 +56,7 @@ function CompareContent(): ReactElement {
 export function CompareScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TopLevelScreen title={t('compare.title')}>
+    <TopLevelScreen title={t('navigation.compare')}>
       <ScreenScrollView refreshable>
         <CompareContent />
       </ScreenScrollView>

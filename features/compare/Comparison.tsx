@@ -9,7 +9,7 @@ import { RangePicker } from '@/components/charts/RangePicker';
 import { useChartParams } from '@/components/charts/useChartParams';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MIN_COMPARED_GREENHOUSES, selectComparedGreenhouses } from '@/domain/history/comparison';
@@ -59,8 +59,7 @@ export function Comparison({ allGreenhouses }: { allGreenhouses: Greenhouse[] })
           timezone={timezone}
           maxDayCount={MAX_HISTORY_DAYS}
         />
-        {state.status === 'loading' && <ChartSkeleton />}
-        {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+        <QueryFallback state={state} skeleton={<ChartSkeleton />} />
         {state.status === 'ready' && !hasReadings && (
           <EmptyState
             icon="analytics-outline"

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { OptionList } from '@/components/OptionList';
-import { MIN_SEARCHABLE_OPTION_COUNT, toggleValue } from '@/components/options';
+import { toggleValue } from '@/components/options';
 import { SPACING } from '@/constants/theme';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MAX_COMPARED_GREENHOUSES, MIN_COMPARED_GREENHOUSES } from '@/domain/history/comparison';
@@ -61,7 +61,6 @@ export function GreenhouseChooser({
         >
           <OptionList
             multiple
-            searchable={greenhouses.length >= MIN_SEARCHABLE_OPTION_COUNT}
             options={greenhouses.map(({ id, name }) => ({
               value: id,
               label: name,

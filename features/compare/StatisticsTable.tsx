@@ -11,13 +11,13 @@ import {
 import { SeriesSwatch } from '@/components/charts/SeriesMarker';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
+import { STATISTIC_KEYS } from '@/domain/history/statistics';
 import { METRICS, type MetricKey } from '@/domain/metrics';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { formatMetricValue, formatMetricValueWithUnit } from '@/i18n/numberFormat';
 
 import type { ComparedGreenhouse } from './useComparison';
 
-const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
 const MIN_COLUMN_WIDTHS = { phone: 56, tablet: 112, desktop: 112 };
 const DIGIT_WIDTH = 9;
 
@@ -50,7 +50,7 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
     <View role="table" aria-label={t('compare.statistics')} style={styles.table}>
       <View role="row" style={styles.row}>
         <Text role="columnheader" variant="caption" color="textSecondary" style={headingStyle}>
-          {METRICS[metric].unit || t('compare.greenhouse')}
+          {METRICS[metric].unit || t('greenhouses.title')}
         </Text>
         {STATISTIC_KEYS.map((key) => (
           <Text

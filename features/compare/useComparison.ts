@@ -12,6 +12,7 @@ import type { HistoryPlan } from '@/domain/history/plan';
 import { buildSeries, type Series } from '@/domain/history/series';
 import { calculateStatistics, type Statistics } from '@/domain/history/statistics';
 import type { MetricKey } from '@/domain/metrics';
+import { sortByCreationTime } from '@/domain/sortByCreationTime';
 import type { EpochMs } from '@/domain/time';
 import { buildDeviceQueries } from '@/firebase/devices';
 import { combineQueryStates, getQueryData, type QueryState } from '@/hooks/queries/queryState';
@@ -47,9 +48,9 @@ function filterByGreenhouse(devices: readonly Device[], { id }: Greenhouse): Dev
 function useComparedDevices(greenhouses: readonly Greenhouse[]): QueryState<Device[]> {
   const selectDevices = useCallback(
     (devices: Device[]) =>
-      greenhouses
-        .flatMap((greenhouse) => filterByGreenhouse(devices, greenhouse))
-        .sort((first, second) => first.createdAt - second.createdAt),
+      sortByCreationTime(
+        greenhouses.flatMap((greenhouse) => filterByGreenhouse(devices, greenhouse)),
+      ),
     [greenhouses],
   );
   return useLiveQuery(buildDeviceQueries(useMembership()), selectDevices);

@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import { getGreenhouseFreshness } from '@/domain/greenhouses/freshness';
 import { getGreenhouseStatus } from '@/domain/greenhouses/greenhouseStatus';
@@ -70,7 +71,7 @@ export const GreenhouseCard = memo(function GreenhouseCard({
     <Card
       padded={false}
       aria-label={accessibleName}
-      onPress={() => router.navigate(`/greenhouses/${greenhouse.id}`)}
+      onPress={() => router.navigate(getGreenhousePath(greenhouse.id))}
       style={styles.card}
     >
       <GreenhouseBanner

@@ -54,7 +54,7 @@ export function CalibrationDialog({
       const result = await calibrateDevice.call(input);
       if (result.status !== 'success') return;
       onDismiss();
-      showToast({ kind: 'success', message: t('devices.calibration.saved') });
+      showToast({ message: t('devices.calibration.saved') });
     },
   });
   const calibration = parseCalibrationInput(useSelector(form.store, (state) => state.values));

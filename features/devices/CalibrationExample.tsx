@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { applyCalibration } from '@/domain/devices/calibration';
 import type { Calibration } from '@/domain/devices/types';
+import { isBetween } from '@/domain/isBetween';
 import { METRICS, type SensorMetricKey } from '@/domain/metrics';
 import { formatNumberInput, getMetricInputRules, parseNumberInput } from '@/domain/numberInput';
 import { useTheme } from '@/hooks/useTheme';
@@ -46,7 +47,7 @@ export function CalibrationExample({
     input.isValid && input.value !== null && calibration !== null
       ? applyCalibration(input.value, calibration)
       : null;
-  const isOutOfRange = storedValue !== null && (storedValue < min || storedValue > max);
+  const isOutOfRange = storedValue !== null && !isBetween(storedValue, METRICS[metric]);
 
   return (
     <>

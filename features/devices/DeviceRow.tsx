@@ -7,12 +7,12 @@ import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
+import { StatusLine, type StatusLineProps } from '@/components/StatusLine';
 import { SPACING, type Tone } from '@/constants/theme';
 import { getDeviceStatus, getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
 import { getSignalQuality } from '@/domain/devices/signalQuality';
 import type { Device, DeviceStatus } from '@/domain/devices/types';
 import type { EpochMs } from '@/domain/time';
-import { StatusLine, type StatusLineProps } from '@/features/greenhouses/StatusLine';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/i18n/durationFormat';
@@ -38,7 +38,7 @@ function listDetailLines(t: TFunction, device: Device, now: EpochMs): StatusLine
     const isWeak = rssi !== null && getSignalQuality(rssi) === 'weak';
     lines.push({
       icon: 'wifi',
-      tone: isWeak ? 'warning' : 'neutral',
+      color: isWeak ? 'warning' : 'textSecondary',
       text: networkParts.join(' · '),
     });
   }
@@ -50,7 +50,7 @@ function listDetailLines(t: TFunction, device: Device, now: EpochMs): StatusLine
     lines.push({ icon: 'cloud-offline', text: t('devices.lastSeen', { age }) });
   }
   if (clockWarning !== null) {
-    lines.push({ icon: 'time', tone: 'warning', text: t(`devices.clockWarning.${clockWarning}`) });
+    lines.push({ icon: 'time', color: 'warning', text: t(`devices.clockWarning.${clockWarning}`) });
   }
   return lines;
 }
@@ -70,7 +70,7 @@ export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
     <ListRow
       title={device.name}
       subtitle={detailLines.map((line) => (
-        <StatusLine key={line.icon} {...line} />
+        <StatusLine key={line.icon} {...line} compact />
       ))}
       aria-label={[device.name, statusText, ...detailLines.map(({ text }) => text)].join(', ')}
       leading={

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { GreenhouseGuard } from '@/components/navigation/GreenhouseGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
-import { SkeletonList } from '@/components/SkeletonList';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import { useRemoval, type Removal } from '@/features/greenhouses/useRemoval';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useDevices } from '@/hooks/useGreenhouseData';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRemoval, type Removal } from '@/hooks/useRemoval';
 import { usePermission } from '@/hooks/useSession';
 
 import { CalibrationSection } from './CalibrationSection';
@@ -77,7 +77,7 @@ function RouteDevice({ greenhouse }: { greenhouse: Greenhouse }): ReactElement |
     {
       isListed: device !== undefined,
       successMessage: t('devices.removal.done'),
-      returnPath: `/greenhouses/${greenhouse.id}`,
+      returnPath: getGreenhousePath(greenhouse.id),
     },
   );
 
@@ -90,7 +90,7 @@ function RouteDevice({ greenhouse }: { greenhouse: Greenhouse }): ReactElement |
   return (
     <PushedScreen title={t('devices.title')} subtitle={greenhouse.name}>
       <ScreenScrollView width="form">
-        {state.status === 'error' ? <QueryErrorState reason={state.reason} /> : <SkeletonList />}
+        <QueryFallback state={state} />
       </ScreenScrollView>
     </PushedScreen>
   );

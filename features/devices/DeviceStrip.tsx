@@ -6,6 +6,7 @@ import type { ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { SectionHeader } from '@/components/SectionHeader';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Device } from '@/domain/devices/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
@@ -22,13 +23,12 @@ export function DeviceStrip({ greenhouseId, devices }: DeviceStripProps): ReactE
   const isOnline = useIsOnline();
   const canAdd = usePermission('manageDevices');
   const canOpen = usePermission('calibrateDevices');
-  const basePath = `/greenhouses/${greenhouseId}/devices`;
   const addAction: ButtonProps = {
     label: t('common.add'),
     'aria-label': t('devices.add'),
     icon: 'add',
     disabled: !isOnline,
-    onPress: () => router.navigate(`${basePath}/new`),
+    onPress: () => router.navigate(getGreenhousePath(greenhouseId, 'devices/new')),
   };
 
   return (
@@ -40,7 +40,11 @@ export function DeviceStrip({ greenhouseId, devices }: DeviceStripProps): ReactE
             {index > 0 && <Divider inset />}
             <DeviceRow
               device={device}
-              onPress={canOpen ? () => router.navigate(`${basePath}/${device.id}`) : undefined}
+              onPress={
+                canOpen
+                  ? () => router.navigate(getGreenhousePath(greenhouseId, `devices/${device.id}`))
+                  : undefined
+              }
             />
           </Fragment>
         ))}

@@ -10,11 +10,11 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import type { Device } from '@/domain/devices/types';
 import { RemovalDialog } from '@/features/equipment/RemovalDialog';
-import type { Removal } from '@/features/greenhouses/useRemoval';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useEquipment } from '@/hooks/useGreenhouseData';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Removal } from '@/hooks/useRemoval';
 import { useTheme } from '@/hooks/useTheme';
 
 import { RenameDeviceDialog } from './RenameDeviceDialog';

@@ -25,7 +25,7 @@ export function MicrosiemensNotice({ device }: { device: Device }): ReactElement
       calibration,
     });
     if (result.status !== 'success') return;
-    showToast({ kind: 'success', message: t('devices.calibration.saved') });
+    showToast({ message: t('devices.calibration.saved') });
   }
 
   if (!canCalibrate || !needsMicrosiemensConversion(device)) return null;

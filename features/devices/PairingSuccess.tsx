@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import { canOpenAlert } from '@/domain/alerts/thresholdSettings';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -20,7 +21,6 @@ export function PairingSuccess({ greenhouse, device }: DeviceProps): ReactElemen
   const { t } = useTranslation();
   const thresholds = getQueryData(useThresholds(greenhouse.id)) ?? [];
   const needsLimits = !thresholds.some(canOpenAlert);
-  const greenhousePath = `/greenhouses/${greenhouse.id}`;
   useAnnouncement(t('devices.pairing.connected'));
 
   return (
@@ -42,13 +42,13 @@ export function PairingSuccess({ greenhouse, device }: DeviceProps): ReactElemen
       {needsLimits && (
         <Button
           label={t('devices.pairing.setLimits')}
-          onPress={() => router.replace(`${greenhousePath}/thresholds?setup=true`)}
+          onPress={() => router.replace(getGreenhousePath(greenhouse.id, 'thresholds?setup=true'))}
         />
       )}
       <Button
         variant={needsLimits ? 'outline' : 'primary'}
         label={t('devices.pairing.viewReadings')}
-        onPress={() => router.dismissTo(greenhousePath)}
+        onPress={() => router.dismissTo(getGreenhousePath(greenhouse.id))}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { getGreenhousePath } from '@/constants/paths';
 
 import { ControlsGuard } from './ControlsGuard';
 import { EquipmentForm } from './EquipmentForm';
@@ -30,8 +31,8 @@ export function AddEquipmentScreen(): ReactElement {
             title={t('equipment.noDevice.title')}
             message={t('equipment.noDevice.message')}
             action={{
-              label: t('equipment.noDevice.action'),
-              onPress: () => router.replace(`/greenhouses/${greenhouse.id}/devices/new`),
+              label: t('devices.add'),
+              onPress: () => router.replace(getGreenhousePath(greenhouse.id, 'devices/new')),
             }}
           />
         </ScreenScrollView>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { GreenhouseGuard } from '@/components/navigation/GreenhouseGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
@@ -50,7 +50,7 @@ function ControlsContent({
   return (
     <PushedScreen title={title} subtitle={greenhouse.name}>
       <ScreenScrollView width={layout}>
-        {state.status === 'error' ? <QueryErrorState reason={state.reason} /> : SKELETONS[layout]}
+        <QueryFallback state={state} skeleton={SKELETONS[layout]} />
       </ScreenScrollView>
     </PushedScreen>
   );
@@ -63,7 +63,12 @@ export function ControlsGuard({
 }: ControlsContentProps & { permission: Permission }): ReactElement {
   const { title, layout } = contentProps;
   return (
-    <GreenhouseGuard permission={permission} title={title} skeleton={SKELETONS[layout]}>
+    <GreenhouseGuard
+      permission={permission}
+      title={title}
+      skeleton={SKELETONS[layout]}
+      width={layout}
+    >
       {(greenhouse) => <ControlsContent greenhouse={greenhouse} {...contentProps} />}
     </GreenhouseGuard>
   );

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { StatusLine } from '@/components/StatusLine';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import type { Equipment, EquipmentMode } from '@/domain/control/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
 
-import { StatusLine } from './StatusLine';
 import { useEquipmentMode } from './useEquipmentMode';
 
 const MODES: EquipmentMode[] = ['auto', 'manual'];
@@ -59,7 +60,7 @@ export function EquipmentControls({
             color="textSecondary"
             label={t('equipment.editNamed', { name })}
             disabled={!isOnline}
-            onPress={() => router.navigate(`/greenhouses/${greenhouseId}/equipment/${id}`)}
+            onPress={() => router.navigate(getGreenhousePath(greenhouseId, `equipment/${id}`))}
           />
         )}
         {pumpWarningDialog}

@@ -2,13 +2,14 @@ import { useSelector } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
+import { buildNameOptions } from '@/components/options';
 import { EQUIPMENT_KINDS, type Equipment } from '@/domain/control/types';
 import type { Device } from '@/domain/devices/types';
 
 import { ChannelPicker } from './ChannelPicker';
 import { EMPTY_EQUIPMENT_SETTINGS, findFreeChannel } from './equipmentFormValues';
-import { FieldCard } from './FieldCard';
 
 export const EquipmentFields = withForm({
   defaultValues: EMPTY_EQUIPMENT_SETTINGS,
@@ -54,7 +55,7 @@ export const EquipmentFields = withForm({
             {(field) => (
               <field.SelectField
                 label={t('equipment.form.device')}
-                options={devices.map(({ id, name }) => ({ value: id, label: name }))}
+                options={buildNameOptions(devices)}
               />
             )}
           </form.AppField>

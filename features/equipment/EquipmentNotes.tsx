@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { StatusLine } from '@/components/StatusLine';
 import { isPossiblyRunning } from '@/domain/control/commands';
 import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import type { Equipment } from '@/domain/control/types';
 import { getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { StatusLine } from './StatusLine';
 import { isDeviceFailure, isUnansweredStart, type SwitchProgress } from './useEquipmentSwitch';
 
 interface EquipmentNotesProps {

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { EquipmentIcon } from '@/components/EquipmentIcon';
 import { ListRow } from '@/components/ListRow';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonList } from '@/components/SkeletonList';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { buildRuleQuery } from '@/firebase/rules';
 import { combineQueryStates, getQueryData } from '@/hooks/queries/queryState';
@@ -39,14 +40,13 @@ export function EquipmentSection({ greenhouse }: { greenhouse: Greenhouse }): Re
     icon: 'add',
     'aria-label': t('equipment.add'),
     disabled: !isOnline,
-    onPress: () => router.navigate(`/greenhouses/${greenhouse.id}/equipment/new`),
+    onPress: () => router.navigate(getGreenhousePath(greenhouse.id, 'equipment/new')),
   } as const;
 
   return (
     <>
       <SectionHeader title={t('equipment.title')} action={canManage ? addAction : undefined} />
-      {state.status === 'loading' && <SkeletonList rowCount={2} />}
-      {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+      <QueryFallback state={state} skeleton={<SkeletonList rowCount={2} />} />
       {state.status === 'ready' && !hasEquipment && (
         <Card padded={false}>
           <ListRow

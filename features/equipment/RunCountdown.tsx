@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ProgressBar';
+import { StatusLine } from '@/components/StatusLine';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { MINUTE_MS, SECOND_MS, type TimeRange } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-
-import { StatusLine } from './StatusLine';
 
 interface RunCountdownProps extends TimeRange {
   timezone: string;

@@ -6,8 +6,7 @@ import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import { wouldAutoModeStopPump } from '@/domain/control/pumpWarnings';
 import type { Equipment, EquipmentMode } from '@/domain/control/types';
 import { useCallable } from '@/hooks/useCallable';
-
-import { useOptimisticValue } from './useOptimisticValue';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 
 interface EquipmentModeControl {
   mode: EquipmentMode;

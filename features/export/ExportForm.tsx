@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RangePicker } from '@/components/charts/RangePicker';
-import { useTimezoneNote } from '@/components/charts/useTimezoneNote';
 import { SelectField } from '@/components/form/SelectField';
 import { Notice } from '@/components/Notice';
-import { MIN_SEARCHABLE_OPTION_COUNT } from '@/components/options';
+import { buildNameOptions } from '@/components/options';
 import { Text } from '@/components/Text';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MAX_EXPORT_DAYS, resolveRange, type RangeSelection } from '@/domain/history/ranges';
@@ -18,6 +17,7 @@ import { getOldestRetainedDayStart } from '@/domain/readings/retention';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
+import { useTimezoneNote } from '@/hooks/useTimezoneNote';
 
 import { createExportRequest } from './exportRequest';
 import { ExportStatus } from './ExportStatus';
@@ -65,11 +65,10 @@ export function ExportForm({
     <>
       <Card>
         <SelectField
-          label={t('export.greenhouse')}
-          options={greenhouses.map(({ id, name }) => ({ value: id, label: name }))}
+          label={t('greenhouses.title')}
+          options={buildNameOptions(greenhouses)}
           value={greenhouse.id}
           onChange={(id) => router.setParams({ greenhouseId: id })}
-          searchable={greenhouses.length >= MIN_SEARCHABLE_OPTION_COUNT}
           disabled={isRunning}
         />
         <RangePicker

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
 import { Skeleton } from '@/components/Skeleton';
@@ -21,7 +21,7 @@ function NoGreenhouse(): ReactElement {
   const { t } = useTranslation();
   const canAddGreenhouse = usePermission('manageGreenhouses');
   const addAction = {
-    label: t('export.noGreenhouse.addGreenhouse'),
+    label: t('greenhouses.add'),
     onPress: () => router.navigate('/greenhouses/new'),
   };
   return (
@@ -34,20 +34,23 @@ function NoGreenhouse(): ReactElement {
   );
 }
 
+function ExportSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={172} radius={RADIUS.card} />
+      <Skeleton height={200} radius={RADIUS.card} />
+      <Skeleton height={MIN_TOUCH_SIZE} radius={RADIUS.control} />
+    </SkeletonGroup>
+  );
+}
+
 function ExportBody(): ReactElement {
   const state = useGreenhouses();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <ScreenScrollView ref={scrollRef} width="form">
-      {state.status === 'loading' && (
-        <SkeletonGroup>
-          <Skeleton height={172} radius={RADIUS.card} />
-          <Skeleton height={200} radius={RADIUS.card} />
-          <Skeleton height={MIN_TOUCH_SIZE} radius={RADIUS.control} />
-        </SkeletonGroup>
-      )}
-      {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+      <QueryFallback state={state} skeleton={<ExportSkeleton />} />
       {state.status === 'ready' && state.data.length === 0 && <NoGreenhouse />}
       {state.status === 'ready' && state.data[0] && (
         <ExportForm
@@ -63,8 +66,8 @@ function ExportBody(): ReactElement {
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <PermissionGuard permission="exportReadings" title={t('export.title')}>
-      <TopLevelScreen title={t('export.title')} subtitle={t('export.subtitle')}>
+    <PermissionGuard permission="exportReadings" title={t('navigation.export')}>
+      <TopLevelScreen title={t('navigation.export')} subtitle={t('export.subtitle')}>
         <ExportBody />
       </TopLevelScreen>
     </PermissionGuard>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { getGreenhousePath } from '@/constants/paths';
 import { useCallable } from '@/hooks/useCallable';
 import { useMembership } from '@/hooks/useSession';
 import { getPhoneTimezone } from '@/platform/phoneTimezone';
@@ -18,8 +19,8 @@ export function AddGreenhouseScreen(): ReactElement {
 
   /** The greenhouse goes under Add device in the stack, so that Back and later steps end there. */
   function openAddDevice({ greenhouseId }: { greenhouseId: string }): void {
-    router.replace(`/greenhouses/${greenhouseId}`);
-    router.push(`/greenhouses/${greenhouseId}/devices/new`);
+    router.replace(getGreenhousePath(greenhouseId));
+    router.push(getGreenhousePath(greenhouseId, 'devices/new'));
   }
 
   return (

@@ -8,8 +8,7 @@ import { RemovalDialog } from '@/features/equipment/RemovalDialog';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useDevices, useEquipment } from '@/hooks/useGreenhouseData';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-import type { Removal } from './useRemoval';
+import type { Removal } from '@/hooks/useRemoval';
 
 interface DeleteGreenhouseButtonProps {
   greenhouse: Greenhouse;

@@ -9,10 +9,10 @@ import type { Greenhouse } from '@/domain/greenhouses/types';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useCallable } from '@/hooks/useCallable';
 import { useGreenhouse } from '@/hooks/useGreenhouseData';
+import { useRemoval } from '@/hooks/useRemoval';
 
 import { DeleteGreenhouseButton } from './DeleteGreenhouseButton';
 import { GreenhouseForm } from './GreenhouseForm';
-import { useRemoval } from './useRemoval';
 
 function EditGreenhouseForm({ greenhouse }: { greenhouse: Greenhouse }): ReactElement {
   const { t } = useTranslation();

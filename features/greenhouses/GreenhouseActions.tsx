@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { hasPermission, type Permission } from '@/domain/permissions';
 import { useMembership } from '@/hooks/useSession';
@@ -20,20 +21,24 @@ interface GreenhouseAction {
 }
 
 function listActions(greenhouseId: string): GreenhouseAction[] {
-  const basePath = `/greenhouses/${greenhouseId}`;
   return [
     {
       name: 'history',
       icon: 'stats-chart',
       permission: 'viewGreenhouse',
-      path: `${basePath}/history`,
+      path: getGreenhousePath(greenhouseId, 'history'),
     },
-    { name: 'rules', icon: 'flash', permission: 'editRules', path: `${basePath}/rules` },
+    {
+      name: 'rules',
+      icon: 'flash',
+      permission: 'editRules',
+      path: getGreenhousePath(greenhouseId, 'rules'),
+    },
     {
       name: 'thresholds',
       icon: 'options',
       permission: 'editThresholds',
-      path: `${basePath}/thresholds`,
+      path: getGreenhousePath(greenhouseId, 'thresholds'),
     },
     {
       name: 'export',

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Threshold } from '@/domain/alerts/types';
 import type { Device } from '@/domain/devices/types';
+import { getSetupStatus, type SetupStatus } from '@/domain/greenhouses/freshness';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { AlertSetupNotice } from '@/features/alerts/AlertSetupNotice';
 import { MicrosiemensNotice } from '@/features/devices/MicrosiemensNotice';
@@ -20,15 +22,20 @@ export interface GreenhouseReadingsProps {
   thresholds: Threshold[];
 }
 
-function SetupState({ greenhouse, devices }: GreenhouseReadingsProps): ReactElement {
+function SetupState({
+  greenhouse,
+  status,
+}: {
+  greenhouse: Greenhouse;
+  status: SetupStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const canManageDevices = usePermission('manageDevices');
-  const status = devices.length === 0 ? 'noDevices' : 'noReadings';
   const addAction = {
     label: t('devices.add'),
     disabled: !isOnline,
-    onPress: () => router.navigate(`/greenhouses/${greenhouse.id}/devices/new`),
+    onPress: () => router.navigate(getGreenhousePath(greenhouse.id, 'devices/new')),
   };
   return (
     <EmptyState
@@ -43,7 +50,8 @@ function SetupState({ greenhouse, devices }: GreenhouseReadingsProps): ReactElem
 
 export function GreenhouseReadings(props: GreenhouseReadingsProps): ReactElement {
   const { greenhouse, devices } = props;
-  if (devices.every((device) => device.latestReading === null)) return <SetupState {...props} />;
+  const setupStatus = getSetupStatus(devices);
+  if (setupStatus !== null) return <SetupState greenhouse={greenhouse} status={setupStatus} />;
   return (
     <>
       <AlertSetupNotice greenhouse={greenhouse} />

@@ -9,8 +9,9 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { GreenhouseGuard } from '@/components/navigation/GreenhouseGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import { getGreenhouseFreshness } from '@/domain/greenhouses/freshness';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -45,7 +46,7 @@ function EditGreenhouseRow({ greenhouseId }: { greenhouseId: string }): ReactEle
         subtitle={t('greenhouses.editDetail')}
         aria-label={t('greenhouses.edit')}
         leading={<IconBadge icon="create-outline" tone="neutral" />}
-        onPress={() => router.navigate(`/greenhouses/${greenhouseId}/edit`)}
+        onPress={() => router.navigate(getGreenhousePath(greenhouseId, 'edit'))}
       />
     </Card>
   );
@@ -79,8 +80,7 @@ function GreenhouseDetail({ greenhouse }: { greenhouse: Greenhouse }): ReactElem
   return (
     <PushedScreen title={greenhouse.name} subtitle={<GreenhouseSubtitle greenhouse={greenhouse} />}>
       <ScreenScrollView refreshable>
-        {state.status === 'loading' && <GreenhouseSkeleton />}
-        {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+        <QueryFallback state={state} skeleton={<GreenhouseSkeleton />} />
         {state.status === 'ready' && <GreenhouseSections greenhouse={greenhouse} {...state.data} />}
       </ScreenScrollView>
     </PushedScreen>
@@ -90,7 +90,7 @@ function GreenhouseDetail({ greenhouse }: { greenhouse: Greenhouse }): ReactElem
 export function GreenhouseScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <GreenhouseGuard title={t('greenhouses.title')} skeleton={<GreenhouseSkeleton />}>
+    <GreenhouseGuard title={t('greenhouses.title')} skeleton={<GreenhouseSkeleton />} width="page">
       {(greenhouse) => <GreenhouseDetail greenhouse={greenhouse} />}
     </GreenhouseGuard>
   );

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AccentCard } from '@/components/AccentCard';
 import { CardGrid } from '@/components/CardGrid';
 import { Quantity } from '@/components/Quantity';
-import { SPACING } from '@/constants/theme';
+import { StatusLine } from '@/components/StatusLine';
+import { getGreenhousePath } from '@/constants/paths';
+import { SPACING, TONES } from '@/constants/theme';
 import type { MetricConditionInput } from '@/domain/greenhouses/metricConditions';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MetricSparkline } from '@/features/history/MetricSparkline';
@@ -13,7 +15,6 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNow } from '@/hooks/useNow';
 
 import { MetricLabel } from './MetricLabel';
-import { StatusLine } from './StatusLine';
 import { useMetricViews, type MetricView } from './useMetricViews';
 
 interface MetricTileProps {
@@ -26,7 +27,7 @@ function MetricTile({ greenhouse, metricView }: MetricTileProps): ReactElement {
 
   function openHistory(): void {
     const params = deviceId === null ? { metric } : { metric, deviceId };
-    router.navigate({ pathname: `/greenhouses/${greenhouse.id}/history`, params });
+    router.navigate({ pathname: getGreenhousePath(greenhouse.id, 'history'), params });
   }
 
   return (
@@ -46,7 +47,13 @@ function MetricTile({ greenhouse, metricView }: MetricTileProps): ReactElement {
           tone={status.tone}
         />
       </View>
-      <StatusLine icon={status.icon} text={status.text} tone={status.tone} weight="semibold" />
+      <StatusLine
+        icon={status.icon}
+        text={status.text}
+        color={TONES[status.tone].content}
+        compact
+        weight="semibold"
+      />
     </AccentCard>
   );
 }

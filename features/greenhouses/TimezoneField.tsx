@@ -33,7 +33,6 @@ export function TimezoneField({ value, onChange }: TimezoneFieldProps): ReactEle
   return (
     <>
       <SelectField
-        searchable
         label={t('greenhouses.form.timezone')}
         hint={t('greenhouses.form.timezoneHint', { time: formatTime(now, value) })}
         options={options}

@@ -9,6 +9,7 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import { findTileDevice } from '@/domain/devices/metricSources';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -45,7 +46,7 @@ function ClimateExplanations({ greenhouseId }: { greenhouseId: string }): ReactE
         variant="text"
         compact
         style={styles.link}
-        onPress={() => router.navigate(`/greenhouses/${greenhouseId}/history?metric=vpdKpa`)}
+        onPress={() => router.navigate(getGreenhousePath(greenhouseId, 'history?metric=vpdKpa'))}
       />
     </View>
   );

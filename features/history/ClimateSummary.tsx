@@ -33,7 +33,7 @@ function useVpdFlag(greenhouse: Greenhouse, air: AirClimate | null): QuantityFla
   return {
     icon: violation.bound === 'high' ? 'arrow-up-circle' : 'arrow-down-circle',
     color: 'error',
-    description: t(`history.chart.violations.${violation.bound}`, {
+    description: t(`greenhouses.metricStatus.red.${violation.bound}`, {
       limit: formatLimitWithUnit('vpdKpa', violation.limit),
     }),
   };

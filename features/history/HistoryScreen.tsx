@@ -11,7 +11,7 @@ import { RangePicker } from '@/components/charts/RangePicker';
 import { useChartParams } from '@/components/charts/useChartParams';
 import { GreenhouseGuard } from '@/components/navigation/GreenhouseGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { listHistoryDevices } from '@/domain/history/historyDevices';
@@ -64,8 +64,7 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
           timezone={timezone}
           maxDayCount={MAX_HISTORY_DAYS}
         />
-        {state.status === 'loading' && <ChartSkeleton />}
-        {state.status === 'error' && <QueryErrorState reason={state.reason} />}
+        <QueryFallback state={state} skeleton={<ChartSkeleton />} />
         {state.status === 'ready' && history === null && (
           <NoReadings greenhouse={greenhouse} devices={devices} metric={metric} />
         )}
@@ -104,7 +103,7 @@ export function HistoryScreen(): ReactElement {
     </Card>
   );
   return (
-    <GreenhouseGuard title={t('history.title')} skeleton={skeleton}>
+    <GreenhouseGuard title={t('history.title')} skeleton={skeleton} width="page">
       {(greenhouse) => (
         <PushedScreen title={t('history.title')} subtitle={greenhouse.name}>
           <Stack.Screen options={SCREEN_OPTIONS} />

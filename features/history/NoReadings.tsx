@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { listHistoryDevices } from '@/domain/history/historyDevices';
@@ -22,8 +23,8 @@ export function NoReadings({ greenhouse, devices, metric }: NoReadingsProps): Re
   const { getMetricNameInSentence } = useFormatters();
   const canAddDevice = usePermission('manageDevices');
   const addDeviceAction = {
-    label: t('history.empty.addDevice'),
-    onPress: () => router.navigate(`/greenhouses/${greenhouse.id}/devices/new`),
+    label: t('devices.add'),
+    onPress: () => router.navigate(getGreenhousePath(greenhouse.id, 'devices/new')),
   };
 
   function getMessage(): string {

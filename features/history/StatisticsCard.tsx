@@ -4,13 +4,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { SPACING } from '@/constants/theme';
-import type { Statistics, TimeInRange } from '@/domain/history/statistics';
+import { STATISTIC_KEYS, type Statistics, type TimeInRange } from '@/domain/history/statistics';
 import { METRICS, type MetricKey } from '@/domain/metrics';
 import { formatMetricValue } from '@/i18n/numberFormat';
 
 import { LabelledQuantity } from './LabelledQuantity';
-
-const STATISTIC_KEYS = ['min', 'average', 'max'] as const;
 
 /** Four values of `n` characters at the medium size need a window of about `n` times this. */
 const WINDOW_WIDTH_PER_CHARACTER = 52;

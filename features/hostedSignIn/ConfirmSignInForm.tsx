@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { useAppForm } from '@/components/form/useAppForm';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { RowText } from '@/components/RowText';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { AttemptButton } from '@/features/auth/AttemptButton';
-import { FormCard } from '@/features/auth/FormCard';
 import { validateCurrentPassword } from '@/features/auth/passwords';
-import { useAccountName } from '@/features/auth/useAccountName';
 import { useAuthAttempt } from '@/features/auth/useAuthAttempt';
 import type { Account } from '@/firebase/backend';
+import { useAccountName } from '@/hooks/useAccountName';
 import { useServices } from '@/hooks/useServices';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTheme } from '@/hooks/useTheme';
@@ -52,7 +52,7 @@ export function ConfirmSignInForm({
 
   return (
     <form.AppForm>
-      <FormCard heading={{ title: t('hostedSignIn.title'), message: t('hostedSignIn.warning') }}>
+      <EntryCard heading={{ title: t('hostedSignIn.title'), message: t('hostedSignIn.warning') }}>
         <View style={[styles.account, { backgroundColor: colors.primaryContainer }]}>
           <Avatar name={name} />
           <RowText title={name} titleWeight="semibold" subtitle={account.email} />
@@ -67,7 +67,7 @@ export function ConfirmSignInForm({
         )}
         <AttemptButton label={t('hostedSignIn.confirm')} state={state} />
         <Button variant="outline" label={t('auth.useAnotherAccount')} onPress={signOut} />
-      </FormCard>
+      </EntryCard>
     </form.AppForm>
   );
 }

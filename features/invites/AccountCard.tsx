@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
@@ -8,27 +8,12 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
-import { useAccountName } from '@/features/auth/useAccountName';
-import { DeleteAccountDialog } from '@/features/settings/DeleteAccountDialog';
-import { DeleteRow } from '@/features/settings/DeleteRow';
+import { DeleteAccountRow } from '@/features/settings/DeleteAccountRow';
+import { useAccountName } from '@/hooks/useAccountName';
 import { useSession } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
 import { useJoinContext } from './useJoinContext';
-
-function DeleteAccountRow(): ReactElement {
-  const { t } = useTranslation();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
-  return (
-    <>
-      <DeleteRow
-        title={t('settings.deleteAccount.action')}
-        onPress={() => setIsDialogVisible(true)}
-      />
-      <DeleteAccountDialog visible={isDialogVisible} onDismiss={() => setIsDialogVisible(false)} />
-    </>
-  );
-}
 
 export function AccountCard({ showsDeletion }: { showsDeletion: boolean }): ReactElement {
   const { t } = useTranslation();

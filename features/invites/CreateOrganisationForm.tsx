@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppForm } from '@/components/form/useAppForm';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { Notice } from '@/components/Notice';
 import { normaliseName, validateName } from '@/domain/names';
-import { FormCard } from '@/features/auth/FormCard';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -27,7 +27,7 @@ export function CreateOrganisationForm({ initialName }: { initialName: string })
 
   return (
     <form.AppForm>
-      <FormCard
+      <EntryCard
         heading={{ title: t('invites.welcome.createTitle'), message: t('auth.signUpMessage') }}
       >
         <form.AppField name="name" validators={{ onChange: ({ value }) => validateName(value) }}>
@@ -43,7 +43,7 @@ export function CreateOrganisationForm({ initialName }: { initialName: string })
           <Notice kind="error" message={createOrganisation.errorMessage} />
         )}
         <form.SubmitButton label={t('invites.welcome.create')} disabled={!isOnline} />
-      </FormCard>
+      </EntryCard>
     </form.AppForm>
   );
 }

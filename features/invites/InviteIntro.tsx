@@ -2,9 +2,8 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
-
-import { ButtonStack } from './ButtonStack';
 
 export function InviteIntro(): ReactElement {
   const { t } = useTranslation();

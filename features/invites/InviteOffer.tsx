@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonStack } from '@/components/ButtonStack';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { EntryCard } from '@/components/navigation/EntryCard';
 import type { InviteSummary } from '@/domain/teams/types';
-import { FormCard } from '@/features/auth/FormCard';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
 
-import { ButtonStack } from './ButtonStack';
 import { InviteDetails } from './InviteDetails';
 import { useInitialProfile } from './useInitialProfile';
 import { useJoinContext } from './useJoinContext';
@@ -44,7 +44,7 @@ export function InviteOffer({ invite, onStale }: InviteOfferProps): ReactElement
   }
 
   return (
-    <FormCard>
+    <EntryCard>
       <InviteDetails invite={invite} />
       <ButtonStack
         actions={[
@@ -66,6 +66,6 @@ export function InviteOffer({ invite, onStale }: InviteOfferProps): ReactElement
         onConfirm={confirmDecline}
         onDismiss={() => setIsDeclineDialogVisible(false)}
       />
-    </FormCard>
+    </EntryCard>
   );
 }

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ErrorState';
+import { useInviteQuery } from '@/hooks/useInviteQuery';
 
 import { InviteOffer } from './InviteOffer';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinScreen } from './JoinScreen';
 import { UnavailableInvite } from './UnavailableInvite';
-import { useInviteQuery } from './useInviteQuery';
 import { VerifyEmailCard } from './VerifyEmailCard';
 
 function InviteContent({ inviteId }: { inviteId: string }): ReactElement {

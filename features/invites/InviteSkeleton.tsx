@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { EntryCard } from '@/components/navigation/EntryCard';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { FormCard } from '@/features/auth/FormCard';
 
 export function InviteSkeleton(): ReactElement {
   return (
-    <FormCard>
+    <EntryCard>
       <SkeletonGroup style={styles.group}>
         <Skeleton width={64} height={64} radius={32} />
         <Skeleton width="60%" height={20} />
@@ -16,7 +16,7 @@ export function InviteSkeleton(): ReactElement {
         <Skeleton height={132} radius={RADIUS.row} />
         <Skeleton height={MIN_TOUCH_SIZE} radius={RADIUS.control} />
       </SkeletonGroup>
-    </FormCard>
+    </EntryCard>
   );
 }
 

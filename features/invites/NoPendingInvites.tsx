@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
 import { useSession } from '@/hooks/useSession';
 
-import { ButtonStack } from './ButtonStack';
 import { useExitActions } from './useExitActions';
 import { useJoinContext } from './useJoinContext';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ErrorState';
 import { hasPendingInvites } from '@/domain/teams/invites';
+import { useInviteQuery } from '@/hooks/useInviteQuery';
 
 import { InviteOffers } from './InviteOffers';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinScreen } from './JoinScreen';
 import { NoPendingInvites } from './NoPendingInvites';
-import { useInviteQuery } from './useInviteQuery';
 
 function PendingInvitesContent(): ReactElement {
   const { t } = useTranslation();

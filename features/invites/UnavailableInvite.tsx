@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
 import type { InviteSummary } from '@/domain/teams/types';
 import { useSession } from '@/hooks/useSession';
 
-import { ButtonStack } from './ButtonStack';
 import { useExitActions } from './useExitActions';
 import { useJoinContext } from './useJoinContext';
 

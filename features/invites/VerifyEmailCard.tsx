@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { getFailureReason } from '@/firebase/backendError';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
 
-import { ButtonStack } from './ButtonStack';
 import { useEmailVerification, type SendState } from './useEmailVerification';
 import { useJoinContext } from './useJoinContext';
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { hasPendingInvites } from '@/domain/teams/invites';
+import { useInviteQuery } from '@/hooks/useInviteQuery';
 import { useSession, useUser } from '@/hooks/useSession';
 
 import { CreateOrganisationForm } from './CreateOrganisationForm';
 import { InviteOffers } from './InviteOffers';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinScreen } from './JoinScreen';
-import { useInviteQuery } from './useInviteQuery';
 import { useJoinContext } from './useJoinContext';
 
 function WelcomeContent(): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CheckboxGroup, RadioGroup } from '@/components/form/ChoiceGroup';
+import { buildNameOptions } from '@/components/options';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -65,7 +66,7 @@ export function GreenhouseAccessField({
       ) : (
         <CheckboxGroup
           label={t('members.access.greenhouses')}
-          options={greenhouses.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildNameOptions(greenhouses)}
           value={value.selectedIds}
           onChange={(selectedIds) => onChange({ ...value, selectedIds })}
           error={error}

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
 import { Pill } from '@/components/Pill';
-import { SkeletonList } from '@/components/SkeletonList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemberSession } from '@/hooks/useSession';
 
@@ -41,11 +40,7 @@ function UsersContent(): ReactElement {
         <TeamList team={state.data} inviteAction={inviteAction} />
       ) : (
         <ScreenScrollView width="list">
-          {state.status === 'loading' ? (
-            <SkeletonList />
-          ) : (
-            <QueryErrorState reason={state.reason} />
-          )}
+          <QueryFallback state={state} />
         </ScreenScrollView>
       )}
     </TopLevelScreen>

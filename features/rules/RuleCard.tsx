@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
 import { getRuleStatus } from '@/domain/control/ruleStatus';
 import type { Equipment, Rule } from '@/domain/control/types';
@@ -78,7 +79,7 @@ export function RuleCard({ rule, equipment, controls }: RuleCardProps): ReactEle
             control={
               <RuleToggle label={name} rule={rule} equipment={equipment} snapshot={snapshot} />
             }
-            onPress={() => router.navigate(`/greenhouses/${greenhouseId}/rules/${rule.id}`)}
+            onPress={() => router.navigate(getGreenhousePath(greenhouseId, `rules/${rule.id}`))}
           />
           {rule.kind === 'schedule' && (
             <View style={styles.bar}>
@@ -114,7 +115,7 @@ export function RuleCard({ rule, equipment, controls }: RuleCardProps): ReactEle
         <DeleteRuleDialog
           rule={rule}
           controls={controls}
-          onDeleted={(message) => showToast({ kind: 'success', message })}
+          onDeleted={(message) => showToast({ message })}
           onDismiss={() => setIsDeleteDialogOpen(false)}
         />
       )}

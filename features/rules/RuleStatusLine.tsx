@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
+import { StatusLine } from '@/components/StatusLine';
 import { TONES, type Tone } from '@/constants/theme';
 import type { RuleStatus } from '@/domain/control/ruleStatus';
 import { getLocalDate } from '@/domain/history/ranges';
 import type { EpochMs } from '@/domain/time';
-import { StatusLine } from '@/features/equipment/StatusLine';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatMetricValueWithUnit } from '@/i18n/numberFormat';
 

@@ -5,9 +5,9 @@ import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import { listPumpsStoppedBySave } from '@/domain/control/pumpWarnings';
 import { getRuleSettings } from '@/domain/control/ruleSettings';
 import type { Equipment, Rule } from '@/domain/control/types';
-import { useOptimisticValue } from '@/features/equipment/useOptimisticValue';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 
 import { PumpWarningDialog } from './PumpWarningDialog';
 

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
-import { SPACING } from '@/constants/theme';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Rule } from '@/domain/control/types';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -25,7 +24,7 @@ export function RulesEmptyState({ controls, onAdd }: RulesEmptyStateProps): Reac
     const addEquipmentAction = {
       label: t('equipment.add'),
       disabled: !isOnline,
-      onPress: () => router.navigate(`/greenhouses/${controls.greenhouse.id}/equipment/new`),
+      onPress: () => router.navigate(getGreenhousePath(controls.greenhouse.id, 'equipment/new')),
     };
     return (
       <EmptyState
@@ -42,23 +41,12 @@ export function RulesEmptyState({ controls, onAdd }: RulesEmptyStateProps): Reac
       title={t('rules.empty.title')}
       message={t('rules.empty.message')}
     >
-      <View style={styles.actions}>
-        <Button
-          label={t('rules.sensor.add')}
-          disabled={!isOnline}
-          onPress={() => onAdd('sensor')}
-        />
-        <Button
-          variant="outline"
-          label={t('rules.schedule.add')}
-          disabled={!isOnline}
-          onPress={() => onAdd('schedule')}
-        />
-      </View>
+      <ButtonStack
+        actions={[
+          { label: t('rules.sensor.add'), disabled: !isOnline, onPress: () => onAdd('sensor') },
+          { label: t('rules.schedule.add'), disabled: !isOnline, onPress: () => onAdd('schedule') },
+        ]}
+      />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm },
-});

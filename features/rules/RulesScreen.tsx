@@ -7,7 +7,9 @@ import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import type { Equipment, Rule } from '@/domain/control/types';
+import { sortByCreationTime } from '@/domain/sortByCreationTime';
 import { ControlsGuard } from '@/features/equipment/ControlsGuard';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -29,9 +31,8 @@ function listSectionItems(
   ruleKind: Rule['kind'],
 ): ListItem[] {
   const ruleItems = equipmentList.flatMap((equipment) =>
-    rules
+    sortByCreationTime(rules)
       .filter(({ kind, equipmentId }) => kind === ruleKind && equipmentId === equipment.id)
-      .sort((first, second) => first.createdAt - second.createdAt)
       .map((rule): ListItem => ({ key: rule.id, type: 'rule', rule, equipment })),
   );
   const header: ListItem = { key: `${ruleKind}-header`, type: 'header', ruleKind };
@@ -45,7 +46,7 @@ function RuleList({ controls }: { controls: GreenhouseControls }): ReactElement 
   const { greenhouse, rules } = controls;
 
   function openNewRule(kind: Rule['kind']): void {
-    router.navigate(`/greenhouses/${greenhouse.id}/rules/${NEW_RULE_SEGMENTS[kind]}`);
+    router.navigate(getGreenhousePath(greenhouse.id, `rules/${NEW_RULE_SEGMENTS[kind]}`));
   }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {

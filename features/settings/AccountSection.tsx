@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,14 +9,12 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTheme } from '@/hooks/useTheme';
 
-import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { DeleteRow } from './DeleteRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { signOut, isPending } = useSignOut();
-  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <>
@@ -29,9 +27,8 @@ export function AccountSection(): ReactElement {
           disabled={isPending}
           onPress={signOut}
         />
-        <DeleteRow title={t('settings.deleteAccount.action')} onPress={() => setIsDeleting(true)} />
+        <DeleteAccountRow />
       </Card>
-      <DeleteAccountDialog visible={isDeleting} onDismiss={() => setIsDeleting(false)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useStore } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ function OpenDeleteAccountDialog({ onDismiss }: DeleteAccountDialogProps): React
       await backend.callFunction('deleteAccount', {});
       // The push tokens were deleted with the User document, so none is unregistered here.
       await backend.auth.signOut();
-      showToast({ kind: 'success', message: t('settings.deleteAccount.done') });
+      showToast({ message: t('settings.deleteAccount.done') });
     } catch (error) {
       setFailureReason(getFailureReason(error));
     }
@@ -42,7 +42,7 @@ function OpenDeleteAccountDialog({ onDismiss }: DeleteAccountDialogProps): React
     listeners: { onChange: () => setFailureReason(null) },
     onSubmit: ({ value }) => deleteAccount(value.password),
   });
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   const isPasswordWrong = failureReason === 'wrongCredentials';
 
   return (

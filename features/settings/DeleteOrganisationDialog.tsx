@@ -33,10 +33,7 @@ export function DeleteOrganisationDialog({
     const result = await call({ orgId });
     if (result.status !== 'success') return;
     onDismiss();
-    showToast({
-      kind: 'success',
-      message: t('settings.deleteOrganisation.done', { organisation: name }),
-    });
+    showToast({ message: t('settings.deleteOrganisation.done', { organisation: name }) });
   }
 
   return (

@@ -22,10 +22,7 @@ export function LeaveOrganisationDialog({ onDismiss }: { onDismiss: () => void }
     const result = await call({ orgId: organisation.id });
     if (result.status !== 'success') return;
     onDismiss();
-    showToast({
-      kind: 'success',
-      message: t('settings.leave.done', { organisation: organisation.name }),
-    });
+    showToast({ message: t('settings.leave.done', { organisation: organisation.name }) });
   }
 
   return (

@@ -6,8 +6,8 @@ import { Divider } from '@/components/Divider';
 import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { getInvitePath, PENDING_INVITES_PATH } from '@/features/invites/invitePaths';
-import { useInviteQuery } from '@/features/invites/useInviteQuery';
 import { getQueryData } from '@/hooks/queries/queryState';
+import { useInviteQuery } from '@/hooks/useInviteQuery';
 
 interface PendingInviteRowProps {
   title: string;

@@ -19,7 +19,7 @@ function DisplayNameDialog({ onDismiss }: { onDismiss: () => void }): ReactEleme
   return (
     <RenameDialog
       title={t('settings.profile.edit')}
-      label={t('settings.profile.name')}
+      label={t('auth.displayName')}
       initialName={user.displayName}
       autoComplete="name"
       error={errorMessage}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Notice } from '@/components/Notice';
-import { PushPermissionNotice } from '@/features/alerts/PushPermissionNotice';
+import { PushPermissionNotice } from '@/components/PushPermissionNotice';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 
 /** Explains why this phone or browser receives no push. Renders nothing when it does. */

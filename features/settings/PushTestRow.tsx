@@ -29,7 +29,7 @@ export function PushTestRow({ disabled }: { disabled: boolean }): ReactElement {
         message: t('settings.pushTest.partlySent', { sentCount, totalCount }),
       });
     } else {
-      showToast({ kind: 'success', message: t('settings.pushTest.sent', { count: sentCount }) });
+      showToast({ message: t('settings.pushTest.sent', { count: sentCount }) });
     }
   }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { getGreenhousePath } from '@/constants/paths';
 import {
   useDevices,
   useEquipment,
@@ -27,7 +28,7 @@ export function MemberSubscriptions(): null {
   useEffect(
     () =>
       pushGateway.subscribeToTaps(({ greenhouseId }) => {
-        if (greenhouseId !== null) router.navigate(`/greenhouses/${greenhouseId}`);
+        if (greenhouseId !== null) router.navigate(getGreenhousePath(greenhouseId));
       }),
     [pushGateway],
   );

@@ -6,16 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useAppForm } from '@/components/form/useAppForm';
-import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { PushedScreen, TEXT_ACTION_STYLE } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { useFormExit } from '@/components/navigation/useFormExit';
+import { getGreenhousePath } from '@/constants/paths';
 import { canOpenAlert } from '@/domain/alerts/thresholdSettings';
 import type { Threshold } from '@/domain/alerts/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { METRIC_KEYS } from '@/domain/metrics';
-import { usePushPrompt } from '@/features/alerts/usePushPrompt';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePushPrompt } from '@/hooks/usePushPrompt';
 
 import { CropPresets } from './CropPresets';
 import { createInputRefs } from './formOptions';
@@ -73,7 +74,7 @@ export function ThresholdsForm({ greenhouse, thresholds }: ThresholdsFormProps):
   }, [form, setValues, storedValues]);
 
   function openGreenhouse(): void {
-    router.dismissTo(`/greenhouses/${greenhouse.id}`);
+    router.dismissTo(getGreenhousePath(greenhouse.id));
   }
 
   async function saveValues(values: ThresholdFormValues): Promise<void> {
@@ -94,7 +95,13 @@ export function ThresholdsForm({ greenhouse, thresholds }: ThresholdsFormProps):
   }
 
   const headerSaveButton = (
-    <form.SubmitButton label={t('common.save')} variant="text" compact disabled={!isOnline} />
+    <form.SubmitButton
+      label={t('common.save')}
+      variant="text"
+      compact
+      disabled={!isOnline}
+      style={TEXT_ACTION_STYLE}
+    />
   );
   return (
     <form.AppForm>

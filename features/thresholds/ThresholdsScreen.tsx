@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GreenhouseGuard } from '@/components/navigation/GreenhouseGuard';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { combineQueryStates } from '@/hooks/queries/queryState';
@@ -25,11 +25,7 @@ function GreenhouseThresholds({ greenhouse }: { greenhouse: Greenhouse }): React
   return (
     <PushedScreen title={t('thresholds.title')} subtitle={greenhouse.name}>
       <ScreenScrollView width="form">
-        {state.status === 'error' ? (
-          <QueryErrorState reason={state.reason} />
-        ) : (
-          <ThresholdsSkeleton />
-        )}
+        <QueryFallback state={state} skeleton={<ThresholdsSkeleton />} />
       </ScreenScrollView>
     </PushedScreen>
   );

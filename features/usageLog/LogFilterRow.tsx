@@ -11,8 +11,6 @@ import { TARGET_TYPE_ICONS } from './LogEntryBadge';
 import { useActorOptions } from './useActorOptions';
 import { setLogFilters } from './useLogFilters';
 
-const MIN_SEARCHABLE_ACTOR_COUNT = 10;
-
 interface LogFilterRowProps {
   filters: LogFilters;
   entries: LogEntry[];
@@ -34,7 +32,6 @@ export function LogFilterRow({
         options={actorOptions}
         value={actor}
         highlighted={actor !== null}
-        searchable={actorOptions.length >= MIN_SEARCHABLE_ACTOR_COUNT}
         onChange={(value) => setLogFilters({ actor: value, type })}
       />
       <DropdownPill

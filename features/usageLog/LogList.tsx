@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { NextPageFooter } from '@/components/NextPageFooter';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -72,8 +72,8 @@ export function LogList({ timezone }: { timezone: string }): ReactElement {
   }
 
   function renderEmptyList(): ReactElement {
-    if (state.status === 'loading') return <SkeletonList rowCount={7} />;
-    if (state.status === 'error') return <QueryErrorState reason={state.reason} />;
+    if (state.status !== 'ready')
+      return <QueryFallback state={state} skeleton={<SkeletonList rowCount={7} />} />;
     if (filters.actor === null && filters.type === null) {
       return (
         <EmptyState

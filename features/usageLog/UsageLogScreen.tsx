@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTimezoneNote } from '@/components/charts/useTimezoneNote';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
+import { useTimezoneNote } from '@/hooks/useTimezoneNote';
 import { getPhoneTimezone } from '@/platform/phoneTimezone';
 
 import { LogList } from './LogList';

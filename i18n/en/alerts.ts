@@ -3,7 +3,6 @@ export const alerts = {
     active: 'Active',
     activeWithCount: 'Active {{count}}',
     resolved: 'Resolved',
-    greenhouse: 'Greenhouse',
     allGreenhouses: 'All greenhouses',
     kind: 'Kind',
     allKinds: 'All kinds',

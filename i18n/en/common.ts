@@ -7,7 +7,6 @@ export const common = {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

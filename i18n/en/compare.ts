@@ -1,10 +1,8 @@
 export const compare = {
-  title: 'Compare',
   addGreenhouse: 'Add a greenhouse (up to {{max}})',
   changeGreenhouses: 'Change greenhouses',
   chooseGreenhouses: 'Choose {{min}} to {{max}} greenhouses',
   statistics: 'Statistics',
-  greenhouse: 'Greenhouse',
   measuredBy: 'Measured by',
   noReadings: 'No readings',
   mixedTimezones: 'all lines show the same moments, though their time zones differ',
@@ -12,7 +10,6 @@ export const compare = {
     title: 'Compare needs two greenhouses',
     ownerMessage: 'Add a greenhouse to see readings side by side.',
     memberMessage: 'Ask an Owner to share more greenhouses with you.',
-    addGreenhouse: 'Add greenhouse',
     openHistory: 'Open History',
   },
 };

@@ -74,7 +74,6 @@ export const equipment = {
   noDevice: {
     title: 'Add a device first',
     message: 'Fans, pumps and lights are switched by the relays of a device.',
-    action: 'Add device',
   },
   missing: {
     title: 'This equipment is no longer here',

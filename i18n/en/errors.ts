@@ -10,7 +10,6 @@ export const errors = {
   serverUnavailable: 'The server is not answering. Try again in a moment.',
 
   formInvalid: 'Check the fields marked in red.',
-  choiceRequired: 'Choose one.',
   nameRequired: 'Enter a name.',
   nameTooLong: 'Use 60 characters or fewer.',
   numberRequired: 'Enter a number.',

@@ -1,7 +1,5 @@
 export const csvExport = {
-  title: 'Export',
   subtitle: 'Every reading, in a file that Excel opens',
-  greenhouse: 'Greenhouse',
   metrics: 'Metrics',
   metricRequired: 'Choose at least one metric.',
   retentionWarning:
@@ -22,6 +20,5 @@ export const csvExport = {
     title: 'Nothing to export yet',
     ownerMessage: 'Add a greenhouse and connect a device first.',
     memberMessage: 'Ask an Owner to share a greenhouse with you.',
-    addGreenhouse: 'Add greenhouse',
   },
 };

@@ -29,7 +29,6 @@ export const history = {
     showLatest: 'Latest',
     hourExtent: 'Hourly average · min {{min}} · max {{max}}',
     limits: { min: 'Min {{limit}}', max: 'Max {{limit}}' },
-    violations: { low: 'Below {{limit}}', high: 'Above {{limit}}' },
   },
   statistics: {
     min: 'Min',
@@ -53,7 +52,6 @@ export const history = {
     message: 'Try a longer period or other dates.',
     noSensor: 'No device here has measured {{metric}} yet. Choose another metric.',
     noDevice: 'Readings appear here as soon as a device is connected.',
-    addDevice: 'Add device',
   },
   climate: {
     dewPoint: 'Dew point',

@@ -1,7 +1,6 @@
 export const settings = {
   profile: {
     edit: 'Change your name',
-    name: 'Your name',
   },
   display: {
     title: 'Display',

@@ -6,7 +6,6 @@ export const alerts: Translation<typeof english> = {
     active: 'ยังผิดปกติ',
     activeWithCount: 'ยังผิดปกติ {{count}}',
     resolved: 'ปกติแล้ว',
-    greenhouse: 'โรงเรือน',
     allGreenhouses: 'ทุกโรงเรือน',
     kind: 'ประเภท',
     allKinds: 'ทุกประเภท',

@@ -10,7 +10,6 @@ export const common: Translation<typeof english> = {
   delete: 'ลบ',
   dismiss: 'ปิดข้อความ',
   done: 'เสร็จสิ้น',
-  edit: 'แก้ไข',
   remove: 'นำออก',
   retry: 'ลองอีกครั้ง',
   save: 'บันทึก',
@@ -36,7 +35,7 @@ export const common: Translation<typeof english> = {
   duration: {
     seconds: '{{count}}\u00A0วินาที',
     minutes: '{{count}}\u00A0นาที',
-    hours: '{{count}}\u00A0ชั่วโมง',
+    hours: '{{count}}\u00A0ชม.',
     days_other: '{{count}}\u00A0วัน',
   },
   roles: { owner: 'เจ้าของ', manager: 'ผู้จัดการ', operator: 'ผู้ปฏิบัติงาน', viewer: 'ผู้เข้าชม' },

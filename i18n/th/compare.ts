@@ -2,12 +2,10 @@ import type { compare as english } from '../en/compare';
 import type { Translation } from '../translation';
 
 export const compare: Translation<typeof english> = {
-  title: 'เปรียบเทียบ',
   addGreenhouse: 'เพิ่มโรงเรือน (สูงสุด {{max}} หลัง)',
   changeGreenhouses: 'เปลี่ยนโรงเรือน',
   chooseGreenhouses: 'เลือกโรงเรือน {{min}}–{{max}} หลัง',
   statistics: 'ค่าสถิติ',
-  greenhouse: 'โรงเรือน',
   measuredBy: 'วัดโดย',
   noReadings: 'ไม่มีข้อมูล',
   mixedTimezones: 'ทุกเส้นแสดงช่วงเวลาเดียวกัน แม้โรงเรือนอยู่ต่างเขตเวลา',
@@ -15,7 +13,6 @@ export const compare: Translation<typeof english> = {
     title: 'ต้องมีอย่างน้อย 2 โรงเรือน',
     ownerMessage: 'เพิ่มโรงเรือนเพื่อดูค่าของแต่ละหลังเทียบกัน',
     memberMessage: 'ขอให้เจ้าของแชร์โรงเรือนให้คุณเพิ่ม',
-    addGreenhouse: 'เพิ่มโรงเรือน',
     openHistory: 'ดูข้อมูลย้อนหลัง',
   },
 };

@@ -66,7 +66,6 @@ export const equipment: Translation<typeof english> = {
   noDevice: {
     title: 'เพิ่มกล่องควบคุมก่อน',
     message: 'พัดลม ปั๊มน้ำ และไฟ เปิดปิดผ่านรีเลย์ของกล่องควบคุม',
-    action: 'เพิ่มกล่องควบคุม',
   },
   missing: {
     title: 'ไม่มีอุปกรณ์นี้แล้ว',

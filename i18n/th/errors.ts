@@ -12,7 +12,6 @@ export const errors: Translation<typeof english> = {
   serverUnavailable: 'เซิร์ฟเวอร์ไม่ตอบสนอง โปรดลองอีกครั้งในอีกสักครู่',
 
   formInvalid: 'โปรดตรวจสอบช่องที่เป็นสีแดง',
-  choiceRequired: 'โปรดเลือกหนึ่งรายการ',
   nameRequired: 'โปรดกรอกชื่อ',
   nameTooLong: 'ชื่อยาวได้ไม่เกิน 60 ตัวอักษร',
   numberRequired: 'โปรดกรอกตัวเลข',

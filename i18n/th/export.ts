@@ -2,9 +2,7 @@ import type { csvExport as english } from '../en/export';
 import type { Translation } from '../translation';
 
 export const csvExport: Translation<typeof english> = {
-  title: 'ส่งออกข้อมูล',
   subtitle: 'ค่าที่วัดได้ทุกครั้ง ในไฟล์ที่เปิดด้วย Excel ได้',
-  greenhouse: 'โรงเรือน',
   metrics: 'ค่าที่วัด',
   metricRequired: 'โปรดเลือกอย่างน้อย 1 ค่า',
   retentionWarning:
@@ -24,6 +22,5 @@ export const csvExport: Translation<typeof english> = {
     title: 'ยังไม่มีข้อมูลให้ส่งออก',
     ownerMessage: 'เพิ่มโรงเรือนและเชื่อมต่อกล่องควบคุมก่อน',
     memberMessage: 'ขอให้เจ้าของแชร์โรงเรือนให้คุณ',
-    addGreenhouse: 'เพิ่มโรงเรือน',
   },
 };

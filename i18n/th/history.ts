@@ -32,7 +32,6 @@ export const history: Translation<typeof english> = {
     showLatest: 'ล่าสุด',
     hourExtent: 'เฉลี่ยรายชั่วโมง · ต่ำสุด {{min}} · สูงสุด {{max}}',
     limits: { min: 'ต่ำสุด {{limit}}', max: 'สูงสุด {{limit}}' },
-    violations: { low: 'ต่ำกว่า {{limit}}', high: 'สูงกว่า {{limit}}' },
   },
   statistics: {
     min: 'ต่ำสุด',
@@ -56,7 +55,6 @@ export const history: Translation<typeof english> = {
     message: 'ลองเลือกช่วงเวลาที่ยาวขึ้นหรือวันอื่น',
     noSensor: 'โรงเรือนนี้ยังไม่มีเซนเซอร์วัด{{metric}} ลองเลือกค่าอื่น',
     noDevice: 'ข้อมูลจะแสดงที่นี่ทันทีที่เชื่อมต่อกล่องควบคุม',
-    addDevice: 'เพิ่มกล่องควบคุม',
   },
   climate: {
     dewPoint: 'จุดน้ำค้าง',

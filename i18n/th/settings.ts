@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english> = {
   profile: {
     edit: 'เปลี่ยนชื่อของคุณ',
-    name: 'ชื่อของคุณ',
   },
   display: {
     title: 'การแสดงผล',
@@ -15,7 +14,7 @@ export const settings: Translation<typeof english> = {
   notifications: {
     title: 'การแจ้งเตือน',
     toggle: 'แจ้งเตือนทางโทรศัพท์',
-    enabled: 'ส่งถึงทุกเครื่องที่คุณเข้าสู่ระบบไว้',
+    enabled: 'ส่งถึงทุกเครื่องของคุณ',
     disabled: 'ปิดอยู่ การแจ้งเตือนจะแสดงในแอปเท่านั้น',
     denied: {
       title: 'เครื่องนี้ปิดกั้นการแจ้งเตือน',

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { PermissionGuard } from '@/components/navigation/PermissionGuard';
-import { PushedScreen } from '@/components/navigation/PushedScreen';
-import { QueryErrorState } from '@/components/navigation/QueryErrorState';
+import { PushedScreen, TEXT_ACTION_STYLE } from '@/components/navigation/PushedScreen';
+import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
-import { SkeletonList } from '@/components/SkeletonList';
 import type { MemberAccess } from '@/domain/permissions';
 import type { EmailList } from '@/domain/teams/emailList';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -40,8 +39,7 @@ function InvitePeopleContent(): ReactElement {
   }
 
   function renderForm(): ReactElement {
-    if (greenhouses.status === 'loading') return <SkeletonList />;
-    if (greenhouses.status === 'error') return <QueryErrorState reason={greenhouses.reason} />;
+    if (greenhouses.status !== 'ready') return <QueryFallback state={greenhouses} />;
     return (
       <InviteForm
         initialEmailText={initialEmailText}
@@ -58,7 +56,13 @@ function InvitePeopleContent(): ReactElement {
       subtitle={organisation.name}
       action={
         state.status === 'done' ? (
-          <Button variant="text" compact label={t('common.done')} onPress={goBack} />
+          <Button
+            variant="text"
+            compact
+            label={t('common.done')}
+            onPress={goBack}
+            style={TEXT_ACTION_STYLE}
+          />
         ) : null
       }
     >

@@ -2,9 +2,9 @@ import { useSelector } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/Divider';
+import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
-import { FieldCard } from '@/features/equipment/FieldCard';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { EquipmentSelectField } from './EquipmentSelectField';

@@ -3,13 +3,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
 import { METRIC_ICONS } from '@/components/MetricIcon';
 import { Notice } from '@/components/Notice';
+import { buildNameOptions } from '@/components/options';
 import { listReportingDevices } from '@/domain/devices/metricSources';
 import { METRIC_KEYS, METRICS, type MetricKey } from '@/domain/metrics';
 import { getMetricInputRules } from '@/domain/numberInput';
-import { FieldCard } from '@/features/equipment/FieldCard';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -44,7 +45,7 @@ export const ConditionFields = withForm({
     }));
     const sourceOptions = [
       { value: null, label: t('rules.editor.defaultSource', { name: sourceDevices[0]?.name }) },
-      ...sourceDevices.map(({ id, name }) => ({ value: id, label: name })),
+      ...buildNameOptions(sourceDevices),
     ];
 
     function resetCondition(newMetric: MetricKey): void {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
-import { FieldCard } from '@/features/equipment/FieldCard';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { EquipmentSelectField } from './EquipmentSelectField';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatusLine } from '@/components/StatusLine';
 import { getScheduleStatus } from '@/domain/control/ruleStatus';
 import { ISO_WEEKDAYS } from '@/domain/control/schedules';
 import type { ScheduleSettings } from '@/domain/control/types';
-import { StatusLine } from '@/features/equipment/StatusLine';
 import { useNow } from '@/hooks/useNow';
 
 import { RuleStatusLine } from '../RuleStatusLine';

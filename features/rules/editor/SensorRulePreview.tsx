@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatusLine } from '@/components/StatusLine';
 import { Text } from '@/components/Text';
 import { PREVIEW_RANGE_MS } from '@/domain/control/rulePreview';
-import { StatusLine } from '@/features/equipment/StatusLine';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { PeriodBar } from '../PeriodBar';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
+import { buildNameOptions } from '@/components/options';
 import { PickerDialog } from '@/components/PickerDialog';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -57,7 +58,7 @@ export function DrawerAccount({
       <PickerDialog
         visible={isPickerVisible}
         title={t('navigation.switchOrganisation')}
-        options={organisations.map(({ id, name }) => ({ value: id, label: name }))}
+        options={buildNameOptions(organisations)}
         selectedValues={[organisation.id]}
         onSelect={selectOrganisation}
         onDismiss={() => setIsPickerVisible(false)}

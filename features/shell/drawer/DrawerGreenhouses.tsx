@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { getGreenhousePath } from '@/constants/paths';
 import type { ColorName } from '@/constants/theme';
 import { needsAttention, type GreenhouseStatus } from '@/domain/greenhouses/greenhouseStatus';
 import { getQueryData } from '@/hooks/queries/queryState';
@@ -95,10 +96,10 @@ export function DrawerGreenhouses({
           {greenhouses.map(({ id, name }) => (
             <GreenhouseRow
               key={id}
-              path={`/greenhouses/${id}`}
+              path={getGreenhousePath(id)}
               name={name}
               status={getDotStatus(statuses?.get(id))}
-              current={`${pathname}/`.startsWith(`/greenhouses/${id}/`)}
+              current={`${pathname}/`.startsWith(`${getGreenhousePath(id)}/`)}
               onNavigate={onNavigate}
             />
           ))}

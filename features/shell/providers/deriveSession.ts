@@ -1,3 +1,4 @@
+import { sortByCreationTime } from '@/domain/sortByCreationTime';
 import type { Membership, Organisation, User } from '@/domain/teams/types';
 import type { Account } from '@/firebase/backend';
 import { combineQueryStates, type QueryState } from '@/hooks/queries/queryState';
@@ -18,7 +19,7 @@ export function findActiveMembership(
   memberships: Membership[],
   preferredOrgId: string | null,
 ): Membership | null {
-  const [earliest] = [...memberships].sort((first, second) => first.createdAt - second.createdAt);
+  const [earliest] = sortByCreationTime(memberships);
   return memberships.find(({ orgId }) => orgId === preferredOrgId) ?? earliest ?? null;
 }
 

@@ -1,5 +1,5 @@
-import { usePushRegistration, type PushRegistration } from '@/hooks/usePushRegistration';
-import { useMemberSession } from '@/hooks/useSession';
+import { usePushRegistration, type PushRegistration } from './usePushRegistration';
+import { useMemberSession } from './useSession';
 
 interface PushPrompt extends Pick<PushRegistration, 'requestPermission'> {
   /** The user has notifications on, and the system prompt can still be shown. */

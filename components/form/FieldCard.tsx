@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from '../Card';
+import { Text } from '../Text';
 
 export function FieldCard({
   title,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { CallResult } from '@/hooks/useCallable';
+import type { CallResult } from './useCallable';
 
 interface OptimisticValue<Value> {
   value: Value;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/useFormatters';
 import { getTimezoneCity } from '@/i18n/timezoneNames';
+
+import { useFormatters } from './useFormatters';
 
 export function useTimezoneNote(timezone: string): string {
   const { t } = useTranslation();

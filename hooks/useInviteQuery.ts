@@ -3,10 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { CallableInput, CallableOutput } from '@/domain/callables';
 import { BackendError, getFailureReason } from '@/firebase/backendError';
-import { LOADING_STATE, type QueryState } from '@/hooks/queries/queryState';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useServices } from '@/hooks/useServices';
 import { subscribeToAppResume } from '@/platform/appResume';
+
+import { LOADING_STATE, type QueryState } from './queries/queryState';
+import { useIsOnline } from './useIsOnline';
+import { useServices } from './useServices';
 
 interface InviteQuery<Data> {
   state: QueryState<Data>;

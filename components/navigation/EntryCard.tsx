@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 
-interface FormCardProps {
+import { Card } from '../Card';
+import { Text } from '../Text';
+
+interface EntryCardProps {
   heading?: { title: string; message: string };
   children: ReactNode;
 }
 
-export function FormCard({ heading, children }: FormCardProps): ReactElement {
+export function EntryCard({ heading, children }: EntryCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       {heading && (

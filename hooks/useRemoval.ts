@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { CallableInput } from '@/domain/callables';
-import { useCallable } from '@/hooks/useCallable';
-import { useToast } from '@/hooks/useToast';
+
+import { useCallable } from './useCallable';
+import { useToast } from './useToast';
 
 interface RemovalOptions {
   /** Whether the listener still has the document. */
@@ -33,7 +34,7 @@ export function useRemoval<Name extends 'deleteGreenhouse' | 'removeDevice'>(
   if (isPending && !isListed && !isComplete) setIsComplete(true);
 
   const leaveScreen = useEffectEvent(() => {
-    showToast({ kind: 'success', message: successMessage });
+    showToast({ message: successMessage });
     router.dismissTo(returnPath);
   });
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { Account } from '@/firebase/backend';
-import { useUser } from '@/hooks/useSession';
+
+import { useUser } from './useSession';
 
 /** The User document has the current name, and the account only the one given at sign-up. */
 export function useAccountName(account: Account): string {

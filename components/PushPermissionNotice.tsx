@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/Notice';
+import { usePushPrompt } from '@/hooks/usePushPrompt';
 
-import { usePushPrompt } from './usePushPrompt';
+import { Notice } from './Notice';
 
 export function PushPermissionNotice(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/Button';
 import { SPACING } from '@/constants/theme';
+
+import { Button, type ButtonProps } from './Button';
 
 /** The first of `actions` is the main one. */
 export function ButtonStack({ actions }: { actions: ButtonProps[] }): ReactElement {
