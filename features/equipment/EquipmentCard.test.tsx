@@ -48,13 +48,21 @@ describe('a manual switch', () => {
     expect(screen.getByText('On since 12:00 · by Test owner')).toBeVisible();
   });
 
-  it('reverts with the reason when the server refuses', async () => {
+  it('reverts when the server refuses', async () => {
     const app = await renderEquipment();
     app.backend.setCallFailure('switchEquipment', 'permissionDenied');
 
     await pressControl('switch', 'Exhaust fan');
 
     expect(getToggle()).not.toBeChecked();
+  });
+
+  it('shows the reason when the server refuses', async () => {
+    const app = await renderEquipment();
+    app.backend.setCallFailure('switchEquipment', 'permissionDenied');
+
+    await pressControl('switch', 'Exhaust fan');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/Your role does not allow this/);
   });
 

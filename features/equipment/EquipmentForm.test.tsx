@@ -158,12 +158,19 @@ describe('removing equipment', () => {
     expect(app.backend.listCallInputs('removeEquipment')).toEqual([]);
   });
 
-  it('keeps it and warns when "off" is not confirmed', async () => {
+  it('warns when "off" is not confirmed', async () => {
     const app = await confirmRemoval();
 
     await advanceTime(STOP_TIMEOUT_MS);
 
     expect(screen.getByText('Not confirmed off: Exhaust fan')).toBeVisible();
+  });
+
+  it('keeps it when "off" is not confirmed', async () => {
+    const app = await confirmRemoval();
+
+    await advanceTime(STOP_TIMEOUT_MS);
+
     expect(app.backend.listCallInputs('removeEquipment')).toEqual([]);
   });
 

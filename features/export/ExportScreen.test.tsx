@@ -129,19 +129,30 @@ describe('a complete export', () => {
     expect(listFileNames()).toEqual(['Melon-House_2027-01-10_2027-01-11.csv']);
   });
 
-  it('repeats the same request for a failed page and writes that page once', async () => {
-    const getLastPage = jest
-      .fn()
-      .mockRejectedValueOnce(new BackendError('serverUnavailable'))
-      .mockResolvedValue(LAST_PAGE);
-    const app = await renderExport(getLastPage);
+  describe('with one failed page', () => {
+    async function exportWithRetry() {
+      const getLastPage = jest
+        .fn()
+        .mockRejectedValueOnce(new BackendError('serverUnavailable'))
+        .mockResolvedValue(LAST_PAGE);
+      const app = await renderExport(getLastPage);
+      await pressButton('Export CSV');
+      await advanceTime(SECOND_MS);
+      return app;
+    }
 
-    await pressButton('Export CSV');
-    await advanceTime(SECOND_MS);
+    it('repeats the same request', async () => {
+      const app = await exportWithRetry();
 
-    const [, failedInput, repeatedInput] = app.backend.listCallInputs('exportReadings');
-    expect(repeatedInput).toEqual(failedInput);
-    expect(readSharedFile()).toBe('\uFEFFgreenhouse\r\nเมลอน\r\nMelon\r\n');
+      const [, failedInput, repeatedInput] = app.backend.listCallInputs('exportReadings');
+      expect(repeatedInput).toEqual(failedInput);
+    });
+
+    it('writes that page once', async () => {
+      await exportWithRetry();
+
+      expect(readSharedFile()).toBe('\uFEFFgreenhouse\r\nเมลอน\r\nMelon\r\n');
+    });
   });
 
   it('can be shared again without a second export after the share sheet fails', async () => {
@@ -212,7 +223,7 @@ describe('an incomplete export', () => {
     expect(listFileNames()).toEqual([]);
   });
 
-  it('reports a full disk and leaves no file', async () => {
+  it('reports a full disk', async () => {
     await renderExport();
     jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
       throw new Error('ENOSPC');
@@ -221,16 +232,34 @@ describe('an incomplete export', () => {
     await pressButton('Export CSV');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Free some space/);
+  });
+
+  it('leaves no file on a full disk', async () => {
+    await renderExport();
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await pressButton('Export CSV');
+
     expect(listFileNames()).toEqual([]);
   });
 
-  it('reports an empty range and leaves no file', async () => {
+  it('reports an empty range', async () => {
     const app = await renderExport();
     app.backend.setCallResult('exportReadings', { ...LAST_PAGE, rowCount: 0 });
 
     await pressButton('Export CSV');
 
     expect(screen.getByText('No readings in this period')).toBeVisible();
+  });
+
+  it('leaves no file for an empty range', async () => {
+    const app = await renderExport();
+    app.backend.setCallResult('exportReadings', { ...LAST_PAGE, rowCount: 0 });
+
+    await pressButton('Export CSV');
+
     expect(listFileNames()).toEqual([]);
   });
 });

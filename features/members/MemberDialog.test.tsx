@@ -43,12 +43,19 @@ it('refuses to save with every greenhouse unticked', async () => {
   expect(app.backend.listCallInputs('updateMember')).toEqual([]);
 });
 
-it('keeps the edit and shows the reason when the save fails', async () => {
+it('shows the reason when the save fails', async () => {
   const app = await openStudent();
   app.backend.setCallFailure('updateMember', 'serverUnavailable');
   await pressControl('radio', /Manager/);
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/server is not answering/);
+});
+
+it('keeps the edit when the save fails', async () => {
+  const app = await openStudent();
+  app.backend.setCallFailure('updateMember', 'serverUnavailable');
+  await pressControl('radio', /Manager/);
+  await pressButton('Save');
   expect(screen.getByRole('radio', { name: /Manager/ })).toBeChecked();
 });
 

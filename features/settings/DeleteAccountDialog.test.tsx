@@ -78,13 +78,21 @@ describe('DeleteAccountDialog', () => {
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
   });
 
-  it('stays signed in and shows the reason when the server refuses', async () => {
+  it('shows the reason when the server refuses', async () => {
     const app = await openDialog();
     app.backend.setCallFailure('deleteAccount', 'lastOwner');
 
     await submitPassword('correct password');
 
     expect(screen.getByText(/An organisation needs an Owner/)).toBeOnTheScreen();
+  });
+
+  it('stays signed in when the server refuses', async () => {
+    const app = await openDialog();
+    app.backend.setCallFailure('deleteAccount', 'lastOwner');
+
+    await submitPassword('correct password');
+
     expect(app.backend.auth.signOut).not.toHaveBeenCalled();
   });
 

@@ -20,13 +20,21 @@ describe('NotificationSection', () => {
     ]);
   });
 
-  it('reports a refused change and stays on', async () => {
+  it('reports a refused change', async () => {
     const app = await renderApp('/settings');
     app.backend.updateUserPreferences.mockRejectedValue(new BackendError('serverUnavailable'));
 
     await pressControl('switch', 'Alert notifications');
 
     expect(screen.getByText(/The server is not answering/)).toBeOnTheScreen();
+  });
+
+  it('stays on after a refused change', async () => {
+    const app = await renderApp('/settings');
+    app.backend.updateUserPreferences.mockRejectedValue(new BackendError('serverUnavailable'));
+
+    await pressControl('switch', 'Alert notifications');
+
     expect(screen.getByRole('switch', { name: 'Alert notifications' })).toBeChecked();
   });
 

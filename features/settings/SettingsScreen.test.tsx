@@ -27,13 +27,21 @@ describe('SettingsScreen', () => {
     expect(app.backend.listCallInputs('updateDisplayName')).toEqual([]);
   });
 
-  it('keeps the typed name when the save fails', async () => {
+  it('shows the reason when the save fails', async () => {
     const app = await renderApp('/settings');
     app.backend.setCallFailure('updateDisplayName', 'serverUnavailable');
 
     await changeName('New name');
 
     expect(screen.getByText(/The server is not answering/)).toBeOnTheScreen();
+  });
+
+  it('keeps the typed name when the save fails', async () => {
+    const app = await renderApp('/settings');
+    app.backend.setCallFailure('updateDisplayName', 'serverUnavailable');
+
+    await changeName('New name');
+
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('New name');
   });
 

@@ -57,7 +57,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('keeps the typed values when the server refuses', async () => {
+  it('shows the reason when the server refuses', async () => {
     const app = await renderEditor();
     app.backend.setCallFailure('saveRule', 'ruleLimitReached');
     fillFields({ Value: '35' });
@@ -65,6 +65,15 @@ describe('saving', () => {
     await pressButton('Save rule');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/No more rules can be added/);
+  });
+
+  it('keeps the typed values when the server refuses', async () => {
+    const app = await renderEditor();
+    app.backend.setCallFailure('saveRule', 'ruleLimitReached');
+    fillFields({ Value: '35' });
+
+    await pressButton('Save rule');
+
     expect(screen.getByLabelText('Value')).toHaveDisplayValue('35');
   });
 
