@@ -15,7 +15,7 @@ export interface DailyHours {
   activeTo: TimeOfDay;
 }
 
-export interface DailyWindow extends TimeRange {
+interface DailyWindow extends TimeRange {
   /** The ISO weekday on which the window starts. */
   weekday: number;
 }

@@ -25,7 +25,7 @@ export type SensorMetricKey = (typeof SENSOR_METRIC_KEYS)[number];
 export type MetricKey = (typeof METRIC_KEYS)[number];
 export type SensorValues = Record<SensorMetricKey, number | null>;
 
-export interface MetricDefinition {
+interface MetricDefinition {
   unit: string;
   /** The valid range, both ends included. */
   min: number;

@@ -13,11 +13,11 @@ export interface NumberInputRules {
 
 type SyntaxErrorCode = 'numberInvalid' | 'numberAmbiguous';
 
-export type NumberInputError =
+type NumberInputError =
   | { code: SyntaxErrorCode | 'numberRequired' | 'numberNotInteger' }
   | { code: 'numberOutOfRange'; min: number; max: number };
 
-export type NumberInputResult =
+type NumberInputResult =
   { isValid: true; value: number | null } | { isValid: false; error: NumberInputError };
 
 const THAI_DIGITS = '๐๑๒๓๔๕๖๗๘๙';

@@ -10,7 +10,7 @@ import type { DocumentQuery } from './documentQuery';
 type DayQuery = DocumentQuery<'readings'>;
 
 /** A query is null when the plan does not need it. */
-export interface HistoryQueries {
+interface HistoryQueries {
   days: DayQuery;
   markedDays: DayQuery | null;
   months: DocumentQuery<'hourlyReadings'> | null;

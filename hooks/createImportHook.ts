@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { logError } from '@/platform/logError';
 
-export type ImportState<Module> =
+type ImportState<Module> =
   | { status: 'loading' }
   | { status: 'error'; retry: () => void }
   | { status: 'ready'; module: Module };

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { BREAKPOINTS } from '@/constants/theme';
 
-export type Breakpoint = 'phone' | 'tablet' | 'desktop';
+type Breakpoint = 'phone' | 'tablet' | 'desktop';
 
 export function useBreakpoint(): Breakpoint {
   const { width } = useWindowDimensions();

@@ -25,7 +25,7 @@ interface CallableOptions {
   showsErrorToast?: boolean;
 }
 
-export interface CallableAction<Name extends CallableName> {
+interface CallableAction<Name extends CallableName> {
   /** Never rejects. While offline it fails at once, and nothing is sent or queued. */
   call: (input: CallableInput<Name>) => Promise<CallResult<CallableOutput<Name>>>;
   isPending: boolean;

@@ -8,7 +8,7 @@ export interface ToastOptions {
   kind?: 'success' | 'error' | 'info';
 }
 
-export type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { createLinearScale } from './linearScale';
 import { useLayoutWidth } from './useLayoutWidth';
 
-export const SPARKLINE_HEIGHT = 28;
+const SPARKLINE_HEIGHT = 28;
 
 const MAX_POINT_COUNT = 48;
 const STROKE_WIDTH = 1.75;

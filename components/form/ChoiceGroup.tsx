@@ -8,7 +8,7 @@ import type { FieldProps } from './FieldFrame';
 import { FieldMessage } from './FieldMessage';
 
 /** `label` names the group for screen readers and is not displayed. */
-export interface ChoiceGroupProps<Value extends OptionValue> extends FieldProps {
+interface ChoiceGroupProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
 }
 

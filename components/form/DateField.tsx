@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DateTimeInput } from './DateTimeInput';
 import type { DateTimeInputProps } from './dateTimeInputModes';
 
-export type DateFieldProps = Omit<DateTimeInputProps, 'mode'>;
+type DateFieldProps = Omit<DateTimeInputProps, 'mode'>;
 
 /** `value` is `yyyy-MM-dd`. */
 export function DateField(props: DateFieldProps): ReactElement {

@@ -2,7 +2,7 @@ import type { Role } from '@/domain/permissions';
 
 export const DEMO_PASSWORD = 'tonkla-demo';
 
-export interface DemoLogin {
+interface DemoLogin {
   userId: string;
   email: string;
   displayName: string;

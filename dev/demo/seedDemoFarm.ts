@@ -17,7 +17,7 @@ import { simulateHistory } from './simulateHistory';
 import { storeSimulatedHistory } from './storeSimulatedHistory';
 import type { GreenhouseScenario } from './types';
 
-export interface DemoGreenhouse {
+interface DemoGreenhouse {
   greenhouseId: string;
   isOnline: boolean;
   controllers: DemoControllers;

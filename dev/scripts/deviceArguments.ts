@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/time';
 
 import { DEV_ENVIRONMENT, getFunctionUrl } from '../emulators/environments';
 
-export interface DeviceArguments {
+interface DeviceArguments {
   deviceId: string;
   pairingCode: string | undefined;
   serverUrl: string;

@@ -11,7 +11,7 @@ export interface Command {
   variables?: Record<string, string>;
 }
 
-export type CommandOutcome = 'succeeded' | 'failed' | 'interrupted';
+type CommandOutcome = 'succeeded' | 'failed' | 'interrupted';
 
 const KILL_TIMEOUT_MS = 15_000;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;

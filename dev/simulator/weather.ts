@@ -2,7 +2,7 @@ import { createNoise2D } from 'simplex-noise';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs } from '@/domain/time';
 
-export interface Weather {
+interface Weather {
   airTempC: number;
   dewPointC: number;
   sunlightLux: number;

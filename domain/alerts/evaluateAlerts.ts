@@ -15,7 +15,7 @@ import type {
   ThresholdSettings,
 } from './types';
 
-export interface AlertInput {
+interface AlertInput {
   greenhouse: GreenhouseClock;
   thresholds: ThresholdSettings[];
   device: Device;

@@ -19,7 +19,7 @@ export interface PushRateLimit {
 
 export const INITIAL_PUSH_RATE_LIMIT: PushRateLimit = { lastPush: null, leaseExpiresAt: null };
 
-export type PushLeaseResult =
+type PushLeaseResult =
   | { status: 'acquired'; rateLimit: PushRateLimit }
   | { status: 'locked' }
   | { status: 'suppressed'; allowedAt: EpochMs };

@@ -8,9 +8,9 @@ import type { Limits, ThresholdSettings } from './types';
 export const MAX_DELAY_MIN = 720;
 
 export type ThresholdField = 'min' | 'max' | 'nightMin' | 'nightMax' | 'delayMin';
-export type ThresholdError = 'outOfRange' | 'minNotBelowMax' | 'delayInvalid';
-export type ThresholdErrors = Partial<Record<ThresholdField, ThresholdError>>;
-export type DayHoursError = 'timeInvalid' | 'timesEqual';
+type ThresholdError = 'outOfRange' | 'minNotBelowMax' | 'delayInvalid';
+type ThresholdErrors = Partial<Record<ThresholdField, ThresholdError>>;
+type DayHoursError = 'timeInvalid' | 'timesEqual';
 
 export function roundLimits({ min, max }: Limits): Limits {
   return {

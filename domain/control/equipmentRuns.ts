@@ -12,7 +12,7 @@ type RunRow = [offsetSeconds: number, durationSeconds: number];
 
 type RunOwner = Pick<Equipment, 'id' | 'orgId' | 'greenhouseId'>;
 
-export interface RunSummary {
+interface RunSummary {
   periods: TimeRange[];
   totalHours: number;
 }

@@ -20,7 +20,7 @@ export const PREVIEW_RANGE_MS = 7 * DAY_MS;
 /** This many starts within one hour wear a motor or relay. */
 const RAPID_CYCLING_START_COUNT = 4;
 
-export interface RulePreviewInput {
+interface RulePreviewInput {
   settings: SensorRuleSettings;
   equipment: Equipment;
   /** The source device's readings, in time order. */

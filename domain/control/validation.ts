@@ -15,7 +15,7 @@ export const MAX_DURATION_MIN = 1440;
 export type DurationError = 'durationOutOfRange';
 type TimeError = 'timeRequired';
 
-export interface EquipmentErrors {
+interface EquipmentErrors {
   name?: NameError;
   deviceId?: 'deviceRequired';
   channel?: 'channelOutOfRange' | 'channelInUse';

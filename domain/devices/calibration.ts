@@ -27,7 +27,7 @@ export function needsMicrosiemensConversion({ metricFaults, calibrations }: Devi
   );
 }
 
-export interface CalibrationErrors {
+interface CalibrationErrors {
   scale?: 'scaleIsZero' | 'scaleOutOfRange';
   offset?: 'offsetOutOfRange';
 }

@@ -13,7 +13,7 @@ interface TileSource {
 /** `metric` is the faulty input, which differs from the tile's metric when that is derived. */
 export type TileFault = Pick<MetricFault, 'reason' | 'receivedValue'> & { metric: SensorMetricKey };
 
-export type MetricTileState =
+type MetricTileState =
   | { kind: 'noSensor' }
   | ({ kind: 'value'; value: number } & TileSource)
   | ({ kind: 'fault'; fault: TileFault } & TileSource);

@@ -4,7 +4,7 @@ import type { Device, PairingCode } from './types';
 export const PAIRING_TIMEOUT_MS = 10 * MINUTE_MS;
 export const MAX_FAILED_PAIRING_ATTEMPTS = 10;
 
-export type PairingState =
+type PairingState =
   | { status: 'waitingForCode'; remainingMs: number }
   /** The code has expired, or wrong attempts have voided it. */
   | { status: 'timedOut' }

@@ -1,4 +1,4 @@
-export type SignalQuality = 'strong' | 'good' | 'fair' | 'weak';
+type SignalQuality = 'strong' | 'good' | 'fair' | 'weak';
 
 /** WiFi is reliable down to about -67 dBm, and drops connections below about -80 dBm. */
 export function getSignalQuality(rssiDbm: number): SignalQuality {

@@ -12,7 +12,7 @@ export function getSetupStatus(devices: readonly Device[]): SetupStatus | null {
   return activeDevices.every((device) => device.latestReading === null) ? 'noReadings' : null;
 }
 
-export type GreenhouseFreshness =
+type GreenhouseFreshness =
   | { status: SetupStatus }
   /** `stale` is the grey "No data" card. `ageMs` is the age of the newest reading. */
   | { status: 'fresh' | 'stale'; ageMs: number };

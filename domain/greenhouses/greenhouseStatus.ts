@@ -17,7 +17,7 @@ export type GreenhouseStatus =
 
 const NORMAL_STATUSES: GreenhouseStatus[] = ['nearLimit', 'inRange', 'noLimits'];
 
-export interface GreenhouseStatusInput extends MetricConditionInput {
+interface GreenhouseStatusInput extends MetricConditionInput {
   unresolvedAlerts: readonly Alert[];
 }
 

@@ -25,8 +25,8 @@ export interface DateRange {
 
 export type RangeSelection = { kind: RangePreset } | ({ kind: 'custom' } & DateRange);
 
-export type TimeRangeError = 'endBeforeStart' | 'rangeTooLong';
-export type DateRangeError = TimeRangeError | 'dateInvalid' | 'startInFuture';
+type TimeRangeError = 'endBeforeStart' | 'rangeTooLong';
+type DateRangeError = TimeRangeError | 'dateInvalid' | 'startInFuture';
 
 export interface LocalDay extends TimeRange {
   date: LocalDate;

@@ -1,6 +1,6 @@
 import type { TimeRange } from '../time';
 
-export interface RunBar extends TimeRange {
+interface RunBar extends TimeRange {
   /** The part of the bar during which the equipment ran. It is 1 for a single run. */
   runFraction: number;
 }

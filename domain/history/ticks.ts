@@ -19,7 +19,7 @@ export interface ValueAxis {
   decimalCount: number;
 }
 
-export interface TimeTicks {
+interface TimeTicks {
   /** `hour` ticks are labelled with a time, and `day` ticks, which are midnights, with a date. */
   unit: 'hour' | 'day';
   times: EpochMs[];

@@ -25,9 +25,9 @@ type DayRow = [
   lightLux: StoredValue,
 ];
 
-export type MergeOutcome = 'inserted' | 'replaced' | 'unchanged' | 'overDailyLimit';
+type MergeOutcome = 'inserted' | 'replaced' | 'unchanged' | 'overDailyLimit';
 
-export interface MergeResult {
+interface MergeResult {
   /** The document to write, or null when no row changed. */
   changedDocument: DayDocument | null;
   /** The outcome of each reading, at the reading's index. */

@@ -8,7 +8,7 @@ export interface EmailList {
   invalidEntries: string[];
 }
 
-export type EmailListError = 'emailRequired' | 'emailInvalid' | 'tooManyEmails';
+type EmailListError = 'emailRequired' | 'emailInvalid' | 'tooManyEmails';
 
 /** Such as the zero-width spaces that mark word boundaries in Thai text. */
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;

@@ -1,7 +1,7 @@
 /** The longest address that SMTP can deliver to. */
 const MAX_EMAIL_LENGTH = 254;
 
-export type EmailError = 'emailRequired' | 'emailInvalid';
+type EmailError = 'emailRequired' | 'emailInvalid';
 
 const LOCAL_PART_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
 const DOMAIN_PATTERN = /^([a-z\d]+(-+[a-z\d]+)*\.)+[a-z][a-z\d-]*[a-z\d]$/;

@@ -4,7 +4,7 @@ import { groupBy } from '../groupBy';
 import type { EpochMs } from '../time';
 import type { LogEntry } from './types';
 
-export interface LogDay {
+interface LogDay {
   /** Midnight in the reader's time zone. */
   dayStart: EpochMs;
   entries: LogEntry[];

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/domain/time';
 import { getFailureReason, type FailureReason } from '@/firebase/backendError';
 
 /** The SDK's own timeout is 30 s or more, and its requests cannot be cancelled. */
-export const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
+const AUTH_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type AttemptState =
   | { status: 'idle' | 'pending' | 'timedOut' | 'succeeded' }

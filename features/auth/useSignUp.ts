@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { useAuthAttempt, type AttemptState } from './useAuthAttempt';
 
-export interface SignUpValues {
+interface SignUpValues {
   displayName: string;
   organisationName: string;
   email: string;

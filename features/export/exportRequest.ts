@@ -7,7 +7,7 @@ import type { EpochMs } from '@/domain/time';
 /** At up to 4 bytes a character, this leaves room for the dates in a 255-byte file name. */
 const MAX_FILE_STEM_LENGTH = 55;
 
-export interface ExportSettings {
+interface ExportSettings {
   greenhouse: Greenhouse;
   selection: RangeSelection;
   metrics: MetricKey[];

@@ -10,7 +10,7 @@ import { buildRuleSentence, type Sentence } from './text/ruleSentence';
 import { describeCondition, summariseRule, type RuleSummary } from './text/ruleSummary';
 import { describeCause } from './text/switchCause';
 
-export interface RuleText {
+interface RuleText {
   buildSentence: (settings: RuleSettings, equipmentName: string) => Sentence;
   /** The whole sentence as plain text. */
   describeRule: (settings: RuleSettings, equipmentName: string) => string;

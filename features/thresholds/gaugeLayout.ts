@@ -7,7 +7,7 @@ const MAX_POSITION = 0.8;
 const CENTRE_POSITION = 0.5;
 
 /** Positions are fractions of the track's width. */
-export interface GaugeLayout {
+interface GaugeLayout {
   band: { start: number; end: number } | null;
   valuePosition: number;
 }

@@ -11,7 +11,7 @@ import { authPersistence } from './authPersistence';
 import { createDatabaseClient } from './databaseClient';
 import { createFunctionsClient } from './functionsClient';
 
-export interface FirebaseServices {
+interface FirebaseServices {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;

@@ -22,7 +22,7 @@ import { FakeBackend, type DocumentsByCollection } from './FakeBackend';
 import { listRouteModules, type RouteOverrides } from './listRouteModules';
 import { advanceTime, configurePhone, emitNetworkChange, type PhoneOptions } from './phone';
 
-export const TEST_SETTINGS = {
+const TEST_SETTINGS = {
   deviceApiUrl: 'https://api.example.com/handleDeviceRequest',
   websiteUrl: 'https://app.example.com',
 };

@@ -21,7 +21,7 @@ import {
   type CallerName,
 } from './callers';
 
-export interface CallableRow<Name extends CallableName> {
+interface CallableRow<Name extends CallableName> {
   allowedCallers: readonly CallerName[];
   /** Valid for the data of `createSecurityContext`, so that only the caller decides the outcome. */
   input: CallableInput<Name>;

@@ -32,7 +32,7 @@ const MEMBERSHIP_ROWS: [userId: string, orgId: string, role: Role, greenhouseIds
   ['secondOwner', OTHER_ORG_ID, 'owner', []],
 ];
 
-export class SecurityContext extends TestContext {
+class SecurityContext extends TestContext {
   callAs<Name extends CallableName>(
     callerName: CallerName,
     callableName: Name,

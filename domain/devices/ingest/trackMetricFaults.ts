@@ -7,7 +7,7 @@ export interface StartedFault extends ValueFault {
   metric: SensorMetricKey;
 }
 
-export interface MetricFaultUpdate extends Pick<Device, 'reportedMetrics' | 'metricFaults'> {
+interface MetricFaultUpdate extends Pick<Device, 'reportedMetrics' | 'metricFaults'> {
   /** The faults that get a log entry: at most one per metric. */
   startedFaults: StartedFault[];
 }

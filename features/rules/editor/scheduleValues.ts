@@ -6,7 +6,7 @@ import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 
 import { getFieldError, parseDraftNumber, type FormErrors } from './formValues';
 
-export interface ScheduleValues extends Pick<
+interface ScheduleValues extends Pick<
   ScheduleSettings,
   'equipmentId' | 'activeFrom' | 'activeTo' | 'weekdays'
 > {

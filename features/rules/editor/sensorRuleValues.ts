@@ -14,7 +14,7 @@ import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 import { getFieldError, parseDraftNumber, type FormErrors } from './formValues';
 
 /** The fields of a closed option keep their text, so that reopening it loses nothing. */
-export interface SensorRuleValues extends Pick<
+interface SensorRuleValues extends Pick<
   SensorRuleSettings,
   'metric' | 'operator' | 'sourceDeviceId' | 'equipmentId' | 'action'
 > {

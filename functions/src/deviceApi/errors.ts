@@ -9,7 +9,7 @@ const HTTP_STATUSES = {
   serverUnavailable: 503,
 };
 
-export type DeviceApiErrorCode = keyof typeof HTTP_STATUSES;
+type DeviceApiErrorCode = keyof typeof HTTP_STATUSES;
 
 /** Refuses a device's request. `message` names the field and the value. */
 export class DeviceApiError extends Error {

@@ -12,7 +12,7 @@ import { handleReadings } from './handleReadings';
 import { getBearerToken } from './requestParsing';
 import type { DeviceRequest, DeviceResponse } from './types';
 
-export const MAX_BODY_BYTES = 256 * 1024;
+const MAX_BODY_BYTES = 256 * 1024;
 
 /** Returns the body of the 200 reply, or throws DeviceApiError. */
 type RouteHandler = (request: DeviceRequest, context: RequestContext) => Promise<object>;

@@ -7,7 +7,7 @@ import { CallableError } from '../core/errors';
 import type { LogTarget } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
 
-export interface DeviceAccess extends GreenhouseAccess {
+interface DeviceAccess extends GreenhouseAccess {
   device: Device;
 }
 

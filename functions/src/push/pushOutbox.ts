@@ -21,7 +21,7 @@ import type { Transaction } from '../core/transaction';
 import type { PushResult } from './pushSender';
 import { getTokensWithStatus } from './sendLocalisedPush';
 
-export interface PushAttempt {
+interface PushAttempt {
   pendingPush: PendingPush;
   alert: Alert;
   greenhouse: Greenhouse;

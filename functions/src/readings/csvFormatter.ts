@@ -12,7 +12,7 @@ const LINE_END = '\r\n';
 /** The longest timestamp and value of every metric, with their commas and the line end. */
 const MAX_VALUE_CELLS_BYTES = 90;
 
-export interface CsvFormatter {
+interface CsvFormatter {
   /** The byte order mark and the column names. */
   header: string;
   maxRowBytes: number;

@@ -16,7 +16,7 @@ export interface ExportRow {
   valueCells: string;
 }
 
-export interface ExportPage {
+interface ExportPage {
   /** In time order, and by device ID within one `ts`. */
   rows: ExportRow[];
   /** The page holds every reading before this time, and the next page starts at it. */
