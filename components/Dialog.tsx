@@ -63,10 +63,14 @@ function DialogCard({
   const { height, fontScale } = useWindowDimensions();
   const isPinned = !scrollable || height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
 
+  // On the web the title takes the initial focus, which would otherwise put a date or time field
+  // into the browser's own format. A list leaves the focus to its search field.
   const heading = (
-    <Text role="heading" aria-level={2} variant="title" style={styles.section}>
-      {title}
-    </Text>
+    <View tabIndex={scrollable ? -1 : undefined} style={[styles.section, styles.heading]}>
+      <Text role="heading" aria-level={2} variant="title">
+        {title}
+      </Text>
+    </View>
   );
   const footer = (
     <>
@@ -153,6 +157,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: DIALOG_PADDING,
   },
+  heading: { outlineStyle: 'solid', outlineWidth: 0 },
   section: { marginHorizontal: DIALOG_PADDING },
   content: { gap: SPACING.md, paddingHorizontal: DIALOG_PADDING, paddingVertical: SPACING.xs },
   actions: {

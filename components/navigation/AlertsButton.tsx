@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: 4, right: 2 },
+  // Centred on the bell's corner, so that "99+" does not cover the bell.
+  badge: { position: 'absolute', top: 2, right: 11, transform: [{ translateX: '50%' }] },
 });

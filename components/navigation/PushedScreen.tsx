@@ -27,6 +27,9 @@ function BackButton(): ReactElement {
   return <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={goBack} />;
 }
 
+/** Aligns a text button in `action` with the page margin, as an icon's own padding does. */
+export const TEXT_ACTION_STYLE = { paddingHorizontal: SPACING.sm };
+
 export function PushedScreen({
   title,
   subtitle,

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     // The title's line height already leaves space below it.
     marginBottom: -SPACING.xs,
   },
-  titles: { flexShrink: 1 },
+  titles: { flexGrow: 1, flexBasis: '55%' },
   title: { textTransform: 'uppercase' },
 });

@@ -26,6 +26,7 @@ export function UnavailableScreen({
       <ScreenScrollView width="form">
         <EmptyState
           {...content}
+          tone="neutral"
           action={{ label: t('navigation.goToDashboard'), onPress: () => router.dismissTo('/') }}
         />
       </ScreenScrollView>

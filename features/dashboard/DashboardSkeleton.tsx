@@ -6,21 +6,14 @@ import { CardGrid } from '@/components/CardGrid';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { SPACING } from '@/constants/theme';
-import { TILE_METRICS } from '@/domain/greenhouses/metricConditions';
+import { MetricGridSkeleton } from '@/features/greenhouses/MetricGrid';
 
 function CardSkeleton(): ReactElement {
   return (
     <Card padded={false}>
       <Skeleton height={78} radius={0} />
       <View style={styles.body}>
-        <CardGrid columnCount={3}>
-          {TILE_METRICS.map((metric) => (
-            <View key={metric} style={styles.cell}>
-              <Skeleton width="70%" height={10} />
-              <Skeleton width="50%" height={20} />
-            </View>
-          ))}
-        </CardGrid>
+        <MetricGridSkeleton />
       </View>
     </Card>
   );
@@ -39,6 +32,5 @@ export function DashboardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { padding: SPACING.lg },
-  cell: { gap: SPACING.sm },
+  body: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { useTheme } from '@/hooks/useTheme';
 
-import { DRAWING_HEIGHT, GreenhouseDrawing } from './GreenhouseDrawing';
+import { GreenhouseDrawing } from './GreenhouseDrawing';
 
 interface GreenhouseBannerProps {
   type: GreenhouseType;
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   subtitleRow: { flexDirection: 'row', gap: SPACING.sm },
   subtitle: { flexShrink: 1, minWidth: '45%', marginBottom: SPACING.md },
   // The drawing gets only the width that the subtitle leaves, so it is never behind text.
-  drawing: { flex: 1, height: DRAWING_HEIGHT, alignSelf: 'flex-end' },
+  drawing: { flex: 1, height: 36, alignSelf: 'flex-end' },
 });

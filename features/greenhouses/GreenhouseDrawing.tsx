@@ -4,7 +4,6 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { useTheme } from '@/hooks/useTheme';
 
-export const DRAWING_HEIGHT = 42;
 const HOUSE_OFFSETS = [1, 51, 101];
 
 /** Each house is 44 units wide and stands on the bottom edge. */
@@ -20,17 +19,12 @@ const HOUSE_PATHS: Record<GreenhouseType, Record<'frame' | 'plants', string>> = 
   },
 };
 
-/** A row of three houses. It scales down to its parent's width and is never cropped. */
+/** A row of three houses. It scales to fit its parent and is never cropped. */
 export function GreenhouseDrawing({ type }: { type: GreenhouseType }): ReactElement {
   const { colors } = useTheme();
   const { frame, plants } = HOUSE_PATHS[type];
   return (
-    <Svg
-      width="100%"
-      height={DRAWING_HEIGHT}
-      viewBox={`0 0 146 ${DRAWING_HEIGHT}`}
-      preserveAspectRatio="xMaxYMax meet"
-    >
+    <Svg width="100%" height="100%" viewBox="0 0 146 42" preserveAspectRatio="xMaxYMax meet">
       {HOUSE_OFFSETS.map((offset) => (
         <G
           key={offset}

@@ -3,7 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Quantity } from '@/components/Quantity';
+import { Skeleton } from '@/components/Skeleton';
 import { SPACING, TONES, type Tone } from '@/constants/theme';
+import { TILE_METRICS } from '@/domain/greenhouses/metricConditions';
 
 import { MetricLabel } from './MetricLabel';
 import type { MetricView } from './useMetricViews';
@@ -32,9 +34,23 @@ export function MetricGrid({ metricViews }: { metricViews: MetricView[] }): Reac
   );
 }
 
+export function MetricGridSkeleton(): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {TILE_METRICS.map((metric) => (
+        <View key={metric} style={[styles.cell, styles.skeletonCell]}>
+          <Skeleton width="60%" height={10} />
+          <Skeleton width="45%" height={20} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
   cell: { flexGrow: 1, flexBasis: '33%' },
+  skeletonCell: { minWidth: MIN_CELL_WIDTH, height: 48, justifyContent: 'space-around' },
   // The widest value, in lux, is in the last column, where it may extend into the card's padding.
   valueRow: {
     flexDirection: 'row',

@@ -28,7 +28,7 @@ export const devices: Translation<typeof english> = {
   pairing: {
     getCode: 'รับรหัสจับคู่',
     title: 'กรอกค่าเหล่านี้ในกล่องควบคุม',
-    message: 'เปิดหน้าตั้งค่าของกล่อง กรอกทั้งสามค่า แล้วบันทึก',
+    message: 'เปิดหน้าตั้งค่าของกล่อง กรอกแล้วบันทึก',
     deviceId: 'หมายเลขกล่อง',
     code: 'รหัสจับคู่',
     serverAddress: 'ที่อยู่เซิร์ฟเวอร์',
@@ -56,7 +56,7 @@ export const devices: Translation<typeof english> = {
   },
   secret: {
     action: 'เปลี่ยนรหัสลับ',
-    detail: 'เมื่อรหัสรั่วไหล หรือกล่องตั้งค่าด้วยไฟล์',
+    detail: 'เมื่อรหัสรั่วไหล หรือตั้งค่าด้วยไฟล์',
     confirmTitle: 'เปลี่ยนรหัสลับหรือไม่',
     confirmMessage: '{{name}} จะส่งค่าและสั่งอุปกรณ์ไม่ได้ จนกว่าจะใส่รหัสลับใหม่ในกล่อง',
     confirm: 'เปลี่ยน',

@@ -22,7 +22,7 @@ export const greenhouses: Translation<typeof english> = {
   },
   noDevices: {
     title: 'ยังไม่มีกล่องควบคุม',
-    ownerMessage: 'เชื่อมต่อกล่องควบคุมเพื่อเริ่มดูค่า',
+    ownerMessage: 'เชื่อมต่อกล่องควบคุมเพื่อดูค่า',
     memberMessage: 'ค่าจะแสดงเมื่อเจ้าของเชื่อมต่อกล่องควบคุมแล้ว',
   },
   noReadings: {

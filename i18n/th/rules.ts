@@ -31,7 +31,7 @@ export const rules: Translation<typeof english> = {
   deleteNamed: 'ลบ {{name}}',
   empty: {
     title: 'ยังไม่มีกฎ',
-    message: 'ให้ Tonkla เปิดพัดลมเมื่ออากาศร้อน หรือรดน้ำตรงเวลาทุกวัน',
+    message: 'ให้ Tonkla เปิดพัดลมเมื่ออากาศร้อน หรือรดน้ำตามเวลาที่ตั้งไว้ทุกวัน',
   },
   noEquipment: {
     title: 'เพิ่มอุปกรณ์ก่อน',
@@ -161,7 +161,7 @@ export const rules: Translation<typeof english> = {
     unavailable: 'โหลดค่าที่วัดใน 7 วันที่ผ่านมาไม่สำเร็จ',
     rangeStart: '7 วันก่อน',
     rangeEnd: 'ตอนนี้',
-    caveat: 'เป็นการประมาณ เพราะไม่อาจรู้ว่าอุปกรณ์จะทำให้ค่าที่วัดเปลี่ยนไปอย่างไร',
+    caveat: 'เป็นค่าประมาณ ยังไม่รวมผลของอุปกรณ์ต่อค่าที่วัด',
   },
   notes: {
     rapidCyclingTitle: 'อุปกรณ์จะเปิดปิดถี่มาก',
