@@ -159,7 +159,7 @@ describe('removing equipment', () => {
   });
 
   it('warns when "off" is not confirmed', async () => {
-    const app = await confirmRemoval();
+    await confirmRemoval();
 
     await advanceTime(STOP_TIMEOUT_MS);
 
