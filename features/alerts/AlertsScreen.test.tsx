@@ -108,7 +108,7 @@ describe.each([
   it('keeps those of one kind', async () => {
     await renderAlerts(alerts, queryString);
 
-    await pressButton('Kind: All kinds');
+    await pressButton('Type: All types');
     await pressControl('radio', 'Outside limits');
 
     expect(listTitles()).toEqual([HEAT_TITLE]);

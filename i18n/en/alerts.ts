@@ -4,8 +4,8 @@ export const alerts = {
     activeWithCount: 'Active {{count}}',
     resolved: 'Resolved',
     allGreenhouses: 'All greenhouses',
-    kind: 'Kind',
-    allKinds: 'All kinds',
+    kind: 'Type',
+    allKinds: 'All types',
     clear: 'Clear filters',
     showHidden: 'Show {{count}} hidden by filters',
   },
@@ -55,7 +55,7 @@ export const alerts = {
     },
     filtered: {
       title: 'No alerts match',
-      message: 'There may be others in another greenhouse, or of another kind.',
+      message: 'There may be others in another greenhouse, or of another type.',
     },
   },
   announcement: {

@@ -22,9 +22,9 @@ export const members = {
     role: 'Role',
     roleDescriptions: {
       owner: 'Everything, including users and devices',
-      manager: 'Switches, edits rules and thresholds, exports',
+      manager: 'Switches equipment, sets rules and limits, exports',
       operator: 'Switches equipment, acknowledges alerts',
-      viewer: 'Only sees readings, graphs and alerts',
+      viewer: 'Only sees readings, charts and alerts',
     },
     greenhouses: 'Greenhouses',
     scope: 'Greenhouse access',

@@ -35,7 +35,7 @@ export const thresholds = {
   },
   delay: {
     unit: 'min',
-    hint: 'How long the value must stay outside. Empty alerts at once.',
+    hint: 'How long the value must stay outside its limits. Leave it empty to be alerted at once.',
   },
   dayHours: {
     change: 'Change hours',
