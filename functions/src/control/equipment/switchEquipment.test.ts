@@ -24,6 +24,16 @@ describe('switchEquipment', () => {
     ]);
   });
 
+  it('accepts null for each optional field', async () => {
+    const fan = await createControlFixture();
+    const nullFields = { durationMin: null, requestId: null, supersededRequestIds: null };
+    const input = { equipmentId: fan.equipmentId, action: 'off', ...nullFields };
+
+    await fan.context.callFunction('switchEquipment', input as never);
+
+    expect(await fan.listSwitches()).toEqual(['off user']);
+  });
+
   it('issues one command when requestId is repeated', async () => {
     const fan = await createControlFixture();
     const input = { equipmentId: fan.equipmentId, action: 'on', requestId: 'request' } as const;

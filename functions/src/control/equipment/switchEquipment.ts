@@ -49,6 +49,7 @@ export const switchEquipment = defineCallable<'switchEquipment'>(
     supersededRequestIds: Joi.array()
       .items(requestIdSchema)
       .max(MAX_SUPERSEDED_REQUEST_COUNT)
+      .empty(null)
       .optional(),
   },
   ({ requestId, equipmentId, action, durationMin = null, supersededRequestIds = [] }, context) =>
