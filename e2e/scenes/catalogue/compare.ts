@@ -18,7 +18,7 @@ export const COMPARE_SCENES: Scene[] = [
     name: 'compare-loading',
     path: '/compare',
     pendingCollection: 'readings',
-    expectedText: 'compare.title',
+    expectedText: 'navigation.compare',
   },
   {
     name: 'compare-error',

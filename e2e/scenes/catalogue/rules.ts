@@ -58,13 +58,13 @@ export const RULE_SCENES: Scene[] = [
       pressControlContaining('switch', 'rules.editor.hasDuration'),
       pressControlContaining('switch', 'rules.editor.hasActiveHours'),
     ],
-    expectedText: 'rules.preview.rangeStart',
+    expectedText: 'rules.preview.runs_other',
     isAudited: true,
   },
   {
     name: 'rules-edit',
     path: '/greenhouses/[greenhouseId]/rules/[ruleId]',
-    expectedText: 'rules.preview.rangeStart',
+    expectedText: 'rules.preview.runs_other',
     isAudited: true,
   },
   {
@@ -72,7 +72,7 @@ export const RULE_SCENES: Scene[] = [
     path: '/greenhouses/[greenhouseId]/rules/[ruleId]',
     farm: 'extreme',
     steps: [pressControl('radio', 'rules.editor.actions.off')],
-    expectedText: 'rules.preview.rangeStart',
+    expectedText: 'rules.preview.runs_other',
   },
   {
     name: 'rules-edit-invalid',
