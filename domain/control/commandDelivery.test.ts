@@ -7,15 +7,15 @@ import { getPollIntervalSeconds, isCommandDeliverable } from './commandDelivery'
 
 describe('getPollIntervalSeconds', () => {
   it.each([
-    [1, null, 10],
-    [1, NOW + 1, 1],
-    [1, NOW, 10],
-    [0, null, 180],
-    [0, NOW + 1, 180],
+    [['fan'], null, 10],
+    [['fan'], NOW + 1, 1],
+    [['fan'], NOW, 10],
+    [[], null, 180],
+    [[], NOW + 1, 180],
   ])(
-    'with equipmentCount %i and fastPollingUntil %s is %i',
-    (equipmentCount, fastPollingUntil, expected) => {
-      expect(getPollIntervalSeconds({ equipmentCount, fastPollingUntil }, NOW)).toBe(expected);
+    'with equipmentIds %j and fastPollingUntil %s is %i',
+    (equipmentIds, fastPollingUntil, expected) => {
+      expect(getPollIntervalSeconds({ equipmentIds, fastPollingUntil }, NOW)).toBe(expected);
     },
   );
 });

@@ -13,7 +13,7 @@ export const FAST_POLLING_DURATION_MS = 2 * MINUTE_MS;
 const POLL_INTERVALS_SECONDS = { fast: 1, normal: 10, withoutEquipment: 180 };
 
 export function getPollIntervalSeconds(device: DeviceControlState, now: EpochMs): number {
-  if (device.equipmentCount === 0) return POLL_INTERVALS_SECONDS.withoutEquipment;
+  if (device.equipmentIds.length === 0) return POLL_INTERVALS_SECONDS.withoutEquipment;
   const isFast = device.fastPollingUntil !== null && now < device.fastPollingUntil;
   return isFast ? POLL_INTERVALS_SECONDS.fast : POLL_INTERVALS_SECONDS.normal;
 }

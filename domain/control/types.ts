@@ -194,12 +194,12 @@ export const INITIAL_EQUIPMENT_CONTROL_STATE: EquipmentControlState = {
 /** The fields of a Device document that equipment control maintains. */
 export interface DeviceControlState {
   fastPollingUntil: EpochMs | null;
-  equipmentCount: number;
+  equipmentIds: string[];
 }
 
 export const INITIAL_DEVICE_CONTROL_STATE: DeviceControlState = {
   fastPollingUntil: null,
-  equipmentCount: 0,
+  equipmentIds: [],
 };
 
 /** One equipment's finished on-periods of one UTC month, for the run bars under a chart. */

@@ -13,28 +13,24 @@ import { listEquipment, listRules, loadControlSnapshot } from './queries';
 import { detachSourceDevice } from './rules/detachSourceDevice';
 import { storeEquipmentUpdate } from './storeEquipmentUpdate';
 
-/** `equipmentList` holds the equipment on the device's relays, and that of the rules that it feeds. */
-async function loadRulesAndEquipment(
+/**
+ * The equipment on the device's relays, and the equipment of the rules that the device feeds. It is
+ * read by ID, because a query locks more than its results: in the emulator, the whole collection.
+ */
+async function listDependentEquipment(
   transaction: Transaction,
   device: Device,
-): Promise<{ rules: Rule[]; equipmentList: Equipment[] }> {
-  const [rules, ownEquipment] = await Promise.all([
-    listRules(transaction, 'greenhouseId', device.greenhouseId),
-    listEquipment(transaction, 'deviceId', device.id),
-  ]);
-  const otherEquipmentIds = rules
-    .filter(
-      (rule) => rule.enabled && getSourceDeviceId(updateDefaultSource(rule, device)) === device.id,
-    )
-    .map(({ equipmentId }) => equipmentId)
-    .filter((equipmentId) => !ownEquipment.some(({ id }) => id === equipmentId));
-  const otherEquipment = await Promise.all(
-    [...new Set(otherEquipmentIds)].map((id) => transaction.getDocument('equipment', id)),
+  rules: readonly Rule[],
+): Promise<Equipment[]> {
+  const ruleEquipmentIds = rules
+    .filter((rule) => rule.enabled && getSourceDeviceId(rule) === device.id)
+    .map(({ equipmentId }) => equipmentId);
+  const ids = [...new Set([...device.equipmentIds, ...ruleEquipmentIds])];
+  await transaction.prefetchDocuments({ equipment: ids });
+  const equipmentList = await Promise.all(
+    ids.map((id) => transaction.getDocument('equipment', id)),
   );
-  const equipmentList = [...ownEquipment, ...otherEquipment].filter(
-    (equipment) => equipment !== null,
-  );
-  return { rules, equipmentList };
+  return equipmentList.filter((equipment) => equipment !== null);
 }
 
 /** Reads no other Device document, so the ingests of one greenhouse do not contend. */
@@ -43,14 +39,14 @@ export async function applyReadingToControl(
   { greenhouse, previousDevice, device, reading, relayStates }: FreshReadingEvent,
 ): Promise<void> {
   const { now } = transaction.context;
-  const { rules: storedRules, equipmentList } = await loadRulesAndEquipment(transaction, device);
+  const storedRules = await listRules(transaction, 'greenhouseId', greenhouse.id);
   const rules = storedRules.map((rule) => updateDefaultSource(rule, device));
   for (const rule of rules) {
     if (!storedRules.includes(rule)) transaction.setDocument('rules', rule);
   }
 
   const snapshot = { rules, devices: [device], timezone: greenhouse.timezone, now };
-  for (const equipment of equipmentList) {
+  for (const equipment of await listDependentEquipment(transaction, device, rules)) {
     const relayState =
       equipment.deviceId === device.id ? relayStates?.[equipment.channel] : undefined;
     const update = evaluateEquipment({
@@ -68,7 +64,8 @@ export async function applyOfflineDeviceToControl(
   device: Device,
 ): Promise<void> {
   const { now } = transaction.context;
-  const { rules, equipmentList } = await loadRulesAndEquipment(transaction, device);
+  const rules = await listRules(transaction, 'greenhouseId', device.greenhouseId);
+  const equipmentList = await listDependentEquipment(transaction, device, rules);
   if (equipmentList.length === 0) return;
 
   const greenhouse = await requireDocument(transaction, 'greenhouses', device.greenhouseId);

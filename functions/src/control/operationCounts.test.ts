@@ -43,14 +43,17 @@ describe('the Firestore operations of control', () => {
         );
       }
       await fan.saveRule();
-      await (await addEquipment(context, fan.device, 'pump', 2)).saveRule(MOISTURE_LIMIT);
-      await (await addEquipment(context, fan.device, 'led', 3)).saveSchedule({ activeTo: '07:00' });
+      const pump = await addEquipment(context, fan.device, 'pump', 2);
+      await pump.saveRule(MOISTURE_LIMIT);
+      const lights = await addEquipment(context, fan.device, 'led', 3);
+      await lights.saveSchedule({ activeTo: '07:00' });
+      const equipmentIds = [fan, pump, lights].map(({ equipmentId }) => equipmentId);
       context.advanceTime(180_000);
       const reading = buildReading({ ts: context.now, airTempC });
       const event = {
         greenhouse: buildGreenhouse(),
         previousDevice: buildDevice(),
-        device: buildDevice({ latestReading: reading, equipmentCount: 3 }),
+        device: buildDevice({ latestReading: reading, equipmentIds }),
         reading,
         relayStates: { 1: 'off', 2: 'off', 3: 'off' },
       } as const;

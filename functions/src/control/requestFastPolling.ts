@@ -23,7 +23,7 @@ export async function startFastPolling(
   const outdatedDocuments = docs.filter((document) => {
     const device = document.data();
     const extensionMs = fastPollingUntil - (device.fastPollingUntil ?? 0);
-    return device.equipmentCount > 0 && extensionMs >= MIN_EXTENSION_MS;
+    return device.equipmentIds.length > 0 && extensionMs >= MIN_EXTENSION_MS;
   });
   await Promise.all(outdatedDocuments.map(({ ref }) => ref.update({ fastPollingUntil })));
 }

@@ -29,10 +29,13 @@ export class Transaction<Context extends RequestContext = RequestContext> {
   }
 
   /** Reads the documents in one round trip, so that `getDocument` needs none for them. */
-  async prefetchDocuments(ids: Partial<Record<ServerCollectionName, string>>): Promise<void> {
-    const references = Object.entries(ids).map(([collectionName, id]) =>
-      this.context.firestore.collection(collectionName).doc(id),
+  async prefetchDocuments(
+    idsByCollection: Partial<Record<ServerCollectionName, string | string[]>>,
+  ): Promise<void> {
+    const references = Object.entries(idsByCollection).flatMap(([collectionName, ids]) =>
+      [ids].flat().map((id) => this.context.firestore.collection(collectionName).doc(id)),
     );
+    if (references.length === 0) return;
     this.prefetchedSnapshots.push(...(await this.firestoreTransaction.getAll(...references)));
   }
 

@@ -59,7 +59,7 @@ export async function allocateChannel(
   assertNoFieldErrors(errors, getEquipmentSettings(equipment));
 
   transaction.updateDocument('devices', equipment.deviceId, {
-    equipmentCount: otherEquipment.length + 1,
+    equipmentIds: [...otherEquipment, equipment].map(({ id }) => id),
   });
   return reissuePendingStop(transaction, equipment);
 }
@@ -70,6 +70,6 @@ export async function releaseChannel(
 ): Promise<void> {
   const otherEquipment = await listOtherEquipment(transaction, equipment);
   transaction.updateDocument('devices', equipment.deviceId, {
-    equipmentCount: otherEquipment.length,
+    equipmentIds: otherEquipment.map(({ id }) => id),
   });
 }
