@@ -99,8 +99,8 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
       ],
       th: [
         'User แก้ไขกฎของ Fan',
-        'สลับกลับเมื่อ: อุณหภูมิ ต่ำกว่า 30 °C → อุณหภูมิ ต่ำกว่า 29 °C',
-        'จำกัดเวลา: ไม่ได้ตั้ง → 10 นาที',
+        'สั่งกลับเมื่อ: อุณหภูมิ ต่ำกว่า 30 °C → อุณหภูมิ ต่ำกว่า 29 °C',
+        'ระยะเวลา: ไม่ได้ตั้ง → 10 นาที',
       ],
     },
     {
@@ -110,7 +110,7 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
         'On for: not set → 15 min',
         'Off for: not set → 45 min',
       ],
-      th: ['User แก้ไขตารางเวลาของ Fan', 'เปิดครั้งละ: ไม่ได้ตั้ง → 15 นาที', 'พักครั้งละ: ไม่ได้ตั้ง → 45 นาที'],
+      th: ['User แก้ไขตารางเวลาของ Fan', 'เปิดนาน: ไม่ได้ตั้ง → 15 นาที', 'พักนาน: ไม่ได้ตั้ง → 45 นาที'],
     },
     {
       detail: { before: SCHEDULE, after: { ...SCHEDULE, enabled: false } },
