@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { GridCell } from '@/components/CardGrid';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
@@ -8,6 +9,7 @@ import { ScreenList } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { needsAttention } from '@/domain/greenhouses/greenhouseStatus';
+import { ScreenPreloader } from '@/features/shell/deferredScreens/ScreenPreloader';
 import { combineQueryStates, getQueryData, type QueryState } from '@/hooks/queries/queryState';
 import { useColumnCount } from '@/hooks/useColumnCount';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
@@ -78,6 +80,7 @@ export function DashboardScreen(): ReactElement {
         )}
         ListEmptyComponent={<EmptyListContent state={state} />}
       />
+      {Platform.OS === 'web' && state.status !== 'loading' && <ScreenPreloader />}
     </TopLevelScreen>
   );
 }

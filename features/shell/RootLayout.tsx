@@ -3,11 +3,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useTheme } from '@/hooks/useTheme';
 
+import { GestureRoot } from './GestureRoot';
 import { AppProviders } from './providers/AppProviders';
 import { useLocaleSync } from './useLocaleSync';
 
@@ -40,10 +40,10 @@ function RootNavigator(): ReactElement | null {
 
 export function RootLayout(): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <AppProviders>
         <RootNavigator />
       </AppProviders>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

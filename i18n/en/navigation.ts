@@ -16,6 +16,7 @@ export const navigation = {
   switchOrganisation: 'Switch organisation',
   membershipEnded: 'You are no longer a member of {{previous}}. Now showing {{current}}.',
   goToDashboard: 'Go to Dashboard',
+  downloadFailed: 'This screen did not download. Check the connection.',
   notificationChannel: 'Greenhouse alerts',
   greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data' },
   noAccess: {

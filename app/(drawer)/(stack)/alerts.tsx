@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/features/alerts/AlertsScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('AlertsScreen');

@@ -1,1 +1,3 @@
-export { CompareScreen as default } from '@/features/compare/CompareScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('CompareScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/export/ExportScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('ExportScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { UsageLogScreen as default } from '@/features/usageLog/UsageLogScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('UsageLogScreen');

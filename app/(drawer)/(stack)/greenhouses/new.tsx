@@ -1,1 +1,3 @@
-export { AddGreenhouseScreen as default } from '@/features/greenhouses/AddGreenhouseScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('AddGreenhouseScreen');

@@ -1,1 +1,3 @@
-export { UsersScreen as default } from '@/features/members/UsersScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('UsersScreen');

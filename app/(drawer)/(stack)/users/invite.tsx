@@ -1,1 +1,3 @@
-export { InvitePeopleScreen as default } from '@/features/members/invitePeople/InvitePeopleScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('InvitePeopleScreen');

@@ -1,1 +1,3 @@
-export { EditGreenhouseScreen as default } from '@/features/greenhouses/EditGreenhouseScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('EditGreenhouseScreen');

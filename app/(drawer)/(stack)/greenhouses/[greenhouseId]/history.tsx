@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/history/HistoryScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { GreenhouseScreen as default } from '@/features/greenhouses/GreenhouseScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('GreenhouseScreen');

@@ -1,1 +1,3 @@
-export { ThresholdsScreen as default } from '@/features/thresholds/ThresholdsScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('ThresholdsScreen');

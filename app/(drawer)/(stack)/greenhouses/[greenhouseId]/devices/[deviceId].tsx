@@ -1,1 +1,3 @@
-export { DeviceScreen as default } from '@/features/devices/DeviceScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('DeviceScreen');

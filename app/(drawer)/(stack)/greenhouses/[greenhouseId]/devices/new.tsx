@@ -1,1 +1,3 @@
-export { AddDeviceScreen as default } from '@/features/devices/AddDeviceScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('AddDeviceScreen');

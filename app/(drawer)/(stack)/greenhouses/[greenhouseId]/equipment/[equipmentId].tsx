@@ -1,1 +1,3 @@
-export { EditEquipmentScreen as default } from '@/features/equipment/EditEquipmentScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('EditEquipmentScreen');

@@ -1,1 +1,3 @@
-export { AddEquipmentScreen as default } from '@/features/equipment/AddEquipmentScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('AddEquipmentScreen');

@@ -1,1 +1,3 @@
-export { EditRuleScreen as default } from '@/features/rules/EditRuleScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('EditRuleScreen');

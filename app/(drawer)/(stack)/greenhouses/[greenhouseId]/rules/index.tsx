@@ -1,1 +1,3 @@
-export { RulesScreen as default } from '@/features/rules/RulesScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('RulesScreen');

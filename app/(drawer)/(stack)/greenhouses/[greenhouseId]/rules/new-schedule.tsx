@@ -1,1 +1,3 @@
-export { NewScheduleScreen as default } from '@/features/rules/NewScheduleScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('NewScheduleScreen');

@@ -1,1 +1,3 @@
-export { NewRuleScreen as default } from '@/features/rules/NewRuleScreen';
+import { createDeferredScreen } from '@/features/shell/deferredScreens/createDeferredScreen';
+
+export default createDeferredScreen('NewRuleScreen');

@@ -1,0 +1,3 @@
+import { createImportHook } from '@/hooks/createImportHook';
+
+export const useScreensModule = createImportHook(() => import('./screens'));
