@@ -69,7 +69,7 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
         'Tonkla turned off Fan',
         'Reason: its rule was removed · Rule: On when air temp is above 32 °C',
       ],
-      th: ['ระบบปิด Fan', 'สาเหตุ: กฎถูกนำออก · กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
+      th: ['ระบบปิด Fan', 'สาเหตุ: กฎถูกลบ · กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
     },
     {
       detail: { action: 'off', cause: { kind: 'timerEnded' } },
