@@ -11,10 +11,10 @@ import type { Command, CommandPollReply } from '@/domain/control/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { runQueuedTransaction } from '../core/queuedTransaction';
 import type { Transaction } from '../core/transaction';
 import { authenticateDevice, createAuthenticationError } from '../deviceApi/authenticateDevice';
 import { deviceIdSchema, validateFields } from '../deviceApi/requestParsing';
-import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { buildPendingCommandsQuery } from './queries';
 import { loadCommand, storeCommand } from './commandDocuments';
@@ -43,7 +43,7 @@ async function storeFirstDelivery(
 async function deliverCommand(context: RequestContext, command: Command): Promise<Command | null> {
   if (!isCommandDeliverable(command, context.now)) return null;
   if (command.status === 'sent') return command;
-  const storedCommand = await runDeviceTransaction(context, command.deviceId, (transaction) =>
+  const storedCommand = await runQueuedTransaction(context, command.deviceId, (transaction) =>
     storeFirstDelivery(transaction, command),
   );
   return storedCommand?.status === 'sent' ? storedCommand : null;

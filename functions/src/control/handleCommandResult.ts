@@ -6,12 +6,12 @@ import type { Command, CommandResult } from '@/domain/control/types';
 import { resolveEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { runQueuedTransaction } from '../core/queuedTransaction';
 import { idSchema } from '../core/schemas';
 import type { Transaction } from '../core/transaction';
 import { authenticateDevice } from '../deviceApi/authenticateDevice';
 import { DeviceApiError } from '../deviceApi/errors';
 import { parseJsonBody } from '../deviceApi/requestParsing';
-import { runDeviceTransaction } from '../deviceApi/runDeviceTransaction';
 import type { DeviceRequest } from '../deviceApi/types';
 import { evaluateWithoutReading } from './evaluateWithoutReading';
 import { loadCommand, storeCommand } from './commandDocuments';
@@ -62,7 +62,7 @@ export async function handleCommandResult(
     throw new DeviceApiError('notFound', `commandId ${commandId} does not exist`);
 
   await authenticateDevice(request, context, command.deviceId);
-  await runDeviceTransaction(context, command.deviceId, (transaction) =>
+  await runQueuedTransaction(context, command.deviceId, (transaction) =>
     storeCommandResult(transaction, command, result),
   );
   return {};

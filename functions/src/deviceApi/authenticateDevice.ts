@@ -6,9 +6,9 @@ import type { DeviceCredential, PairingCode } from '@/domain/devices/types';
 
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { runQueuedTransaction } from '../core/queuedTransaction';
 import { DeviceApiError } from './errors';
 import { getBearerToken } from './requestParsing';
-import { runDeviceTransaction } from './runDeviceTransaction';
 import type { DeviceRequest } from './types';
 
 export type AuthenticatedDevice = { deviceId: string; greenhouseId: string } & (
@@ -40,7 +40,7 @@ async function verifySecret(
 
   const secretHash = await findMatchingHash(secret, credential.pendingSecretHashes);
   if (secretHash === null) return false;
-  return runDeviceTransaction(context, credential.id, async (transaction) => {
+  return runQueuedTransaction(context, credential.id, async (transaction) => {
     const current = await transaction.getDocument('deviceCredentials', credential.id);
     if (!current?.pendingSecretHashes.includes(secretHash))
       return current?.secretHash === secretHash;
@@ -65,7 +65,7 @@ async function verifyPairingCode(
   if (!isPairingCodeActive(storedCode, context.now)) return false;
 
   const isMatch = await compare(code, storedCode.hash);
-  return runDeviceTransaction(context, deviceId, async (transaction) => {
+  return runQueuedTransaction(context, deviceId, async (transaction) => {
     const credential = await transaction.getDocument('deviceCredentials', deviceId);
     if (credential?.pairingCode?.hash !== storedCode.hash) return false;
     if (!isPairingCodeActive(credential.pairingCode, context.now)) return false;

@@ -10,6 +10,7 @@ import {
 import { MAX_READINGS_PER_DAY } from '@/domain/readings/dayDocument';
 
 import type { RequestContext } from '../core/context';
+import { runQueuedTransaction } from '../core/queuedTransaction';
 import { authenticateDevice, type AuthenticatedDevice } from './authenticateDevice';
 import { DeviceApiError } from './errors';
 import {
@@ -19,7 +20,6 @@ import {
   type ReadingsBody,
 } from './ingestMessage';
 import { deviceIdSchema, parseJsonBody } from './requestParsing';
-import { runDeviceTransaction } from './runDeviceTransaction';
 import type { DeviceRequest } from './types';
 
 export interface ReadingsReply {
@@ -41,11 +41,11 @@ async function ingestAllRows(
   sender: AuthenticatedDevice,
   body: ReadingsBody,
 ): Promise<IngestResult> {
-  const total = await runDeviceTransaction(context, sender.deviceId, (transaction) =>
+  const total = await runQueuedTransaction(context, sender.deviceId, (transaction) =>
     ingestMessage(transaction, sender, body),
   );
   while (total.deferredRows.length > 0) {
-    const result = await runDeviceTransaction(context, sender.deviceId, (transaction) =>
+    const result = await runQueuedTransaction(context, sender.deviceId, (transaction) =>
       ingestDeferredRows(transaction, sender, total.deferredRows),
     );
     total.storedRows.push(...result.storedRows);

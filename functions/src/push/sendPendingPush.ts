@@ -1,7 +1,7 @@
 import type { GreenhouseDocument } from '@/domain/documents';
 
 import type { RequestContext } from '../core/context';
-import { runTransaction } from '../core/transaction';
+import { runQueuedTransaction } from '../core/queuedTransaction';
 import { formatPushText } from './formatPushText';
 import { finishPushAttempt, hashPushToken, startPushAttempt } from './pushOutbox';
 import { listRecipients } from './recipients';
@@ -12,7 +12,9 @@ export async function sendPendingPush(
   context: RequestContext,
   alertIdentity: GreenhouseDocument,
 ): Promise<void> {
-  const attempt = await runTransaction(context, (transaction) =>
+  // A greenhouse's devices cross a limit together, and their alerts share one rate limit document.
+  const queueKey = alertIdentity.greenhouseId;
+  const attempt = await runQueuedTransaction(context, queueKey, (transaction) =>
     startPushAttempt(transaction, alertIdentity),
   );
   if (attempt === null) return;
@@ -31,7 +33,7 @@ export async function sendPendingPush(
     { greenhouseId: greenhouse.id },
   );
 
-  await runTransaction(context, async (transaction) =>
+  await runQueuedTransaction(context, queueKey, async (transaction) =>
     finishPushAttempt(transaction, attempt, results),
   );
   await deleteUnregisteredTokens(context, results);

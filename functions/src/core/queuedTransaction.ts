@@ -1,38 +1,38 @@
-import type { RequestContext } from '../core/context';
-import { rejectOnAbort } from '../core/rejectOnAbort';
-import { runTransaction, type Transaction } from '../core/transaction';
+import type { RequestContext } from './context';
+import { rejectOnAbort } from './rejectOnAbort';
+import { runTransaction, type Transaction } from './transaction';
 
-/** Per device ID, resolves when the last queued transaction has committed or failed. */
+/** Per queue key, resolves when the last queued transaction has committed or failed. */
 const queueTails = new Map<string, Promise<void>>();
 
 /** Returns the function that releases the lock. A second call of it has no effect. */
-async function acquireDeviceLock(deviceId: string): Promise<() => void> {
-  const previousTail = queueTails.get(deviceId);
+async function acquireLock(queueKey: string): Promise<() => void> {
+  const previousTail = queueTails.get(queueKey);
   let resolveTail: () => void;
   const tail = new Promise<void>((resolve) => {
     resolveTail = resolve;
   });
-  queueTails.set(deviceId, tail);
+  queueTails.set(queueKey, tail);
   await previousTail;
   return () => {
-    if (queueTails.get(deviceId) === tail) queueTails.delete(deviceId);
+    if (queueTails.get(queueKey) === tail) queueTails.delete(queueKey);
     resolveTail();
   };
 }
 
 /**
- * Runs one device's transactions in this process one at a time. Firestore keeps concurrent ones
+ * Runs this process's transactions of one `queueKey` in turn. Firestore keeps concurrent ones
  * correct, but it aborts them and backs off, which takes longer than a controller's 5 s timeout.
  */
-export async function runDeviceTransaction<Result>(
+export async function runQueuedTransaction<Result>(
   context: RequestContext,
-  deviceId: string,
+  queueKey: string,
   handler: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const releaseLock = await acquireDeviceLock(deviceId);
+  const releaseLock = await acquireLock(queueKey);
   try {
     const result = runTransaction(context, (transaction) => {
-      // A slow push, which is sent after the commit, must not delay the device's next request.
+      // A slow push, which is sent after the commit, must not delay the next transaction.
       transaction.runAfterCommit(async () => releaseLock());
       return handler(transaction);
     });
