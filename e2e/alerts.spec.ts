@@ -5,6 +5,7 @@ import { buildAlert } from '@/test/builders/alerts';
 
 import { adminServices } from './support/adminServices';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { EXCLUSIVE_TAG } from './support/settings';
 import type { TestOrganisation } from './support/TestOrganisation';
 
@@ -53,7 +54,7 @@ test('acceptance check 5: humidity 90 opens one alert with a push, and 80 resolv
   const device = await organisation.addPairedDevice(greenhouseId);
   await signIn({ path: `/greenhouses/${greenhouseId}/thresholds` });
   await page.getByLabel('Humidity: Maximum').fill('85');
-  await page.getByRole('button', { name: 'Save limits' }).click();
+  await getButton(page, 'Save limits').click();
   await expect(page).toHaveURL(`/greenhouses/${greenhouseId}`);
 
   await device.sendReading({ airHumidityPct: 90 });
@@ -80,7 +81,7 @@ test('an Operator acknowledges an alert with its button', async ({
   await device.sendReading({ airHumidityPct: 90 });
   await signIn({ role: 'operator', path: '/alerts' });
 
-  await page.getByRole('button', { name: /^Acknowledge: Air too humid/ }).click();
+  await getButton(page, /^Acknowledge: Air too humid/).click();
 
   await expect(page.getByLabel(/^Acknowledged by You/)).toBeVisible();
 });
@@ -96,7 +97,7 @@ test('an Operator acknowledges an alert with a swipe', async ({ page, organisati
   await page.mouse.down();
   await page.mouse.move(120, rowTop + 20, { steps: 10 });
   await page.mouse.up();
-  await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+  await getButton(page, 'Acknowledge').click();
 
   await expect(page.getByLabel(/^Acknowledged by You/)).toBeVisible();
 });
@@ -108,7 +109,7 @@ test('repeats of an alert are one row', async ({ page, organisation, signIn }) =
 
   await signIn({ path: '/alerts?status=resolved' });
 
-  await expect(page.getByRole('button', { name: /^2 times since/ })).toBeVisible();
+  await expect(getButton(page, /^2 times since/)).toBeVisible();
   await expect(getAlertRows(page, /^Air too humid: 85.1/)).toHaveCount(1);
 });
 
@@ -134,7 +135,7 @@ test('a restricted member filters alerts by status, greenhouse and kind', async 
   await page.getByRole('radio', { name: 'Melon House' }).click();
   await expect(rows).toHaveText([/Melon House/]);
 
-  await page.getByRole('button', { name: 'Kind: All kinds' }).click();
+  await page.getByRole('button', { name: 'Type: All types' }).click();
   await page.getByRole('radio', { name: 'Sensor fault' }).click();
   await expect(page.getByText('No alerts match')).toBeVisible();
 });

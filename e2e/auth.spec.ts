@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { adminServices } from './support/adminServices';
 import { listAuthEmails } from './support/authEmails';
 import { expect, test } from './support/fixtures';
+import { submitSignUp } from './support/flows';
 import { fillFields, getButton } from './support/locators';
 import { createUniqueEmail } from './support/TestUser';
 
@@ -17,14 +18,7 @@ async function submitCredentials(page: Page, email: string, password: string) {
 test('signing up creates an organisation with the user as its Owner', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Create account').click();
-  await fillFields(page, {
-    'Your name': 'New User',
-    'Farm or school name': 'New Farm',
-    Email: createUniqueEmail(),
-    Password: 'new-password',
-  });
-
-  await getButton(page, 'Create account').click();
+  await submitSignUp(page, { 'Farm or school name': 'New Farm', Email: createUniqueEmail() });
 
   await getButton(page, 'Open menu').click();
   await expect(page.getByText('New Farm · Owner')).toBeVisible();

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@/domain/time';
 
 import { expect, test } from './support/fixtures';
-import { fillFields, getButton } from './support/locators';
+import { submitSignUp } from './support/flows';
+import { getButton } from './support/locators';
 import { createUniqueEmail } from './support/TestUser';
 
 function getCard(page: Page) {
@@ -13,14 +14,7 @@ function getCard(page: Page) {
 test('acceptance check 1: signing up shows an empty Dashboard', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Create account').click();
-  await fillFields(page, {
-    'Your name': 'New User',
-    'Farm or school name': 'New Farm',
-    Email: createUniqueEmail(),
-    Password: 'new-password',
-  });
-
-  await getButton(page, 'Create account').click();
+  await submitSignUp(page, { 'Farm or school name': 'New Farm', Email: createUniqueEmail() });
 
   await expect(page.getByRole('heading', { name: 'Add your first greenhouse' })).toBeVisible();
 });

@@ -1,21 +1,17 @@
 import { MINUTE_MS } from '@/domain/time';
 
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { EXCLUSIVE_TAG } from './support/settings';
-import type { TestOrganisation } from './support/TestOrganisation';
 
-async function addGreenhouseWithPump(organisation: TestOrganisation) {
-  const greenhouseId = await organisation.addGreenhouse();
-  const device = await organisation.addPairedDevice(greenhouseId);
-  const equipmentId = await organisation.addEquipment(device, { name: 'Drip pump', kind: 'pump' });
-  return { path: `/greenhouses/${greenhouseId}`, device, equipmentId };
-}
+const PUMP = { name: 'Drip pump', kind: 'pump' } as const;
 
 test(
   'acceptance check 7: a command that no device collects reverts after 6 minutes',
   { tag: EXCLUSIVE_TAG },
   async ({ page, organisation, signIn, runJob }) => {
-    const { path, device } = await addGreenhouseWithPump(organisation);
+    const { path, device } = await addEquippedGreenhouse(organisation, PUMP);
     await page.clock.install();
     await signIn({ role: 'operator', path });
     const toggle = page.getByRole('switch', { name: 'Drip pump' });
@@ -37,7 +33,7 @@ test('shows a manual switch as on once the device confirms it', async ({
   organisation,
   signIn,
 }) => {
-  const { path, device } = await addGreenhouseWithPump(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation, PUMP);
   await signIn({ role: 'operator', path });
   await page.getByRole('switch', { name: 'Drip pump' }).click();
   await expect(page.getByText('Switching on… waiting for the device')).toBeVisible();
@@ -53,7 +49,7 @@ test('leaves only "off" for the device after a quick on and off', async ({
   organisation,
   signIn,
 }) => {
-  const { path, device } = await addGreenhouseWithPump(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation, PUMP);
   await signIn({ path });
 
   await page.getByRole('switch', { name: 'Drip pump' }).dblclick();
@@ -67,7 +63,7 @@ test('gives the device the duration of a timed run and counts it down', async ({
   organisation,
   signIn,
 }) => {
-  const { path, device } = await addGreenhouseWithPump(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation, PUMP);
   await signIn({ path });
 
   await page.getByRole('button', { name: 'Turn on Drip pump for 5 min' }).click();
@@ -78,29 +74,29 @@ test('gives the device the duration of a timed run and counts it down', async ({
 });
 
 test('adds equipment on a free channel', async ({ page, organisation, signIn }) => {
-  const { path, device } = await addGreenhouseWithPump(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation, PUMP);
   await signIn({ path });
-  await page.getByRole('button', { name: 'Add equipment' }).click();
+  await getButton(page, 'Add equipment').click();
   await page.getByRole('radio', { name: 'LED light' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Grow lights');
   await page.getByRole('radio', { name: 'Channel 5' }).click();
 
-  await page.getByRole('button', { name: 'Save equipment' }).click();
+  await getButton(page, 'Save equipment').click();
 
   await page.getByRole('switch', { name: 'Grow lights' }).click();
   await expect.poll(() => device.pollCommands()).toMatchObject([{ channel: 5, action: 'on' }]);
 });
 
 test('stops a running pump before removing it', async ({ page, organisation, signIn }) => {
-  const { path, device, equipmentId } = await addGreenhouseWithPump(organisation);
+  const { path, device, equipmentId } = await addEquippedGreenhouse(organisation, PUMP);
   await organisation.owner.callFunction('switchEquipment', { equipmentId, action: 'on' });
   await device.executeCommands();
   await signIn({ path });
-  await page.getByRole('button', { name: 'Edit Drip pump' }).click();
-  await page.getByRole('button', { name: 'Remove equipment' }).click();
+  await getButton(page, 'Edit Drip pump').click();
+  await getButton(page, 'Remove equipment').click();
   await expect(page.getByText('Still on: Drip pump')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await getButton(page, 'Remove').click();
 
   await expect.poll(() => device.executeCommands()).toMatchObject([{ action: 'off' }]);
   await expect(page.getByText('No equipment yet')).toBeVisible();

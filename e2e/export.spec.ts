@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 import { adminServices } from './support/adminServices';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import type { TestOrganisation } from './support/TestOrganisation';
 
 async function addGreenhouseWithHistory(
@@ -79,7 +80,7 @@ test('an export of an empty range says so', async ({ page, organisation, signIn 
   await organisation.addGreenhouse();
   await signIn({ path: '/export' });
 
-  await page.getByRole('button', { name: 'Export CSV' }).click();
+  await getButton(page, 'Export CSV').click();
 
   await expect(page.getByText('No readings in this period')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { adminServices } from './support/adminServices';
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { fillFields, getButton } from './support/locators';
 
@@ -48,9 +49,7 @@ test('deleting a greenhouse turns its fan off first and ends on the Dashboard', 
   organisation,
   signIn,
 }) => {
-  const greenhouseId = await organisation.addGreenhouse();
-  const device = await organisation.addPairedDevice(greenhouseId);
-  const equipmentId = await organisation.addEquipment(device);
+  const { greenhouseId, device, equipmentId } = await addEquippedGreenhouse(organisation);
   await organisation.owner.callFunction('switchEquipment', { equipmentId, action: 'on' });
   await device.executeCommands();
   await signIn({ path: `/greenhouses/${greenhouseId}` });

@@ -2,25 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { listAuthEmails } from './support/authEmails';
 import { expect, test } from './support/fixtures';
+import { openDrawer, submitSignUp } from './support/flows';
 import { fillFields, getButton } from './support/locators';
 import { createTestOrganisation } from './support/TestOrganisation';
 import { createTestUser, createUniqueEmail } from './support/TestUser';
-
-async function submitSignUp(page: Page, fields: Record<string, string>) {
-  await page.getByRole('heading', { name: 'Create your account' }).waitFor();
-  await fillFields(page, { 'Your name': 'Test Student', Password: 'new-password', ...fields });
-  await getButton(page, 'Create account').click();
-}
 
 async function openVerificationLink(page: Page, email: string) {
   await page.getByText('Email sent.').waitFor();
   const [verificationEmail] = await listAuthEmails(email);
   await fetch(String(verificationEmail?.oobLink));
-}
-
-async function openDrawer(page: Page) {
-  await getButton(page, 'Open menu').click();
-  return page.getByRole('navigation');
 }
 
 test('a new user signs up from the group link, verifies and joins', async ({
@@ -36,7 +26,7 @@ test('a new user signs up from the group link, verifies and joins', async ({
 
   await getButton(page, 'Accept invite').click();
 
-  await expect(await openDrawer(page)).toContainText(/Test Student.*Test Farm · Viewer/);
+  await expect(await openDrawer(page)).toContainText(/New User.*Test Farm · Viewer/);
 });
 
 test('a new user who signs up without the link is offered the invite', async ({

@@ -1,5 +1,6 @@
 import { getWebUrl } from '@/dev/emulators/environments';
 
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { ENVIRONMENT } from './support/settings';
@@ -10,11 +11,14 @@ const CARD_NAME = /^Melon House, Soil/;
 
 test.beforeEach(async ({ page, organisation, signIn, allowConsoleMessage }) => {
   allowConsoleMessage(CONNECTION_FAILURE);
-  const device = await organisation.addPairedDevice(await organisation.addGreenhouse());
-  await organisation.addEquipment(device);
+  await addEquippedGreenhouse(organisation);
   await signIn();
   await getButton(page, CARD_NAME).waitFor();
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Exhaust fan'));
+  // The website downloads its other screens once the Dashboard shows.
+  await page.waitForFunction(() =>
+    [...document.scripts].every(({ src }) => performance.getEntriesByName(src).length > 0),
+  );
 });
 
 test('acceptance check 12: airplane mode keeps the last values and disables toggles', async ({

@@ -1,20 +1,13 @@
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
-import type { TestOrganisation } from './support/TestOrganisation';
-
-async function addGreenhouseWithFan(organisation: TestOrganisation) {
-  const greenhouseId = await organisation.addGreenhouse();
-  const device = await organisation.addPairedDevice(greenhouseId);
-  const equipmentId = await organisation.addEquipment(device);
-  return { path: `/greenhouses/${greenhouseId}`, equipmentId };
-}
 
 test('acceptance check 8: a Viewer has disabled toggles, and no Rules or Export', async ({
   page,
   organisation,
   signIn,
 }) => {
-  const { path } = await addGreenhouseWithFan(organisation);
+  const { path } = await addEquippedGreenhouse(organisation);
 
   await signIn({ role: 'viewer', path });
 
@@ -25,7 +18,7 @@ test('acceptance check 8: a Viewer has disabled toggles, and no Rules or Export'
 test('acceptance check 8: Firestore refuses a direct write by a Viewer', async ({
   organisation,
 }) => {
-  const { equipmentId } = await addGreenhouseWithFan(organisation);
+  const { equipmentId } = await addEquippedGreenhouse(organisation);
   const viewer = await organisation.addMember('viewer');
 
   const response = await viewer.writeField(`equipment/${equipmentId}`, 'state', 'on');
@@ -44,7 +37,7 @@ test("Firestore accepts a Viewer's direct write of their own language", async ({
 });
 
 test('acceptance check 8: the server refuses a switch by a Viewer', async ({ organisation }) => {
-  const { equipmentId } = await addGreenhouseWithFan(organisation);
+  const { equipmentId } = await addEquippedGreenhouse(organisation);
   const viewer = await organisation.addMember('viewer');
 
   const response = viewer.callFunction('switchEquipment', { equipmentId, action: 'on' });
@@ -81,7 +74,7 @@ test.describe('in the open app of an Operator', () => {
   let member: { orgId: string; userId: string };
 
   test.beforeEach(async ({ page, organisation, signIn }) => {
-    const { path } = await addGreenhouseWithFan(organisation);
+    const { path } = await addEquippedGreenhouse(organisation);
     const fastPollingResponse = page.waitForResponse(/requestFastPolling/);
     const { userId } = await signIn({ role: 'operator', path });
     member = { orgId: organisation.orgId, userId };

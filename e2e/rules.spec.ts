@@ -1,29 +1,23 @@
 import { DAY_MS } from '@/domain/time';
 
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
-import type { TestOrganisation } from './support/TestOrganisation';
-
-async function addGreenhouseWithFan(organisation: TestOrganisation) {
-  const greenhouseId = await organisation.addGreenhouse();
-  const device = await organisation.addPairedDevice(greenhouseId);
-  const equipmentId = await organisation.addEquipment(device);
-  return { path: `/greenhouses/${greenhouseId}`, greenhouseId, device, equipmentId };
-}
+import { getButton } from './support/locators';
 
 test('acceptance check 6: a fan rule with hysteresis is on at 33, on at 31 and off at 29', async ({
   page,
   organisation,
   signIn,
 }) => {
-  const { path, device } = await addGreenhouseWithFan(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation);
   await signIn({ role: 'manager', path });
-  await page.getByRole('button', { name: 'Rules' }).click();
-  await page.getByRole('button', { name: 'Add rule' }).click();
+  await getButton(page, 'Rules').click();
+  await getButton(page, 'Add rule').click();
   await page.getByRole('textbox', { name: 'Value' }).fill('32');
   await page.getByRole('textbox', { name: 'Hysteresis' }).fill('2');
-  await page.getByRole('button', { name: 'Save rule' }).click();
+  await getButton(page, 'Save rule').click();
   await expect(page.getByText('On when air temp is above 32 °C')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
   const toggle = page.getByRole('switch', { name: 'Exhaust fan', exact: true });
 
   await device.sendReading({ airTempC: 33 });
@@ -32,7 +26,7 @@ test('acceptance check 6: a fan rule with hysteresis is on at 33, on at 31 and o
 
   await device.sendReading({ airTempC: 31 });
   expect(await device.executeCommands()).toEqual([]);
-  await expect(page.getByRole('button', { name: /^Air temp 31\.0/ })).toBeVisible();
+  await expect(getButton(page, /^Air temp 31\.0/)).toBeVisible();
   await expect(toggle).toBeChecked();
 
   await device.sendReading({ airTempC: 29 });
@@ -46,20 +40,20 @@ test('starts equipment when a schedule that covers the present is saved', async 
   organisation,
   signIn,
 }) => {
-  const { path, device } = await addGreenhouseWithFan(organisation);
+  const { path, device } = await addEquippedGreenhouse(organisation);
   await signIn({ path: `${path}/rules` });
-  await page.getByRole('button', { name: 'Add schedule' }).click();
+  await getButton(page, 'Add schedule').click();
   await page.getByLabel('From', { exact: true }).fill('00:00');
   await page.getByLabel('To', { exact: true }).fill('00:00');
 
-  await page.getByRole('button', { name: 'Save schedule' }).click();
+  await getButton(page, 'Save schedule').click();
 
   await expect(page.getByRole('switch', { name: 'Exhaust fan: On all day' })).toBeChecked();
   expect(await device.pollCommands()).toMatchObject([{ channel: 1, action: 'on' }]);
 });
 
 test('stops equipment when its schedule is deleted', async ({ page, organisation, signIn }) => {
-  const { path, greenhouseId, device, equipmentId } = await addGreenhouseWithFan(organisation);
+  const { path, greenhouseId, device, equipmentId } = await addEquippedGreenhouse(organisation);
   await organisation.owner.callFunction('saveSchedule', {
     greenhouseId,
     equipmentId,
@@ -71,10 +65,10 @@ test('stops equipment when its schedule is deleted', async ({ page, organisation
   });
   await device.executeCommands();
   await signIn({ path: `${path}/rules` });
-  await page.getByRole('button', { name: /^Exhaust fan/ }).click();
-  await page.getByRole('button', { name: 'Delete schedule' }).click();
+  await getButton(page, /^Exhaust fan/).click();
+  await getButton(page, 'Delete schedule').click();
 
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(page, 'Delete').click();
 
   await expect(page.getByText('No rules yet')).toBeVisible();
   expect(await device.pollCommands()).toMatchObject([{ channel: 1, action: 'off' }]);

@@ -1,7 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { adminServices } from './support/adminServices';
+import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
+import { openDrawer } from './support/flows';
 import { fillFields, getButton } from './support/locators';
 
 /** The test's own names, and the terms and units that are the same in both languages. */
@@ -24,8 +26,8 @@ async function listQuantities(page: Page) {
 }
 
 async function openFromDrawer(page: Page, name: RegExp) {
-  await getButton(page, /^(Open menu|เปิดเมนู)$/).click();
-  await page.getByRole('navigation').getByText(name).click();
+  const drawer = await openDrawer(page);
+  await drawer.getByText(name).click();
   await expect(page.getByRole('navigation')).toBeHidden();
 }
 
@@ -39,8 +41,7 @@ test('acceptance check 11: Thai replaces every label and keeps numbers and units
   organisation,
   signIn,
 }) => {
-  const device = await organisation.addPairedDevice(await organisation.addGreenhouse());
-  await organisation.addEquipment(device);
+  await addEquippedGreenhouse(organisation);
   const main = page.getByRole('main');
 
   async function openGreenhouse() {
@@ -61,7 +62,7 @@ test('acceptance check 11: Thai replaces every label and keeps numbers and units
   await switchToThai(page);
   expect(await listEnglishWords(main), 'Settings').toEqual([]);
 
-  await getButton(page, 'เปิดเมนู').click();
+  await openDrawer(page);
   expect(await listEnglishWords(page.getByRole('navigation')), 'drawer').toEqual([]);
 
   await page.getByRole('navigation').getByText('หน้าหลัก').click();

@@ -3,13 +3,14 @@ import { DateTime } from 'luxon';
 
 import { adminServices } from './support/adminServices';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const YESTERDAY = DateTime.now().setZone('Asia/Bangkok').minus({ days: 1 }).startOf('day');
 
 const getTimeYesterday = (hour: number, minute = 0) => YESTERDAY.set({ hour, minute }).toMillis();
 
 async function saveLimits(page: Page) {
-  await page.getByRole('button', { name: 'Save limits' }).click();
+  await getButton(page, 'Save limits').click();
   await expect(page.getByText('Limits saved')).toBeVisible();
 }
 
@@ -31,7 +32,7 @@ test('a minimum that is not below the maximum is refused beside its field', asyn
   await page.getByLabel('Air temp: Minimum').fill('30');
   await page.getByLabel('Air temp: Maximum').fill('30');
 
-  await page.getByRole('button', { name: 'Save limits' }).click();
+  await getButton(page, 'Save limits').click();
 
   await expect(page.getByLabel('Air temp: Minimum')).toBeFocused();
   await expect(page.getByText('Must be below the maximum.')).toBeInViewport();
@@ -63,9 +64,9 @@ test('a night limit alerts after its delay, within the chosen night hours', asyn
   await page.getByRole('switch', { name: 'Air temp: Other limits at night' }).click();
   await page.getByLabel('Air temp: Night maximum').fill('28');
   await page.getByLabel('Air temp: Alert only after').fill('6');
-  await page.getByRole('button', { name: 'Change hours' }).click();
+  await getButton(page, 'Change hours').click();
   await page.getByLabel('Night starts').fill('20:00');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await getButton(page, 'Done').click();
   await saveLimits(page);
 
   await device.sendReading({ airTempC: 30 }, getTimeYesterday(19, 57));
@@ -103,7 +104,7 @@ test('a greenhouse without limits gets them from an adjusted crop preset', async
   await organisation.addPairedDevice(greenhouseId);
   await signIn({ path: `/greenhouses/${greenhouseId}` });
 
-  await page.getByRole('button', { name: 'Set limits' }).click();
+  await getButton(page, 'Set limits').click();
   await page.getByRole('radio', { name: 'Melon' }).click();
   await page.getByLabel('Soil pH: Maximum').fill('7.2');
   await saveLimits(page);

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { buildLogEntry } from '@/test/builders/teams';
 
 import { adminServices } from './support/adminServices';
+import { addHeatRule } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import type { TestOrganisation } from './support/TestOrganisation';
@@ -22,19 +23,7 @@ async function recordSwitches(organisation: TestOrganisation) {
     action: 'on',
     durationMin: 15,
   });
-  await organisation.owner.callFunction('saveRule', {
-    greenhouseId,
-    equipmentId: fanId,
-    metric: 'airTempC',
-    operator: 'gt',
-    value: 32,
-    hysteresis: 2,
-    action: 'on',
-    durationMin: null,
-    activeFrom: null,
-    activeTo: null,
-    enabled: true,
-  });
+  await addHeatRule(organisation, greenhouseId, fanId);
   return { greenhouseId, operator };
 }
 
@@ -104,4 +93,15 @@ test('loads older pages while the list is scrolled', async ({ page, organisation
     await page.getByRole('article').last().scrollIntoViewIfNeeded();
     expect(await page.getByText('Device 100', { exact: true }).isVisible()).toBe(true);
   }).toPass();
+});
+
+test('scrolls the options of a filter in a small window', async ({ page, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn({ path: '/usage-log' });
+  await getButton(page, 'Type: All types').click();
+  await page.getByRole('radio', { name: 'Equipment' }).hover();
+
+  await page.mouse.wheel(0, 1000);
+
+  await expect(page.getByRole('dialog').getByRole('radio').last()).toBeInViewport();
 });

@@ -71,7 +71,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (options = {}) => {
       const { role = 'owner', locale = 'en', path = '/', pushPermission = 'granted' } = options;
       const user = options.user ?? (await getMember(role));
-      // The app saves the locale too, but a push that the test causes could precede that save.
+      // The app saves only a language that the user chooses on screen.
       const userReference = adminServices.firestore.collection('users').doc(user.userId);
       if ((await userReference.get()).exists) await userReference.update({ locale });
       const localStorage = [
