@@ -73,7 +73,7 @@ export function DateRangeDialog({
       />
       <Pill
         label={t('history.range.lastDays', { dayCount: maxDayCount })}
-        onPress={() => setDates(getLastDays(maxDayCount, timezone, now))}
+        onPress={() => onApply(getLastDays(maxDayCount, timezone, now))}
         style={styles.shortcut}
       />
     </Dialog>
