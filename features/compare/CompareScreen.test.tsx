@@ -68,7 +68,7 @@ describe('CompareScreen', () => {
   it('adds a greenhouse', async () => {
     const app = await renderCompare();
 
-    await pressButton('Add a greenhouse (up to 4)');
+    await pressButton('Add or change greenhouses');
     await pressControl('checkbox', 'House D');
     await pressButton('Done');
 
@@ -86,7 +86,7 @@ describe('CompareScreen', () => {
   it('does not accept a single greenhouse', async () => {
     await renderCompare();
 
-    await pressButton('Add a greenhouse (up to 4)');
+    await pressButton('Add or change greenhouses');
     await pressControl('checkbox', 'House B');
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();

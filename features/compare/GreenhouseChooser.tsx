@@ -37,7 +37,7 @@ export function GreenhouseChooser({
   return (
     <>
       <Button
-        label={canAdd ? t('compare.addGreenhouse', COUNT_LIMITS) : t('compare.changeGreenhouses')}
+        label={t(canAdd ? 'compare.addOrChangeGreenhouses' : 'compare.changeGreenhouses')}
         icon={canAdd ? 'add' : 'swap-horizontal'}
         variant="text"
         compact

@@ -1,5 +1,5 @@
 export const compare = {
-  addGreenhouse: 'Add a greenhouse (up to {{max}})',
+  addOrChangeGreenhouses: 'Add or change greenhouses',
   changeGreenhouses: 'Change greenhouses',
   chooseGreenhouses: 'Choose {{min}} to {{max}} greenhouses',
   statistics: 'Statistics',

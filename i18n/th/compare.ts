@@ -2,7 +2,7 @@ import type { compare as english } from '../en/compare';
 import type { Translation } from '../translation';
 
 export const compare: Translation<typeof english> = {
-  addGreenhouse: 'เพิ่มโรงเรือน (สูงสุด {{max}} หลัง)',
+  addOrChangeGreenhouses: 'เพิ่มหรือเปลี่ยนโรงเรือน',
   changeGreenhouses: 'เปลี่ยนโรงเรือน',
   chooseGreenhouses: 'เลือกโรงเรือน {{min}}–{{max}} หลัง',
   statistics: 'ค่าสถิติ',

@@ -35,7 +35,7 @@ export const COMPARE_SCENES: Scene[] = [
   {
     name: 'compare-greenhouses-dialog',
     path: '/compare',
-    steps: [pressButton('compare.addGreenhouse')],
+    steps: [pressButton('compare.addOrChangeGreenhouses')],
     expectedText: 'compare.chooseGreenhouses',
   },
 ];
