@@ -66,7 +66,7 @@ export const rules: Translation<typeof english> = {
     sameDay: 'ตั้งแต่ {{from}} ถึง {{to}}',
     overnight: 'ตั้งแต่ {{from}} ถึง {{to}} ของวันถัดไป',
     allDay: 'ตลอดวัน',
-    fullDay: 'ตลอด 24 ชั่วโมงนับจาก {{from}}',
+    fullDay: 'ตลอด 24\u00A0ชั่วโมงนับจาก {{from}}',
   },
   everyDay: 'ทุกวัน',
   onDays: 'เฉพาะวัน {{days}}',
