@@ -1,24 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { listEnglishWords } from './scenes/englishWords';
 import { adminServices } from './support/adminServices';
 import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { openDrawer } from './support/flows';
 import { fillFields, getButton } from './support/locators';
 
-/** The test's own names, and the terms and units that are the same in both languages. */
-const UNTRANSLATED_PATTERN =
-  /Test (Owner|Farm)|\bTO\b|[\w-]+@example\.com|Melon House|North controller|Exhaust fan|Farm-2\.4G|Tonkla|English|Wi-?Fi|pH|EC|VPD|lux|kPa|dBm|mS\/cm|mol/g;
+const TEST_NAMES_PATTERN = /Test (Owner|Farm)|\bTO\b|Melon House|North controller|Exhaust fan/g;
 const QUANTITY_PATTERN = /−?[\d,.]+\s*(°C|%|lux|mS\/cm|kPa|dBm)/g;
-
-/** Includes the labels that only a screen reader receives. */
-async function listEnglishWords(region: Locator) {
-  const ariaLabels = await region
-    .locator('[aria-label]')
-    .evaluateAll((elements) => elements.map((element) => element.getAttribute('aria-label')));
-  const text = [await region.innerText(), ...ariaLabels].join('\n');
-  return text.replace(UNTRANSLATED_PATTERN, ' ').match(/[a-z]{2,}/gi) ?? [];
-}
 
 async function listQuantities(page: Page) {
   const text = await page.getByRole('main').innerText();
@@ -60,19 +50,22 @@ test('acceptance check 11: Thai replaces every label and keeps numbers and units
 
   await openFromDrawer(page, /^Settings$/);
   await switchToThai(page);
-  expect(await listEnglishWords(main), 'Settings').toEqual([]);
+  expect(await listEnglishWords(main, TEST_NAMES_PATTERN), 'Settings').toEqual([]);
 
   await openDrawer(page);
-  expect(await listEnglishWords(page.getByRole('navigation')), 'drawer').toEqual([]);
+  expect(
+    await listEnglishWords(page.getByRole('navigation'), TEST_NAMES_PATTERN),
+    'drawer',
+  ).toEqual([]);
 
   await page.getByRole('navigation').getByText('หน้าหลัก').click();
   await expect(page.getByRole('navigation')).toBeHidden();
   await expect(main.getByText('28.5')).toBeVisible();
-  expect(await listEnglishWords(main), 'Dashboard').toEqual([]);
+  expect(await listEnglishWords(main, TEST_NAMES_PATTERN), 'Dashboard').toEqual([]);
   expect(await listQuantities(page)).toEqual(dashboardQuantities);
 
   await openGreenhouse();
-  expect(await listEnglishWords(main), 'Greenhouse detail').toEqual([]);
+  expect(await listEnglishWords(main, TEST_NAMES_PATTERN), 'Greenhouse detail').toEqual([]);
   expect(await listQuantities(page)).toEqual(greenhouseQuantities);
 });
 

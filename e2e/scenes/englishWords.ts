@@ -7,7 +7,7 @@ const UNTRANSLATED_PATTERN =
   /\S+@example\.com|http\S+|\S+-(2\.4G\w*|AP)|\b[A-Z\d]{4}-[A-Z\d]{4}\b|English/g;
 
 /** Includes the text that only a screen reader receives. */
-export async function listEnglishWords(region: Locator) {
+export async function listEnglishWords(region: Locator, ...ignoredPatterns: RegExp[]) {
   const hiddenTexts = await region
     .locator('[aria-label], [aria-valuetext], [placeholder]')
     .evaluateAll((elements) =>
@@ -17,9 +17,9 @@ export async function listEnglishWords(region: Locator) {
         element.getAttribute('placeholder'),
       ]),
     );
-  const text = [await region.innerText(), ...hiddenTexts]
-    .join('\n')
-    .replace(UNTRANSLATED_PATTERN, ' ')
-    .replace(LATIN_TERMS_PATTERN, ' ');
+  let text = [await region.innerText(), ...hiddenTexts].join('\n');
+  for (const pattern of [...ignoredPatterns, UNTRANSLATED_PATTERN, LATIN_TERMS_PATTERN]) {
+    text = text.replace(pattern, ' ');
+  }
   return text.match(/[a-z]{2,}/gi) ?? [];
 }
