@@ -13,7 +13,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import type { AlertText } from '@/i18n/alertText';
 
-/** Leaves the header's buttons uncovered. */
+/** Leaves the header uncovered. An in-flow banner would move pump toggles under a finger. */
 const TOP_OFFSET = MIN_TOUCH_SIZE + SPACING.md;
 
 interface AlertBannerProps extends AlertText {
