@@ -1,22 +1,22 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Greenhouse } from '@/domain/greenhouses/types';
+import type { GreenhouseDocument } from '@/domain/documents';
 import { canAccessGreenhouse } from '@/domain/permissions';
 import type { User } from '@/domain/teams/types';
 
 import { getCollection } from '../core/collections';
 
-/** The members who have access to `greenhouse` and have notifications on. */
+/** The members who have access to the greenhouse and have notifications on. */
 export async function listRecipients(
   firestore: Firestore,
-  greenhouse: Greenhouse,
+  { orgId, greenhouseId }: GreenhouseDocument,
 ): Promise<User[]> {
   const memberships = await getCollection(firestore, 'memberships')
-    .where('orgId', '==', greenhouse.orgId)
+    .where('orgId', '==', orgId)
     .get();
   const userReferences = memberships.docs
     .map((document) => document.data())
-    .filter((membership) => canAccessGreenhouse(membership, greenhouse.id))
+    .filter((membership) => canAccessGreenhouse(membership, greenhouseId))
     .map(({ userId }) => getCollection(firestore, 'users').doc(userId));
   if (userReferences.length === 0) return [];
 

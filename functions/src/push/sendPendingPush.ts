@@ -14,14 +14,16 @@ export async function sendPendingPush(
 ): Promise<void> {
   // A greenhouse's devices cross a limit together, and their alerts share one rate limit document.
   const queueKey = alertIdentity.greenhouseId;
-  const attempt = await runQueuedTransaction(context, queueKey, (transaction) =>
-    startPushAttempt(transaction, alertIdentity),
-  );
+  const [attempt, users] = await Promise.all([
+    runQueuedTransaction(context, queueKey, (transaction) =>
+      startPushAttempt(transaction, alertIdentity),
+    ),
+    listRecipients(context.firestore, alertIdentity),
+  ]);
   if (attempt === null) return;
 
   const { alert, greenhouse, pendingPush } = attempt;
   const sentTokenHashes = new Set(pendingPush.sentTokenHashes);
-  const users = await listRecipients(context.firestore, greenhouse);
   const recipients = users.map(({ locale, pushTokens }) => ({
     locale,
     pushTokens: pushTokens.filter((pushToken) => !sentTokenHashes.has(hashPushToken(pushToken))),
