@@ -151,7 +151,7 @@ export interface EquipmentSettings {
   channel: number;
 }
 
-export interface EquipmentControlState {
+interface EquipmentControlState {
   mode: EquipmentMode;
   /** Changes only when the controller reports a command as done. */
   state: SwitchState;

@@ -11,7 +11,7 @@ import type { SceneContext, Step } from './types';
 type AriaRole = Parameters<Page['getByRole']>[0];
 
 /** The source of a regular expression for the text of `key`, with any value in each placeholder. */
-export function getTextPattern(locale: Locale, key: TranslationKey) {
+function getTextPattern(locale: Locale, key: TranslationKey) {
   const text: unknown = createI18n(locale).getResource(locale, 'translation', key);
   if (typeof text !== 'string') throw new Error(`Locale ${locale} has no translation key ${key}`);
   return text
