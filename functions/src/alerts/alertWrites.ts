@@ -1,17 +1,18 @@
 import { getAlertKey } from '@/domain/alerts/alertCause';
 import type { AlertChanges } from '@/domain/alerts/evaluateAlerts';
-import type { AlertCause, DeviceAlertState } from '@/domain/alerts/types';
+import { getPushRateLimitKey } from '@/domain/alerts/pushPolicy';
+import type { Alert, AlertCause, DeviceAlertState } from '@/domain/alerts/types';
 import type { Device } from '@/domain/devices/types';
 
 import type { Transaction } from '../core/transaction';
 import { sendPendingPush } from '../push/sendPendingPush';
 
-/** Writes an open alert with its outbox entry, and returns the alert's ID. */
-export function createAlert(transaction: Transaction, device: Device, cause: AlertCause): string {
+/** Writes an open alert with its outbox entry. */
+export function createAlert(transaction: Transaction, device: Device, cause: AlertCause): Alert {
   const { now } = transaction.context;
   const { orgId, greenhouseId } = device;
   const id = transaction.createDocumentId('alerts');
-  transaction.setDocument('alerts', {
+  const alert: Alert = {
     ...cause,
     id,
     orgId,
@@ -24,7 +25,8 @@ export function createAlert(transaction: Transaction, device: Device, cause: Ale
     ackByName: null,
     ackAt: null,
     resolvedAt: null,
-  });
+  };
+  transaction.setDocument('alerts', alert);
   transaction.setDocument('pendingPushes', {
     id,
     orgId,
@@ -33,7 +35,7 @@ export function createAlert(transaction: Transaction, device: Device, cause: Ale
     failedAttemptCount: 0,
     sentTokenHashes: [],
   });
-  return id;
+  return alert;
 }
 
 /** Creates an alert and sends its push after the commit, without waiting for the job. */
@@ -42,10 +44,10 @@ export function createAndPushAlert(
   device: Device,
   cause: AlertCause,
 ): string {
-  const alertId = createAlert(transaction, device, cause);
-  const alertIdentity = { id: alertId, orgId: device.orgId, greenhouseId: device.greenhouseId };
+  const alert = createAlert(transaction, device, cause);
+  const alertIdentity = { ...alert, rateLimitKey: getPushRateLimitKey(alert) };
   transaction.runAfterCommit(() => sendPendingPush(transaction.context, alertIdentity));
-  return alertId;
+  return alert.id;
 }
 
 export function resolveAlert(transaction: Transaction, alertId: string): void {

@@ -21,7 +21,8 @@ async function markDeviceOffline(transaction: Transaction, deviceId: string): Pr
   }
 
   const alertId =
-    device.unresolvedAlertIds.offline ?? createAlert(transaction, device, getOfflineCause(device));
+    device.unresolvedAlertIds.offline ??
+    createAlert(transaction, device, getOfflineCause(device)).id;
   const unresolvedAlertIds = { ...device.unresolvedAlertIds, offline: alertId };
   transaction.updateDocument('devices', deviceId, { status: 'offline', unresolvedAlertIds });
   await applyOfflineDeviceToControl(transaction, { ...device, status: 'offline' });

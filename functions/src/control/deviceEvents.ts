@@ -39,7 +39,10 @@ export async function applyReadingToControl(
   { greenhouse, previousDevice, device, reading, relayStates }: FreshReadingEvent,
 ): Promise<void> {
   const { now } = transaction.context;
-  const storedRules = await listRules(transaction, 'greenhouseId', greenhouse.id);
+  const [storedRules] = await Promise.all([
+    listRules(transaction, 'greenhouseId', greenhouse.id),
+    transaction.prefetchDocuments({ equipment: device.equipmentIds }),
+  ]);
   const rules = storedRules.map((rule) => updateDefaultSource(rule, device));
   for (const rule of rules) {
     if (!storedRules.includes(rule)) transaction.setDocument('rules', rule);

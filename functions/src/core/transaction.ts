@@ -15,7 +15,7 @@ import type { RequestContext } from './context';
  * A read returns the stored data and never a buffered write.
  */
 export class Transaction<Context extends RequestContext = RequestContext> {
-  private readonly prefetchedSnapshots: DocumentSnapshot[] = [];
+  private readonly snapshotsByPath = new Map<string, DocumentSnapshot>();
   private readonly bufferedWrites: (() => void)[] = [];
   private readonly postCommitTasks: (() => Promise<void>)[] = [];
 
@@ -35,8 +35,11 @@ export class Transaction<Context extends RequestContext = RequestContext> {
     const references = Object.entries(idsByCollection).flatMap(([collectionName, ids]) =>
       [ids].flat().map((id) => this.context.firestore.collection(collectionName).doc(id)),
     );
-    if (references.length === 0) return;
-    this.prefetchedSnapshots.push(...(await this.firestoreTransaction.getAll(...references)));
+    const unreadReferences = references.filter(({ path }) => !this.snapshotsByPath.has(path));
+    if (unreadReferences.length === 0) return;
+    for (const snapshot of await this.firestoreTransaction.getAll(...unreadReferences)) {
+      this.snapshotsByPath.set(snapshot.ref.path, snapshot);
+    }
   }
 
   async getDocument<Name extends ServerCollectionName>(
@@ -45,8 +48,7 @@ export class Transaction<Context extends RequestContext = RequestContext> {
   ): Promise<ServerDocuments[Name] | null> {
     const reference = getCollection(this.context.firestore, collectionName).doc(id);
     const snapshot =
-      this.prefetchedSnapshots.find(({ ref }) => ref.path === reference.path) ??
-      (await this.firestoreTransaction.get(reference));
+      this.snapshotsByPath.get(reference.path) ?? (await this.firestoreTransaction.get(reference));
     return snapshot.exists ? (snapshot.data() as ServerDocuments[Name]) : null;
   }
 

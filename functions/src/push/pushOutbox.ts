@@ -21,6 +21,11 @@ import type { Transaction } from '../core/transaction';
 import type { PushResult } from './pushSender';
 import { getTokensWithStatus } from './sendLocalisedPush';
 
+export interface AlertIdentity extends GreenhouseDocument {
+  /** Saves one round trip when the caller has the alert. */
+  rateLimitKey?: string;
+}
+
 interface PushAttempt {
   pendingPush: PendingPush;
   alert: Alert;
@@ -51,13 +56,14 @@ function writeRateLimit(transaction: Transaction, alert: Alert, rateLimit: PushR
  */
 export async function startPushAttempt(
   transaction: Transaction,
-  { id: alertId, greenhouseId }: GreenhouseDocument,
+  { id: alertId, greenhouseId, rateLimitKey }: AlertIdentity,
 ): Promise<PushAttempt | null> {
   const { now } = transaction.context;
   await transaction.prefetchDocuments({
     pendingPushes: alertId,
     alerts: alertId,
     greenhouses: greenhouseId,
+    pushRateLimits: rateLimitKey ?? [],
   });
   const pendingPush = await transaction.getDocument('pendingPushes', alertId);
   if (pendingPush === null || now < pendingPush.dueAt) return null;

@@ -1,16 +1,19 @@
-import type { GreenhouseDocument } from '@/domain/documents';
-
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
 import { formatPushText } from './formatPushText';
-import { finishPushAttempt, hashPushToken, startPushAttempt } from './pushOutbox';
+import {
+  finishPushAttempt,
+  hashPushToken,
+  startPushAttempt,
+  type AlertIdentity,
+} from './pushOutbox';
 import { listRecipients } from './recipients';
 import { deleteUnregisteredTokens, sendLocalisedPush } from './sendLocalisedPush';
 
 /** Makes one attempt at an alert's push. Concurrent and repeated calls send it once. */
 export async function sendPendingPush(
   context: RequestContext,
-  alertIdentity: GreenhouseDocument,
+  alertIdentity: AlertIdentity,
 ): Promise<void> {
   // A greenhouse's devices cross a limit together, and their alerts share one rate limit document.
   const queueKey = alertIdentity.greenhouseId;
