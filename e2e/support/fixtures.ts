@@ -34,6 +34,12 @@ interface Fixtures {
   allowConsoleMessage: (pattern: RegExp) => void;
 }
 
+/**
+ * The Firestore SDK closes its channels at a sign-out or reconnection without waiting for its last
+ * request. The emulator can then refuse that request, which Chromium logs and the SDK ignores.
+ */
+const CLOSED_CHANNEL_PATTERN = /status of 400 .*\.Firestore\/(Listen|Write)\/channel\?/;
+
 export const test = baseTest.extend<Fixtures>({
   context: async ({ context }, provide) => {
     // Without Metro's sockets, an edit to a source file cannot reload the page during a test.
@@ -44,7 +50,7 @@ export const test = baseTest.extend<Fixtures>({
   allowConsoleMessage: [
     async ({ context }, provide) => {
       const messages: string[] = [];
-      const allowedPatterns: RegExp[] = [];
+      const allowedPatterns = [CLOSED_CHANNEL_PATTERN];
       context.on('weberror', (webError) => messages.push(String(webError.error().stack)));
       context.on('console', (message) => {
         if (!['error', 'warning'].includes(message.type())) return;
