@@ -2,7 +2,7 @@ import { onCall, type HttpsFunction } from 'firebase-functions/https';
 
 import { FUNCTIONS_REGION } from '@/domain/callables';
 import { createFunctions } from '@/functions/src/createFunctions';
-import { runScheduledJob } from '@/functions/src/scheduledJobs';
+import { runScheduledJob, SCHEDULED_JOBS } from '@/functions/src/scheduledJobs';
 
 import { createEmulatorServices } from '../emulators/emulatorServices';
 import { getEnvironment } from '../emulators/environments';
@@ -19,7 +19,8 @@ const services = {
 function defineDevCallable<Name extends DevCallableName>(
   handler: (input: DevCallables[Name]['input']) => Promise<DevCallables[Name]['output']>,
 ): HttpsFunction {
-  return onCall({ region: FUNCTIONS_REGION }, ({ data }) => handler(data));
+  const { timeoutSeconds } = SCHEDULED_JOBS.runMinuteJob;
+  return onCall({ region: FUNCTIONS_REGION, timeoutSeconds }, ({ data }) => handler(data));
 }
 
 const devFunctions: Record<DevCallableName, HttpsFunction> = {
