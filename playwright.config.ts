@@ -61,7 +61,8 @@ export default defineConfig({
   projects: [
     // A teardown project runs even after a failure, which would skip a dependent project.
     { name: 'parallel', grepInvert: exclusivePattern, teardown: 'exclusive' },
-    { name: 'exclusive', grep: exclusivePattern, workers: 1 },
+    // The first exclusive test deletes the earlier tests' devices, which can take minutes.
+    { name: 'exclusive', grep: exclusivePattern, workers: 1, timeout: 600_000 },
   ],
   webServer: ENVIRONMENT.name === 'test' ? staticServer : undefined,
 });
