@@ -40,14 +40,6 @@ interface Fixtures {
  */
 const CLOSED_CHANNEL_PATTERN = /status of 400 .*\.Firestore\/(Listen|Write)\/channel\?/;
 
-/** A job would process these together, and their transactions deadlock in the Firestore emulator. */
-async function deleteJobItemsOfEarlierTests() {
-  const { firestore } = adminServices;
-  for (const collectionName of ['devices', 'equipment', 'pendingPushes']) {
-    await firestore.recursiveDelete(firestore.collection(collectionName));
-  }
-}
-
 export const test = baseTest.extend<Fixtures>({
   context: async ({ context }, provide) => {
     // Without Metro's sockets, an edit to a source file cannot reload the page during a test.
@@ -105,7 +97,6 @@ export const test = baseTest.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   runJob: async ({}, provide, { tags }) => {
     expect(tags, `a test that uses runJob needs the tag ${EXCLUSIVE_TAG}`).toContain(EXCLUSIVE_TAG);
-    if (ENVIRONMENT.name === 'test') await deleteJobItemsOfEarlierTests();
     await provide((jobName, now = Date.now()) =>
       callDevFunction(ENVIRONMENT, 'runJobAt', { jobName, now }),
     );

@@ -1,53 +1,30 @@
 import { getAlertKey } from '@/domain/alerts/alertCause';
 import type { AlertChanges } from '@/domain/alerts/evaluateAlerts';
-import { getPushRateLimitKey } from '@/domain/alerts/pushPolicy';
 import type { Alert, AlertCause, DeviceAlertState } from '@/domain/alerts/types';
 import type { Device } from '@/domain/devices/types';
+import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import type { Transaction } from '../core/transaction';
-import { sendPendingPush } from '../push/sendPendingPush';
+import { enqueueAndSendPush } from '../push/pushOutbox';
 
-/** Writes an open alert with its outbox entry. */
+/** Writes an open alert. The caller must enqueue its push in the same transaction. */
 export function createAlert(transaction: Transaction, device: Device, cause: AlertCause): Alert {
-  const { now } = transaction.context;
-  const { orgId, greenhouseId } = device;
-  const id = transaction.createDocumentId('alerts');
   const alert: Alert = {
     ...cause,
-    id,
-    orgId,
-    greenhouseId,
+    id: transaction.createDocumentId('alerts'),
+    orgId: device.orgId,
+    greenhouseId: device.greenhouseId,
     status: 'open',
     deviceId: device.id,
     deviceName: device.name,
-    openedAt: now,
+    openedAt: transaction.context.now,
     ackBy: null,
     ackByName: null,
     ackAt: null,
     resolvedAt: null,
   };
   transaction.setDocument('alerts', alert);
-  transaction.setDocument('pendingPushes', {
-    id,
-    orgId,
-    greenhouseId,
-    dueAt: now,
-    failedAttemptCount: 0,
-    sentTokenHashes: [],
-  });
   return alert;
-}
-
-/** Creates an alert and sends its push after the commit, without waiting for the job. */
-export function createAndPushAlert(
-  transaction: Transaction,
-  device: Device,
-  cause: AlertCause,
-): string {
-  const alert = createAlert(transaction, device, cause);
-  const alertIdentity = { ...alert, rateLimitKey: getPushRateLimitKey(alert) };
-  transaction.runAfterCommit(() => sendPendingPush(transaction.context, alertIdentity));
-  return alert.id;
 }
 
 export function resolveAlert(transaction: Transaction, alertId: string): void {
@@ -60,6 +37,7 @@ export function resolveAlert(transaction: Transaction, alertId: string): void {
 /** Returns the fields that the caller must write to the Device document in the same transaction. */
 export function writeAlertChanges(
   transaction: Transaction,
+  greenhouse: Greenhouse,
   device: Device,
   { causesToOpen, keysToResolve, violations }: AlertChanges,
 ): DeviceAlertState {
@@ -70,7 +48,9 @@ export function writeAlertChanges(
     unresolvedAlertIds = otherAlertIds;
   }
   for (const cause of causesToOpen) {
-    unresolvedAlertIds[getAlertKey(cause)] = createAndPushAlert(transaction, device, cause);
+    const alert = createAlert(transaction, device, cause);
+    enqueueAndSendPush(transaction, alert, greenhouse);
+    unresolvedAlertIds[getAlertKey(cause)] = alert.id;
   }
   return { violations, unresolvedAlertIds };
 }

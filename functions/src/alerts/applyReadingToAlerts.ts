@@ -14,7 +14,7 @@ export async function applyReadingToAlerts(
 ): Promise<Partial<Device>> {
   const thresholds = await listThresholds(transaction, greenhouse.id);
   const changes = evaluateAlerts({ greenhouse, thresholds, device }, reading);
-  return writeAlertChanges(transaction, device, changes);
+  return writeAlertChanges(transaction, greenhouse, device, changes);
 }
 
 /** A device that returns from an outage with a wrong clock stays offline; its alert says why. */

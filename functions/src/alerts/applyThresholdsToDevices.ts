@@ -20,7 +20,7 @@ export async function applyThresholdsToDevices(
   for (const device of devices) {
     const reading = hasFreshReading(device, now) ? device.latestReading : null;
     const changes = evaluateThresholds({ greenhouse, thresholds, device }, reading);
-    const alertState = writeAlertChanges(transaction, device, changes);
+    const alertState = writeAlertChanges(transaction, greenhouse, device, changes);
     transaction.updateDocument('devices', device.id, alertState);
   }
 }

@@ -2,7 +2,8 @@ import type { Equipment, SwitchState } from '@/domain/control/types';
 import type { Device } from '@/domain/devices/types';
 
 import type { Transaction } from '../core/transaction';
-import { createAndPushAlert, resolveAlert } from './alertWrites';
+import { enqueueAndSendPush } from '../push/pushOutbox';
+import { createAlert, resolveAlert } from './alertWrites';
 import { listUnresolvedAlerts } from './queries';
 
 /** If the equipment already has an unresolved alert, only its `failedAction` is updated. */
@@ -12,20 +13,26 @@ export async function openEquipmentFaultAlert(
   equipment: Pick<Equipment, 'id' | 'name'>,
   failedAction: SwitchState,
 ): Promise<void> {
-  const [alert] = await listUnresolvedAlerts(transaction, 'equipmentId', equipment.id);
-  if (alert === undefined) {
-    createAndPushAlert(transaction, device, {
-      kind: 'equipmentFault',
-      bound: 'equipmentFault',
-      metric: null,
-      value: null,
-      equipmentId: equipment.id,
-      equipmentName: equipment.name,
-      failedAction,
-    });
-  } else if (alert.kind === 'equipmentFault' && alert.failedAction !== failedAction) {
-    transaction.updateDocument('alerts', alert.id, { failedAction });
+  const [unresolvedAlert] = await listUnresolvedAlerts(transaction, 'equipmentId', equipment.id);
+  if (unresolvedAlert?.kind === 'equipmentFault') {
+    if (unresolvedAlert.failedAction !== failedAction) {
+      transaction.updateDocument('alerts', unresolvedAlert.id, { failedAction });
+    }
+    return;
   }
+
+  const greenhouse = await transaction.getDocument('greenhouses', device.greenhouseId);
+  if (greenhouse === null) return;
+  const alert = createAlert(transaction, device, {
+    kind: 'equipmentFault',
+    bound: 'equipmentFault',
+    metric: null,
+    value: null,
+    equipmentId: equipment.id,
+    equipmentName: equipment.name,
+    failedAction,
+  });
+  enqueueAndSendPush(transaction, alert, greenhouse);
 }
 
 export async function resolveEquipmentFaultAlert(

@@ -1,22 +1,37 @@
-import { UNRESOLVED_ALERT_STATUSES, type Alert, type Threshold } from '@/domain/alerts/types';
+import {
+  getThresholdId,
+  UNRESOLVED_ALERT_STATUSES,
+  type Alert,
+  type Threshold,
+} from '@/domain/alerts/types';
+import { METRIC_KEYS } from '@/domain/metrics';
 
+import { getCollection } from '../core/collections';
 import type { Transaction } from '../core/transaction';
+
+export function listThresholdIds(greenhouseId: string): string[] {
+  return METRIC_KEYS.map((metric) => getThresholdId(greenhouseId, metric));
+}
 
 export function listThresholds(
   transaction: Transaction,
   greenhouseId: string,
 ): Promise<Threshold[]> {
-  return transaction.queryDocuments('thresholds', (thresholds) =>
-    thresholds.where('greenhouseId', '==', greenhouseId),
-  );
+  return transaction.getExistingDocuments('thresholds', listThresholdIds(greenhouseId));
 }
 
-export function listUnresolvedAlerts(
+/**
+ * `transaction` must read and write the Device or Equipment document with this `id`, whose lock
+ * orders the changes to its alerts. The query takes no lock, so it cannot block other new alerts.
+ */
+export async function listUnresolvedAlerts(
   transaction: Transaction,
   idField: 'deviceId' | 'equipmentId',
   id: string,
 ): Promise<Alert[]> {
-  return transaction.queryDocuments('alerts', (alerts) =>
-    alerts.where(idField, '==', id).where('status', 'in', UNRESOLVED_ALERT_STATUSES),
-  );
+  const snapshot = await getCollection(transaction.context.firestore, 'alerts')
+    .where(idField, '==', id)
+    .where('status', 'in', UNRESOLVED_ALERT_STATUSES)
+    .get();
+  return snapshot.docs.map((document) => document.data());
 }

@@ -17,7 +17,7 @@ import { storeEquipmentUpdate } from './storeEquipmentUpdate';
  * The equipment on the device's relays, and the equipment of the rules that the device feeds. It is
  * read by ID, because a query locks more than its results: in the emulator, the whole collection.
  */
-async function listDependentEquipment(
+function listDependentEquipment(
   transaction: Transaction,
   device: Device,
   rules: readonly Rule[],
@@ -26,11 +26,7 @@ async function listDependentEquipment(
     .filter((rule) => rule.enabled && getSourceDeviceId(rule) === device.id)
     .map(({ equipmentId }) => equipmentId);
   const ids = [...new Set([...device.equipmentIds, ...ruleEquipmentIds])];
-  await transaction.prefetchDocuments({ equipment: ids });
-  const equipmentList = await Promise.all(
-    ids.map((id) => transaction.getDocument('equipment', id)),
-  );
-  return equipmentList.filter((equipment) => equipment !== null);
+  return transaction.getExistingDocuments('equipment', ids);
 }
 
 /** Reads no other Device document, so the ingests of one greenhouse do not contend. */

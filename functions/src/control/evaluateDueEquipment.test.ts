@@ -66,6 +66,17 @@ describe('evaluateDueEquipment', () => {
     expect(await led.listSwitches()).toEqual(['on ruleTriggered', 'off ruleReleased']);
   });
 
+  it('opens one alert for an unanswered "off" when two job runs overlap', async () => {
+    const pump = await createControlFixture('pump');
+    await pump.startEquipment();
+    await pump.switchEquipment('off');
+    pump.context.advanceTime(6 * MINUTE_MS);
+
+    await Promise.all([pump.runJobAfter(0), pump.runJobAfter(0)]);
+
+    expect(await pump.context.listDocuments('alerts')).toMatchObject([{ kind: 'equipmentFault' }]);
+  });
+
   it('ends a timed run once when two job runs overlap', async () => {
     const pump = await createControlFixture('pump');
     await pump.startEquipment(5);

@@ -4,7 +4,7 @@ import { applyCommandResult, completeCommand, isNewResult } from '@/domain/contr
 import type { Command, CommandResult } from '@/domain/control/types';
 
 import { resolveEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
-import { getCollection } from '../core/collections';
+import { readDocument } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
 import { idSchema } from '../core/schemas';
@@ -56,9 +56,8 @@ export async function handleCommandResult(
   context: RequestContext,
 ): Promise<Record<string, never>> {
   const { commandId, result } = parseJsonBody(request, bodySchema);
-  const snapshot = await getCollection(context.firestore, 'commands').doc(commandId).get();
-  const command = snapshot.data();
-  if (command === undefined)
+  const command = await readDocument(context.firestore, 'commands', commandId);
+  if (command === null)
     throw new DeviceApiError('notFound', `commandId ${commandId} does not exist`);
 
   await authenticateDevice(request, context, command.deviceId);

@@ -25,3 +25,13 @@ export function getCollection<Name extends ServerCollectionName>(
 ): CollectionReference<ServerDocuments[Name]> {
   return firestore.collection(collectionName) as CollectionReference<ServerDocuments[Name]>;
 }
+
+/** Reads outside any transaction, and so takes no lock. */
+export async function readDocument<Name extends ServerCollectionName>(
+  firestore: Firestore,
+  collectionName: Name,
+  id: string,
+): Promise<ServerDocuments[Name] | null> {
+  const snapshot = await getCollection(firestore, collectionName).doc(id).get();
+  return snapshot.data() ?? null;
+}

@@ -52,6 +52,16 @@ export class Transaction<Context extends RequestContext = RequestContext> {
     return snapshot.exists ? (snapshot.data() as ServerDocuments[Name]) : null;
   }
 
+  /** Reads in one round trip, and omits each ID that has no document. */
+  async getExistingDocuments<Name extends ServerCollectionName>(
+    collectionName: Name,
+    ids: string[],
+  ): Promise<ServerDocuments[Name][]> {
+    await this.prefetchDocuments({ [collectionName]: ids });
+    const documents = await Promise.all(ids.map((id) => this.getDocument(collectionName, id)));
+    return documents.filter((document) => document !== null);
+  }
+
   async queryDocuments<Name extends ServerCollectionName>(
     collectionName: Name,
     buildQuery: (

@@ -4,16 +4,13 @@ import { DEVICE_CODE_LENGTH, normaliseDeviceCode } from '@/domain/devices/device
 import { isPairingCodeActive, MAX_FAILED_PAIRING_ATTEMPTS } from '@/domain/devices/pairing';
 import type { DeviceCredential, PairingCode } from '@/domain/devices/types';
 
-import { getCollection } from '../core/collections';
+import { readDocument } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
 import { DeviceApiError } from './errors';
 import { getBearerToken } from './requestParsing';
-import type { DeviceRequest } from './types';
-
-export type AuthenticatedDevice = { deviceId: string; greenhouseId: string } & (
-  { method: 'secret' } | { method: 'pairingCode'; pairingCodeHash: string }
-);
+import { cacheSender, findCachedSender } from './senderCache';
+import type { DeviceRequest, Sender } from './types';
 
 /** Every cause has the same message, so a reply does not reveal which device IDs exist. */
 export function createAuthenticationError(deviceId: string): DeviceApiError {
@@ -30,20 +27,26 @@ async function findMatchingHash(secret: string, hashes: string[]): Promise<strin
   return null;
 }
 
-/** The first use of a pending secret ends its pairing code and every other secret. */
+/**
+ * Returns the stored hash that `secret` matches, or null. The first use of a pending secret ends
+ * its pairing code and every other secret.
+ */
 async function verifySecret(
   context: RequestContext,
   credential: DeviceCredential,
   secret: string,
-): Promise<boolean> {
-  if (credential.secretHash !== null && (await compare(secret, credential.secretHash))) return true;
+): Promise<string | null> {
+  if (credential.secretHash !== null && (await compare(secret, credential.secretHash))) {
+    return credential.secretHash;
+  }
 
   const secretHash = await findMatchingHash(secret, credential.pendingSecretHashes);
-  if (secretHash === null) return false;
+  if (secretHash === null) return null;
   return runQueuedTransaction(context, credential.id, async (transaction) => {
     const current = await transaction.getDocument('deviceCredentials', credential.id);
-    if (!current?.pendingSecretHashes.includes(secretHash))
-      return current?.secretHash === secretHash;
+    if (!current?.pendingSecretHashes.includes(secretHash)) {
+      return current?.secretHash === secretHash ? secretHash : null;
+    }
 
     transaction.updateDocument('deviceCredentials', credential.id, {
       secretHash,
@@ -51,7 +54,7 @@ async function verifySecret(
       pairingCode: current.pairingCode?.hasIssuedSecret ? null : current.pairingCode,
       pendingSecretHashes: [],
     });
-    return true;
+    return secretHash;
   });
 }
 
@@ -92,11 +95,13 @@ export async function authenticateDevice(
   request: DeviceRequest,
   context: RequestContext,
   deviceId: string,
-): Promise<AuthenticatedDevice> {
+): Promise<Sender> {
   const token = getBearerToken(request);
-  const snapshot = await getCollection(context.firestore, 'deviceCredentials').doc(deviceId).get();
-  const credential = snapshot.data();
-  if (credential === undefined) throw createAuthenticationError(deviceId);
+  const credential = await readDocument(context.firestore, 'deviceCredentials', deviceId);
+  if (credential === null) throw createAuthenticationError(deviceId);
+
+  const cachedSender = findCachedSender(deviceId, token);
+  if (cachedSender?.secretHash === credential.secretHash) return cachedSender;
 
   const { greenhouseId, pairingCode } = credential;
   const code = normaliseDeviceCode(token);
@@ -107,7 +112,9 @@ export async function authenticateDevice(
     return { deviceId, greenhouseId, method: 'pairingCode', pairingCodeHash: pairingCode.hash };
   }
 
-  const isValidSecret = await verifySecret(context, credential, token);
-  if (!isValidSecret) throw createAuthenticationError(deviceId);
-  return { deviceId, greenhouseId, method: 'secret' };
+  const secretHash = await verifySecret(context, credential, token);
+  if (secretHash === null) throw createAuthenticationError(deviceId);
+  const sender = { deviceId, greenhouseId, method: 'secret', secretHash } as const;
+  cacheSender(sender, token);
+  return sender;
 }

@@ -1,5 +1,4 @@
 import { buildReading } from '@/test/builders/devices';
-import { GREENHOUSE_ID } from '@/test/builders/organisation';
 import { addPairedDevice, addPendingDevice } from '@/test/server/devices';
 import { listReadings } from '@/test/server/readings';
 import { createTestContext } from '@/test/server/testContext';
@@ -59,7 +58,8 @@ describe('transactions that bypass the in-process queue, as on separate server i
   it('stores a reading and logs its fault once', async () => {
     const context = await createTestContext();
     const { deviceId } = await addPairedDevice(context);
-    const sender = { deviceId, greenhouseId: GREENHOUSE_ID, method: 'secret' } as const;
+    const { greenhouseId, secretHash } = await context.getDocument('deviceCredentials', deviceId);
+    const sender = { deviceId, greenhouseId, method: 'secret', secretHash } as const;
     const body = { deviceId, ...buildReading({ soilPh: 15 }) };
 
     await runConcurrently(2, () =>

@@ -11,7 +11,7 @@ import { MAX_READINGS_PER_DAY } from '@/domain/readings/dayDocument';
 
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
-import { authenticateDevice, type AuthenticatedDevice } from './authenticateDevice';
+import { authenticateDevice } from './authenticateDevice';
 import { DeviceApiError } from './errors';
 import {
   ingestDeferredRows,
@@ -19,8 +19,9 @@ import {
   type IngestResult,
   type ReadingsBody,
 } from './ingestMessage';
-import { deviceIdSchema, parseJsonBody } from './requestParsing';
-import type { DeviceRequest } from './types';
+import { deviceIdSchema, getBearerToken, parseJsonBody } from './requestParsing';
+import { findCachedSender } from './senderCache';
+import type { DeviceRequest, Sender } from './types';
 
 export interface ReadingsReply {
   storedCount: number;
@@ -38,7 +39,7 @@ const bodySchema = Joi.object<ReadingsBody>({
 /** The newest days and the Device are committed first. A retry completes an interrupted batch. */
 async function ingestAllRows(
   context: RequestContext,
-  sender: AuthenticatedDevice,
+  sender: Sender,
   body: ReadingsBody,
 ): Promise<IngestResult> {
   const total = await runQueuedTransaction(context, sender.deviceId, (transaction) =>
@@ -72,7 +73,10 @@ export async function handleReadings(
       `readings has ${body.readings.length} items; the limit is ${MAX_BATCH_READING_COUNT}`,
     );
   }
-  const sender = await authenticateDevice(request, context, body.deviceId);
+  // A cached sender needs no read here, because the ingest's transaction checks its hash.
+  const sender =
+    findCachedSender(body.deviceId, getBearerToken(request)) ??
+    (await authenticateDevice(request, context, body.deviceId));
 
   const { message, storedRows, overLimitRows, deviceSecret } = await ingestAllRows(
     context,

@@ -12,13 +12,16 @@ import type { Greenhouse } from '@/domain/greenhouses/types';
 import { getDayDocumentId } from '@/domain/readings/dayDocument';
 
 import { applyReadingToAlerts, applyStaleReadingToAlerts } from '../alerts/applyReadingToAlerts';
+import { listThresholdIds } from '../alerts/queries';
 import { applyReadingToControl } from '../control/deviceEvents';
 import { writeLogEntry } from '../core/logEntries';
 import type { Transaction } from '../core/transaction';
 import { getDeviceLogTarget } from '../devices/deviceAccess';
-import { createAuthenticationError, type AuthenticatedDevice } from './authenticateDevice';
+import { createAuthenticationError } from './authenticateDevice';
 import { issuePendingSecret } from './issuePendingSecret';
+import { evictCachedSender } from './senderCache';
 import { storeRows, type StoreResult } from './storeRows';
+import type { Sender } from './types';
 
 /** The body of `POST /readings`, after its shape has been checked. */
 export interface ReadingsBody extends Fields {
@@ -31,16 +34,21 @@ export interface IngestResult extends StoreResult {
   deviceSecret: string | null;
 }
 
-/** Authentication precedes the transaction, so the device or greenhouse can be gone by now. */
+/** Authentication precedes the transaction, so the secret, device or greenhouse can be gone by now. */
 async function requireActiveDevice(
   transaction: Transaction,
-  { deviceId, greenhouseId }: AuthenticatedDevice,
+  sender: Sender,
 ): Promise<{ device: Device; greenhouse: Greenhouse }> {
-  const [device, greenhouse] = await Promise.all([
+  const { deviceId, greenhouseId } = sender;
+  const [credential, device, greenhouse] = await Promise.all([
+    transaction.getDocument('deviceCredentials', deviceId),
     transaction.getDocument('devices', deviceId),
     transaction.getDocument('greenhouses', greenhouseId),
   ]);
-  if (device === null || device.removedAt !== null || greenhouse === null) {
+  const isSecretRevoked =
+    sender.method === 'secret' && sender.secretHash !== credential?.secretHash;
+  if (isSecretRevoked || device === null || device.removedAt !== null || greenhouse === null) {
+    evictCachedSender(deviceId);
     throw createAuthenticationError(deviceId);
   }
   return { device, greenhouse };
@@ -77,13 +85,15 @@ function writeChangedFields(transaction: Transaction, before: Device, after: Dev
 /** A refused `ts` is returned, not thrown, so that the device's clock warning is committed. */
 export async function ingestMessage(
   transaction: Transaction,
-  sender: AuthenticatedDevice,
+  sender: Sender,
   body: ReadingsBody,
 ): Promise<IngestResult> {
   const { now } = transaction.context;
   await transaction.prefetchDocuments({
+    deviceCredentials: sender.deviceId,
     devices: sender.deviceId,
     greenhouses: sender.greenhouseId,
+    thresholds: listThresholdIds(sender.greenhouseId),
     // Nearly every message is stored in the current day.
     readings: getDayDocumentId(sender.deviceId, now),
   });
@@ -119,7 +129,7 @@ export async function ingestMessage(
 
 export async function ingestDeferredRows(
   transaction: Transaction,
-  sender: AuthenticatedDevice,
+  sender: Sender,
   rows: ParsedRow[],
 ): Promise<StoreResult> {
   const { device } = await requireActiveDevice(transaction, sender);

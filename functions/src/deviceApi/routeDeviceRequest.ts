@@ -6,6 +6,7 @@ import { formatReceivedValue } from '@/domain/devices/ingest/warnings';
 import { handleCommandPoll } from '../control/handleCommandPoll';
 import { handleCommandResult } from '../control/handleCommandResult';
 import type { RequestContext } from '../core/context';
+import { hasGrpcStatus } from '../core/grpcErrors';
 import { rejectOnAbort } from '../core/rejectOnAbort';
 import { DeviceApiError } from './errors';
 import { handleReadings } from './handleReadings';
@@ -48,7 +49,7 @@ function callRouteHandler(request: DeviceRequest, context: RequestContext): Prom
 
 function convertToDeviceApiError(error: unknown): DeviceApiError {
   if (error instanceof DeviceApiError) return error;
-  if (error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED) {
+  if (hasGrpcStatus(error, [GrpcStatus.ABORTED])) {
     return new DeviceApiError(
       'tooManyRequests',
       'Concurrent requests conflicted; repeat the request',

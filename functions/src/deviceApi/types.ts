@@ -16,6 +16,24 @@ export interface DeviceResponse {
   body: object;
 }
 
+interface SenderIdentity {
+  deviceId: string;
+  greenhouseId: string;
+}
+
+export interface SecretSender extends SenderIdentity {
+  method: 'secret';
+  secretHash: string;
+}
+
+interface PairingCodeSender extends SenderIdentity {
+  method: 'pairingCode';
+  pairingCodeHash: string;
+}
+
+/** An authenticated device, with the hash that its bearer token matched. */
+export type Sender = SecretSender | PairingCodeSender;
+
 /** A device's newest reading, at most 9 minutes old. Only such a reading drives alerts and rules. */
 export interface FreshReadingEvent {
   greenhouse: Greenhouse;

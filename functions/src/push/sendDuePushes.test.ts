@@ -103,6 +103,21 @@ describe('a push within 30 minutes of the last one for its metric', () => {
   });
 });
 
+describe('overlapping runs', () => {
+  it('send a deferred push once', async () => {
+    const { context, sendValues } = await createAlertFixture();
+    await sendValues('airHumidityPct', [90, 80, 95]);
+    context.advanceTime(30 * MINUTE_MS);
+
+    await Promise.all([sendDuePushesAfter(context, 0), sendDuePushesAfter(context, 0)]);
+
+    expect(listPushTitles(context)).toEqual([
+      'Air too humid: 90\u00A0%',
+      'Air too humid: 95\u00A0%',
+    ]);
+  });
+});
+
 describe('a sender that throws', () => {
   async function createFailedPush() {
     const fixture = await createAlertFixture();
