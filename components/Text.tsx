@@ -21,6 +21,16 @@ export interface TextProps extends NativeTextProps {
   children: ReactNode;
 }
 
+/** React Native's types lack this CSS property. */
+const BALANCED_WRAP_STYLE: object | undefined = Platform.select({
+  web: { textWrapStyle: 'balance' },
+});
+const BALANCED_WRAP_PROPS: NativeTextProps | undefined = Platform.select({
+  android: { textBreakStrategy: 'balanced' },
+  ios: { lineBreakStrategyIOS: 'push-out' },
+});
+
+/** Headings and centred text wrap evenly, so that the last line is not one short word. */
 export function Text({
   variant = 'body',
   weight,
@@ -30,14 +40,17 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const contentColor = useContentColor(color);
+  const isBalanced = align === 'center' || textProps.role === 'heading';
   return (
     <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...(isBalanced && BALANCED_WRAP_PROPS)}
       style={[
         TEXT_VARIANTS[variant],
         { color: contentColor },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         align && { textAlign: align },
+        isBalanced && BALANCED_WRAP_STYLE,
         style,
         // iOS does not scale a line height, so a frame that rounds below it shrinks the text to 4 pt.
         textProps.adjustsFontSizeToFit && Platform.OS === 'ios' && { lineHeight: undefined },

@@ -34,7 +34,11 @@ function StateLayer({ pressed, hovered }: PressableStateCallbackType): ReactElem
   if (Platform.OS === 'android' || !(pressed || hovered)) return null;
   return (
     <View
-      style={[styles.stateLayer, { backgroundColor: colors.ripple }, !pressed && styles.hovered]}
+      style={[
+        styles.stateLayer,
+        { backgroundColor: colors.ripple },
+        !pressed && styles.hoveredLayer,
+      ]}
     />
   );
 }
@@ -64,7 +68,12 @@ export function Touchable({
     return (
       <Pressable
         {...pressableProps}
-        style={({ pressed }) => [styles.focusRing, style, pressed && styles.pressed]}
+        style={({ pressed, hovered }) => [
+          styles.focusRing,
+          style,
+          hovered && styles.hovered,
+          pressed && styles.pressed,
+        ]}
       >
         {children}
       </Pressable>
@@ -90,8 +99,9 @@ export function Touchable({
 const styles = StyleSheet.create({
   // An inset focus ring is not clipped by a parent with `overflow: hidden`.
   focusRing: { outlineOffset: -2 },
+  hovered: { filter: 'brightness(0.92)' },
   pressed: { opacity: OPACITY.pressed },
   clipped: { overflow: 'hidden' },
   stateLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  hovered: { opacity: 0.5 },
+  hoveredLayer: { opacity: 0.5 },
 });

@@ -156,7 +156,7 @@ export const TONES: Record<Tone, Record<'content' | 'container' | 'accent', Colo
   error: { content: 'error', container: 'errorContainer', accent: 'error' },
 };
 
-export const AVATAR_COLORS = ['#2E7D32', '#0066D6', '#B8430F', '#0F7490', '#8A5A00'] as const;
+export const AVATAR_COLORS = ['#0066D6', '#0F7490', '#B8430F', '#A82E63', '#2E7D32'] as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const PAGE_MARGIN = SPACING.lg;
