@@ -4,7 +4,11 @@ import { boundFields } from './boundFields';
 import { fieldContext, formContext } from './formContext';
 import { SubmitButton } from './SubmitButton';
 
-const { useAppForm: useBoundForm, withForm } = createFormHook({
+const {
+  useAppForm: useBoundForm,
+  withFieldGroup,
+  withForm,
+} = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: boundFields,
@@ -18,4 +22,4 @@ const { useAppForm: useBoundForm, withForm } = createFormHook({
 export const useAppForm: typeof useBoundForm = (options) =>
   useBoundForm({ canSubmitWhenInvalid: true, ...options });
 
-export { withForm };
+export { withFieldGroup, withForm };
