@@ -16,7 +16,9 @@ export function assertEmulatorToolsInstalled(searchPath = process.env.PATH): voi
   const messages: string[] = [];
   // macOS has a `java` stub on PATH even without a runtime, so the command must be run.
   if (spawnSync('java', ['-version'], { env: { ...process.env, PATH: searchPath } }).status !== 0) {
-    messages.push('Java is not on PATH. The Firestore emulator needs it: install a JDK 21.');
+    messages.push(
+      'Java is not on PATH. The Firestore emulator needs it: install Java 17 or later.',
+    );
   }
   if (which.sync('firebase', { nothrow: true, path: searchPath }) === null) {
     messages.push('The Firebase CLI is not on PATH. Run "npm install --global firebase-tools@14".');

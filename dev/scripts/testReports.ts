@@ -1,4 +1,3 @@
-import type { AggregatedResult } from '@jest/test-result';
 import type { JSONReport } from '@playwright/test/reporter';
 
 export interface TestCounts {
@@ -6,10 +5,12 @@ export interface TestCounts {
   failedCount: number;
 }
 
-type JestReport = Pick<
-  AggregatedResult,
-  'numPassedTests' | 'numFailedTests' | 'numRuntimeErrorTestSuites'
->;
+interface JestReport {
+  numPassedTests: number;
+  numFailedTests: number;
+  numRuntimeErrorTestSuites: number;
+}
+
 type PlaywrightReport = { stats: Pick<JSONReport['stats'], 'expected' | 'unexpected'> };
 export type TestReport = JestReport | PlaywrightReport;
 
