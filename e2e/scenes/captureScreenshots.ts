@@ -3,6 +3,7 @@ import { LOCALES } from '@/domain/teams/types';
 import { SCENES } from './catalogue';
 import { test } from './fixtures';
 import { openScene } from './openScene';
+import { getVisibleText } from './steps';
 import { applyVariant, VARIANTS, type VariantName } from './variants';
 
 function parseVariantName(name: string) {
@@ -19,6 +20,9 @@ for (const locale of LOCALES) {
     test(`${scene.name} @${locale}`, async ({ scenePage: page }) => {
       await openScene(page, scene, locale);
       for (const variantName of variantNames) {
+        // A toast or banner closes by itself, which can happen between two variants.
+        const isStillShown = await getVisibleText(page, locale, scene.expectedText).isVisible();
+        if (!isStillShown) await openScene(page, scene, locale);
         await applyVariant(page, variantName);
         await page.screenshot({ path: `screenshots/${locale}-${variantName}/${scene.name}.png` });
       }

@@ -60,13 +60,15 @@ export function scrollToHeading(key: TranslationKey): Step {
   };
 }
 
+export function getVisibleText(page: Page, locale: Locale, key: TranslationKey) {
+  return page
+    .getByText(new RegExp(getTextPattern(locale, key)))
+    .filter({ visible: true })
+    .first();
+}
+
 export function waitForText(key: TranslationKey): Step {
-  return ({ page, locale }) =>
-    page
-      .getByText(new RegExp(getTextPattern(locale, key)))
-      .filter({ visible: true })
-      .first()
-      .waitFor();
+  return ({ page, locale }) => getVisibleText(page, locale, key).waitFor();
 }
 
 export function deleteDocument(
