@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { writeDocuments } from '@/dev/emulators/writeDocuments';
 import type { Locale } from '@/domain/teams/types';
 
 import { adminServices } from '../../support/adminServices';
@@ -31,15 +32,7 @@ export async function seedFarm(farmName: FarmName, locale: Locale) {
   const owner = await createTestUser({ displayName: translateName('Demo Owner') });
   const viewer = await createTestUser({ displayName: translateName('Demo Viewer') });
   const farmDocuments = FARM_BUILDERS[farmName]({ orgId, owner, viewer, translateName });
-
-  const { firestore } = adminServices;
-  const batch = firestore.batch();
-  for (const [collectionName, documents] of Object.entries(farmDocuments)) {
-    for (const document of documents) {
-      batch.set(firestore.collection(collectionName).doc(document.id), document);
-    }
-  }
-  await batch.commit();
+  await writeDocuments(adminServices.firestore, farmDocuments);
   return { owner, viewer, ids: getIds(orgId) };
 }
 
