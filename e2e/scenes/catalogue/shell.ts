@@ -1,5 +1,31 @@
+import { getMembershipId } from '@/domain/teams/types';
+import { HOUR_MS } from '@/domain/time';
+import { buildAlert } from '@/test/builders/alerts';
+import { NOW } from '@/test/builders/organisation';
+
+import { adminServices } from '../../support/adminServices';
 import { fillField, pressButton, pressControlContaining } from '../steps';
-import type { Scene } from '../types';
+import type { Scene, SceneContext } from '../types';
+
+const { firestore } = adminServices;
+
+/** The banner shows only an alert that opened after the app started, which was near `NOW`. */
+function openAlert({ farm }: SceneContext) {
+  const { orgId, greenhouseId, deviceId } = farm.ids;
+  const id = `${orgId}-new-alert`;
+  const alert = buildAlert({ id, orgId, greenhouseId, deviceId, openedAt: NOW + HOUR_MS });
+  return firestore.collection('alerts').doc(id).set(alert);
+}
+
+function deleteOwnerMembership({ farm }: SceneContext) {
+  const membershipId = getMembershipId(farm.ids.orgId, farm.owner.userId);
+  return firestore.collection('memberships').doc(membershipId).delete();
+}
+
+/** React throws when it renders an object as text. */
+function corruptGreenhouseName({ farm }: SceneContext) {
+  return firestore.collection('greenhouses').doc(farm.ids.greenhouseId).update({ name: {} });
+}
 
 export const SHELL_SCENES: Scene[] = [
   {
@@ -43,5 +69,38 @@ export const SHELL_SCENES: Scene[] = [
     path: '/greenhouses/[greenhouseId]/edit',
     steps: [fillField('common.name', '2'), pressButton('common.back')],
     expectedText: 'navigation.unsavedChanges.title',
+  },
+  {
+    name: 'shell-new-alert',
+    path: '/',
+    changesFarm: true,
+    steps: [openAlert],
+    expectedText: 'push.threshold.title.airTempC.high',
+  },
+  {
+    name: 'shell-membership-ended',
+    path: '/',
+    farm: 'extreme',
+    changesFarm: true,
+    steps: [deleteOwnerMembership],
+    expectedText: 'navigation.membershipEnded',
+  },
+  {
+    name: 'shell-greenhouse-not-found',
+    path: '/greenhouses/unknown',
+    expectedText: 'navigation.missingGreenhouse.notFound',
+  },
+  {
+    name: 'shell-session-error',
+    path: '/',
+    failingCollection: 'memberships',
+    expectedText: 'common.loadFailed',
+  },
+  {
+    name: 'shell-crash',
+    path: '/',
+    changesFarm: true,
+    steps: [corruptGreenhouseName],
+    expectedText: 'navigation.crash.message',
   },
 ];
