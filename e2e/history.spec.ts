@@ -36,7 +36,7 @@ const test = baseTest.extend<{ greenhouse: { path: string; device: TestDevice } 
   },
 });
 
-function getFigure(page: Page, name: string | RegExp) {
+function getGroup(page: Page, name: string | RegExp) {
   return page.getByRole('group', { name });
 }
 
@@ -55,18 +55,19 @@ async function sendTouchDrag(target: Locator, distance: { x: number; y: number }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('each preset range has its own statistics', async ({ page, greenhouse, signIn }) => {
-  await signIn({ role: 'viewer', path: `${greenhouse.path}/history` });
+for (const [range, expectedMin] of [
+  ['24 h', '20.0'],
+  ['7 d', '15.0'],
+  ['30 d', '10.0'],
+]) {
+  test(`the ${range} range has its own statistics`, async ({ page, greenhouse, signIn }) => {
+    await signIn({ role: 'viewer', path: `${greenhouse.path}/history` });
 
-  for (const [range, expectedMin] of [
-    ['24 h', '20.0'],
-    ['7 d', '15.0'],
-    ['30 d', '10.0'],
-  ]) {
     await page.getByRole('radio', { name: range }).click();
-    await expect(getFigure(page, `Min ${expectedMin} °C`)).toBeVisible();
-  }
-});
+
+    await expect(getGroup(page, `Min ${expectedMin} °C`)).toBeVisible();
+  });
+}
 
 test('a custom range survives a reload', async ({ page, greenhouse, signIn }) => {
   await signIn({ path: `${greenhouse.path}/history` });
@@ -80,7 +81,7 @@ test('a custom range survives a reload', async ({ page, greenhouse, signIn }) =>
   await page.waitForURL(/range=/);
   await page.reload();
 
-  await expect(getFigure(page, 'Max 15.0 °C')).toBeVisible();
+  await expect(getGroup(page, 'Max 15.0 °C')).toBeVisible();
 });
 
 test('a custom range of 91 days is refused with its reason', async ({
@@ -140,7 +141,7 @@ test('a vertical drag on the chart scrolls the page', async ({ page, greenhouse,
 
 test('a new reading appears on the open chart', async ({ page, greenhouse, signIn }) => {
   await signIn({ path: `${greenhouse.path}/history` });
-  await expect(getFigure(page, 'Max 30.0 °C')).toBeVisible();
+  await expect(getGroup(page, 'Max 30.0 °C')).toBeVisible();
 
   await greenhouse.device.sendReading({ airTempC: 36.5 });
 
@@ -166,7 +167,7 @@ test('a run bar shows how long a rule ran the fan', async ({ page, organisation,
 
   await signIn({ role: 'viewer', path: `/greenhouses/${greenhouseId}/history` });
 
-  await expect(getFigure(page, 'Exhaust fan: Ran 1 h 30 min').getByTestId('run-bar')).toBeVisible();
+  await expect(getGroup(page, 'Exhaust fan: Ran 1 h 30 min').getByTestId('run-bar')).toBeVisible();
 });
 
 test('VPD on Greenhouse detail leads to its history', async ({ page, greenhouse, signIn }) => {
@@ -175,7 +176,7 @@ test('VPD on Greenhouse detail leads to its history', async ({ page, greenhouse,
   await page.getByRole('button', { name: 'VPD 1.27 kPa Dew point 23.9 °C' }).click();
   await getButton(page, 'VPD history').click();
 
-  await expect(getFigure(page, 'Max 1.27 kPa')).toBeVisible();
+  await expect(getGroup(page, 'Max 1.27 kPa')).toBeVisible();
 });
 
 test('a day of 10,000 lux has a DLI of 16.0', async ({ page, greenhouse, signIn }) => {
@@ -183,5 +184,5 @@ test('a day of 10,000 lux has a DLI of 16.0', async ({ page, greenhouse, signIn 
 
   await page.getByRole('button', { name: 'Light today' }).click();
 
-  await expect(getFigure(page, /^\w{3} \d+ \w+ 16.0\smol.m²$/)).toHaveCount(6);
+  await expect(getGroup(page, /^\w{3} \d+ \w+ 16.0\smol.m²$/)).toHaveCount(6);
 });

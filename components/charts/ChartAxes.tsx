@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,48 +10,60 @@ import { CHART_PADDING, LABEL_FONT_SIZE, type ChartData, type ChartLayout } from
 import { VictoryAxis } from './victory';
 import { getVictoryLayoutProps } from './victoryProps';
 
-const HIDDEN_LINE = { stroke: 'none' };
+const TIME_TICK_LENGTH = 4;
+const TIME_LABEL_BASELINE_OFFSET = 20;
 
-interface ChartAxesProps {
+interface AxisProps {
   data: ChartData;
   layout: ChartLayout;
 }
 
-export function ChartAxes({ data, layout }: ChartAxesProps): ReactElement {
+export function ValueAxis({ data, layout }: AxisProps): ReactElement {
   const { colors } = useTheme();
-  const timeLabels = listTimeLabels(data, layout, useFormatters());
-  const valueLabels = formatValueTicks(layout.valueAxis);
-  const layoutProps = getVictoryLayoutProps(layout, data.range);
-  const labelStyle = { fontFamily: FONT_FAMILIES.regular, fill: colors.textSecondary };
+  const labels = formatValueTicks(layout.valueAxis);
 
-  // Without an orientation and an offset, an axis would move to the other's zero.
+  // Without `orientation` and `offsetX`, Victory positions the axis at time 0.
   return (
-    <>
-      <VictoryAxis
-        {...layoutProps}
-        dependentAxis
-        orientation="left"
-        offsetX={CHART_PADDING.left}
-        tickValues={layout.valueAxis.ticks}
-        tickFormat={(_tick, index) => valueLabels[index] ?? ''}
-        style={{
-          axis: HIDDEN_LINE,
-          grid: { stroke: colors.outline, strokeOpacity: 0.22 },
-          tickLabels: { ...labelStyle, fontSize: getValueLabelFontSize(valueLabels), padding: 4 },
-        }}
-      />
-      <VictoryAxis
-        {...layoutProps}
-        orientation="bottom"
-        offsetY={CHART_PADDING.bottom}
-        tickValues={timeLabels.map(({ time }) => time)}
-        tickFormat={(_tick, index) => timeLabels[index]?.text ?? ''}
-        style={{
-          axis: HIDDEN_LINE,
-          ticks: { stroke: colors.outline, strokeOpacity: 0.5, size: 4 },
-          tickLabels: { ...labelStyle, fontSize: LABEL_FONT_SIZE, padding: 6 },
-        }}
-      />
-    </>
+    <VictoryAxis
+      {...getVictoryLayoutProps(layout, data.range)}
+      dependentAxis
+      orientation="left"
+      offsetX={CHART_PADDING.left}
+      tickValues={layout.valueAxis.ticks}
+      tickFormat={(_tick, index) => labels[index] ?? ''}
+      style={{
+        axis: { stroke: 'none' },
+        grid: { stroke: colors.outline, strokeOpacity: 0.22 },
+        tickLabels: {
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: getValueLabelFontSize(labels),
+          fill: colors.textSecondary,
+          padding: 4,
+        },
+      }}
+    />
+  );
+}
+
+/** Drawn without Victory, because the last label can be off its tick's centre. */
+export function TimeAxis({ data, layout }: AxisProps): ReactElement {
+  const { colors } = useTheme();
+  const labels = listTimeLabels(data, layout, useFormatters());
+  const axisY = layout.height - CHART_PADDING.bottom;
+  return (
+    <G fontFamily={FONT_FAMILIES.regular} fontSize={LABEL_FONT_SIZE} textAnchor="middle">
+      {labels.map(({ text, tickX, textX }) => (
+        <G key={tickX}>
+          <Path
+            d={`M${tickX},${axisY}v${TIME_TICK_LENGTH}`}
+            stroke={colors.outline}
+            strokeOpacity={0.5}
+          />
+          <SvgText x={textX} y={axisY + TIME_LABEL_BASELINE_OFFSET} fill={colors.textSecondary}>
+            {text}
+          </SvgText>
+        </G>
+      ))}
+    </G>
   );
 }

@@ -12,21 +12,27 @@ interface ChartFootnoteProps {
   resolution: Resolution;
   /** Follows the time zone on its line. */
   detail: string | null;
+  hasLimitBand?: boolean;
 }
 
-export function ChartFootnote({ timezone, resolution, detail }: ChartFootnoteProps): ReactElement {
+export function ChartFootnote({
+  timezone,
+  resolution,
+  detail,
+  hasLimitBand = false,
+}: ChartFootnoteProps): ReactElement {
   const { t } = useTranslation();
   const timezoneNote = useTimezoneNote(timezone);
+  const lines = [detail === null ? timezoneNote : `${timezoneNote} · ${detail}`];
+  if (resolution === 'hourly') lines.push(t('history.notes.hourly'));
+  if (hasLimitBand) lines.push(t('history.notes.limitBand'));
   return (
     <View>
-      <Text variant="caption" color="textSecondary" align="center">
-        {detail === null ? timezoneNote : `${timezoneNote} · ${detail}`}
-      </Text>
-      {resolution === 'hourly' && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('history.notes.hourly')}
+      {lines.map((line) => (
+        <Text key={line} variant="caption" color="textSecondary" align="center">
+          {line}
         </Text>
-      )}
+      ))}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { SeriesPoint } from '@/domain/history/series';
 import type { EpochMs } from '@/domain/time';
 import { useTheme } from '@/hooks/useTheme';
 
-import { ChartAxes } from './ChartAxes';
+import { TimeAxis, ValueAxis } from './ChartAxes';
 import type { ChartData, ChartLayout } from './chartLayout';
 import { LimitBands, LimitLabels } from './LimitBands';
 import { getSeriesStyle } from './seriesStyles';
@@ -15,7 +15,7 @@ import { getVictoryLayoutProps, type VictoryLayoutProps } from './victoryProps';
 
 const MAX_POINT_COUNT = 400;
 
-/** Victory's own group clips, which would halve a line that runs along 0 lux. */
+/** Victory's default group clips at the plot's edge, which halves the stroke of a line at 0 lux. */
 const UNCLIPPED_GROUP = <G />;
 
 /** Victory outlines an area in its fill colour, which keeps a spike narrower than a pixel visible. */
@@ -90,12 +90,13 @@ interface ChartPlotProps {
   layout: ChartLayout;
 }
 
-/** Import this only through `useChartModule`. It is memoised so that scrubbing does not draw it. */
+/** Import this only through `useChartModule`. It is memoised so that scrubbing does not render it. */
 export const ChartPlot = memo(function ChartPlot({ data, layout }: ChartPlotProps): ReactElement {
   return (
     <Svg width={layout.width} height={layout.height}>
       <LimitBands periods={data.limitPeriods} layout={layout} />
-      <ChartAxes data={data} layout={layout} />
+      <ValueAxis data={data} layout={layout} />
+      <TimeAxis data={data} layout={layout} />
       {data.seriesList.map(
         (series, index) =>
           series.segments.length > 0 && (

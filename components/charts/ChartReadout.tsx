@@ -12,7 +12,7 @@ interface ChartReadoutProps {
   children: ReactNode;
 }
 
-/** The line above a chart. A selection outlasts the touch, so it offers the way back to the latest. */
+/** The row above a chart. A selection persists after the touch ends, so a button clears it. */
 export function ChartReadout({ cursor, children }: ChartReadoutProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -7,7 +7,7 @@ import { SkeletonGroup } from '../SkeletonGroup';
 import { CHART_HEIGHTS } from './chartLayout';
 import { useChartModule } from './useChartModule';
 
-/** Stands in for a chart and its readout. The chart library loads alongside the readings. */
+/** Also starts loading the chart library, in parallel with the readings. */
 export function ChartSkeleton(): ReactElement {
   useChartModule();
   return (

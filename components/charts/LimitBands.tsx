@@ -13,7 +13,7 @@ import { LABEL_FONT_SIZE, type ChartLayout } from './chartLayout';
 const BOUNDS = ['min', 'max'] as const;
 
 /** From a limit's line to the baseline of its label, which lies inside the band. */
-const LABEL_OFFSETS = { min: -5, max: 14 };
+const LABEL_OFFSETS = { min: -8, max: 14 };
 const MIN_LABELLED_WIDTH = 56;
 
 interface LimitBandsProps {

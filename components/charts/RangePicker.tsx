@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { MAX_WIDTH, SPACING } from '@/constants/theme';
 import { RANGE_PRESETS, type DateRange, type RangeSelection } from '@/domain/history/ranges';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -46,26 +46,29 @@ export function RangePicker({
 
   return (
     <>
-      <SegmentedControl
-        label={t('history.range.label')}
-        options={RANGE_KINDS.map((kind) => ({ value: kind, label: t(`history.range.${kind}`) }))}
-        value={value.kind}
-        disabled={disabled}
-        onChange={selectKind}
-        onReselect={selectKind}
-      />
-      {value.kind === 'custom' && (
-        <Button
-          label={datesText}
-          aria-label={t('history.range.changeDates', { dates: datesText })}
-          icon="calendar-outline"
-          variant="text"
-          compact
+      <View style={styles.row}>
+        <SegmentedControl
+          label={t('history.range.label')}
+          options={RANGE_KINDS.map((kind) => ({ value: kind, label: t(`history.range.${kind}`) }))}
+          value={value.kind}
           disabled={disabled}
-          onPress={() => setIsDialogOpen(true)}
-          style={styles.dates}
+          onChange={selectKind}
+          onReselect={selectKind}
+          style={styles.kinds}
         />
-      )}
+        {value.kind === 'custom' && (
+          <Button
+            label={datesText}
+            aria-label={t('history.range.changeDates', { dates: datesText })}
+            icon="calendar-outline"
+            variant="text"
+            compact
+            disabled={disabled}
+            onPress={() => setIsDialogOpen(true)}
+            style={styles.dates}
+          />
+        )}
+      </View>
       {isDialogOpen && (
         <DateRangeDialog
           {...dialogProps}
@@ -79,5 +82,7 @@ export function RangePicker({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  kinds: { width: '100%', maxWidth: MAX_WIDTH.form },
   dates: { marginVertical: -SPACING.sm },
 });

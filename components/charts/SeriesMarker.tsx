@@ -15,7 +15,7 @@ interface SeriesMarkerProps {
   y: number;
 }
 
-/** Goes inside an Svg. */
+/** Must be rendered inside an `Svg`. */
 export function SeriesMarker({ seriesIndex, x, y }: SeriesMarkerProps): ReactElement {
   const theme = useTheme();
   const { color, markerPath } = getSeriesStyle(theme, seriesIndex);
@@ -35,7 +35,7 @@ interface SeriesSwatchProps {
   showsLine?: boolean;
 }
 
-/** The key to a series, for a legend or a table. */
+/** Identifies a series in a legend or a table. */
 export function SeriesSwatch({ seriesIndex, showsLine = false }: SeriesSwatchProps): ReactElement {
   const { color, dashArray } = getSeriesStyle(useTheme(), seriesIndex);
   const width = showsLine ? LINE_SWATCH_WIDTH : SWATCH_HEIGHT;

@@ -28,8 +28,8 @@ interface SparklineProps {
 interface SparklineShapes {
   line: string;
   area: string;
-  /** Leads up to the oldest point, so that a new device's first readings are more than a dot. */
-  level: string;
+  /** A dotted horizontal line before the oldest point, so that one reading is more than a dot. */
+  leaderLine: string;
   /** The centre of the dot on the newest point. */
   dot: { cx: number; cy: number };
 }
@@ -53,7 +53,7 @@ function buildShapes(series: Series, minValueSpan: number, width: number): Spark
   const shapes = {
     line: '',
     area: '',
-    level: `M1,${getY(oldestPoint.value)}H${getX(oldestPoint.time)}`,
+    leaderLine: `M1,${getY(oldestPoint.value)}H${getX(oldestPoint.time)}`,
     dot: { cx: getX(newestPoint.time), cy: getY(newestPoint.value) },
   };
   for (const segment of downsampleSeries(series, MAX_POINT_COUNT)) {
@@ -78,8 +78,8 @@ export function Sparkline({ series, minValueSpan, color }: SparklineProps): Reac
           <Path d={`M0,${SPARKLINE_HEIGHT - 0.5}H${width}`} stroke={colors.divider} />
           <Path d={shapes.area} fill={color} fillOpacity={0.12} />
           <Path
-            testID="sparkline-level"
-            d={shapes.level}
+            testID="sparkline-leader-line"
+            d={shapes.leaderLine}
             stroke={color}
             strokeOpacity={0.5}
             strokeWidth={STROKE_WIDTH}

@@ -1,4 +1,5 @@
 import { getValueAxis } from '@/domain/history/ticks';
+import type { Locale } from '@/domain/teams/types';
 import { DAY_MS } from '@/domain/time';
 import { createI18n } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
@@ -19,22 +20,26 @@ describe('formatValueTicks', () => {
 });
 
 describe('listTimeLabels', () => {
+  /** The labels of the 24 hours up to noon, whose last tick is at the right end of the plot. */
+  function listDayLabels(locale: Locale, width: number) {
+    const range = { startTime: NOW - DAY_MS, endTime: NOW + 1 };
+    const getX = createLinearScale([range.startTime, range.endTime], [34, width - 6]);
+    const formatters = createFormatters(createI18n(locale).t, locale);
+    return listTimeLabels({ range, timezone: 'Asia/Bangkok' }, { width, getX }, formatters);
+  }
+
   it.each([
-    ['en', ['12:00', '18:00', '11 Jan', '06:00']],
-    ['th', ['12:00', '18:00', '11 ม.ค.', '06:00']],
-  ] as const)(
-    'labels 24 hours in %s, without the label at the right edge',
-    (locale, expectedLabels) => {
-      const range = { startTime: NOW - DAY_MS, endTime: NOW + 1 };
-      const layout = {
-        width: 326,
-        getX: createLinearScale([range.startTime, range.endTime], [34, 320]),
-      };
-      const formatters = createFormatters(createI18n(locale).t, locale);
+    ['en', ['12:00', '18:00', '11 Jan', '06:00', '12:00']],
+    ['th', ['12:00', '18:00', '11 ม.ค.', '06:00', '12:00']],
+  ] as const)('labels midnight with its date in %s', (locale, expectedLabels) => {
+    expect(listDayLabels(locale, 326).map(({ text }) => text)).toEqual(expectedLabels);
+  });
 
-      const labels = listTimeLabels({ range, timezone: 'Asia/Bangkok' }, layout, formatters);
+  it('moves the last label inside the right edge', () => {
+    expect(listDayLabels('en', 326).at(-1)?.textX).toBe(306);
+  });
 
-      expect(labels.map(({ text }) => text)).toEqual(expectedLabels);
-    },
-  );
+  it('omits the last label when it would overlap the previous one', () => {
+    expect(listDayLabels('en', 256).at(-1)?.text).toBe('06:00');
+  });
 });

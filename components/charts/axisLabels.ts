@@ -1,5 +1,4 @@
 import { getTimeTicks, type ValueAxis } from '@/domain/history/ticks';
-import type { EpochMs } from '@/domain/time';
 import type { DateFormatters } from '@/i18n/dateFormat';
 import { formatNumber } from '@/i18n/numberFormat';
 
@@ -8,7 +7,8 @@ import { LABEL_FONT_SIZE, type ChartData, type ChartLayout } from './chartLayout
 const FULL_SIZE_VALUE_LABEL_LENGTH = 4.5;
 const TIME_TICK_SPACING = 58;
 const MAX_TIME_TICK_COUNT = 9;
-const TIME_LABEL_HALF_WIDTH = 20;
+const TIME_LABEL_WIDTH = 40;
+const MIN_TIME_LABEL_SPACING = 44;
 
 /** An axis that reaches 10,000 is labelled in thousands: `60k`. */
 export function formatValueTicks({ ticks, max, decimalCount }: ValueAxis): string[] {
@@ -25,19 +25,32 @@ export function getValueLabelFontSize(labels: readonly string[]): number {
   return LABEL_FONT_SIZE * Math.min(1, FULL_SIZE_VALUE_LABEL_LENGTH / maxLength);
 }
 
-/** A midnight is labelled with its date. A label that the right edge would cut is left out. */
+interface TimeLabel {
+  text: string;
+  tickX: number;
+  /** The centre of the text, which is left of `tickX` where the right edge would clip it. */
+  textX: number;
+}
+
+/** A midnight is labelled with its date. A label that would overlap the previous one is omitted. */
 export function listTimeLabels(
   { range, timezone }: Pick<ChartData, 'range' | 'timezone'>,
   { width, getX }: Pick<ChartLayout, 'width' | 'getX'>,
   { formatTime, formatDayMonth }: DateFormatters,
-): { time: EpochMs; text: string }[] {
+): TimeLabel[] {
   const maxTickCount = Math.min(width / TIME_TICK_SPACING, MAX_TIME_TICK_COUNT);
   const { unit, times } = getTimeTicks(range, timezone, maxTickCount);
-  return times
-    .filter((time) => getX(time) + TIME_LABEL_HALF_WIDTH <= width)
-    .map((time) => {
-      const clockText = formatTime(time, timezone);
-      const showsDate = unit === 'day' || clockText === '00:00';
-      return { time, text: showsDate ? formatDayMonth(time, timezone) : clockText };
-    });
+  const labels = times.map((time) => {
+    const clockText = formatTime(time, timezone);
+    const showsDate = unit === 'day' || clockText === '00:00';
+    return {
+      text: showsDate ? formatDayMonth(time, timezone) : clockText,
+      tickX: getX(time),
+      textX: Math.min(getX(time), width - TIME_LABEL_WIDTH / 2),
+    };
+  });
+  return labels.filter(({ textX }, index) => {
+    const previousLabel = labels[index - 1];
+    return previousLabel === undefined || textX - previousLabel.textX >= MIN_TIME_LABEL_SPACING;
+  });
 }

@@ -81,12 +81,12 @@ describe('MetricSparkline', () => {
     expect(countSubpaths('sparkline-line')).toEqual([2, 2, 2, 2, 2, 2]);
   });
 
-  it('draws a dotted level line up to a single reading', async () => {
+  it('draws a leader line up to a single reading', async () => {
     await renderGreenhouse({ readings: buildDayDocuments([buildReading(VALUES)]) });
 
     await layOutCharts('sparkline');
 
-    expect(countSubpaths('sparkline-level')).toEqual([1, 1, 1, 1, 1, 1]);
+    expect(countSubpaths('sparkline-leader-line')).toEqual([1, 1, 1, 1, 1, 1]);
   });
 
   it('shares one listener with the other tiles and the climate card', async () => {

@@ -33,7 +33,7 @@ function DailyLightRow({ label, day, maxDliMolM2 }: DailyLightRowProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const phrase = `${label} ${appendUnit(formatDli(day.dliMolM2), DLI_UNIT)}`;
+  const accessibleName = `${label} ${appendUnit(formatDli(day.dliMolM2), DLI_UNIT)}`;
   const fillStyle = {
     width: `${(100 * (day.dliMolM2 ?? 0)) / maxDliMolM2}%` as const,
     backgroundColor: day.hasMissingData ? colors.outline : colors.warningAccent,
@@ -42,7 +42,11 @@ function DailyLightRow({ label, day, maxDliMolM2 }: DailyLightRowProps): ReactEl
     <View
       accessible
       role="group"
-      aria-label={day.hasMissingData ? `${phrase}, ${t('history.climate.missingData')}` : phrase}
+      aria-label={
+        day.hasMissingData
+          ? `${accessibleName}, ${t('history.climate.missingData')}`
+          : accessibleName
+      }
       style={styles.row}
     >
       <Text variant="caption" color="textSecondary" style={{ width: 72 * fontScale }}>

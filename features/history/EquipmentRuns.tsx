@@ -9,7 +9,7 @@ import type { TimeRange } from '@/domain/time';
 import { buildEquipmentRunsQuery } from '@/firebase/history';
 import { getQueryData } from '@/hooks/queries/queryState';
 import { useEquipment } from '@/hooks/useGreenhouseData';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useLiveQuery, useRefreshQueries } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 
 import { RunBar } from './RunBar';
@@ -17,7 +17,7 @@ import { RunBar } from './RunBar';
 interface EquipmentRunsProps {
   greenhouse: Greenhouse;
   range: TimeRange;
-  /** False while there is no time axis to line up with. The runs still load. */
+  /** False while there is no chart to align with. The query stays subscribed. */
   visible: boolean;
 }
 
@@ -28,14 +28,17 @@ export const EquipmentRuns = memo(function EquipmentRuns({
 }: EquipmentRunsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const refreshQueries = useRefreshQueries();
   const equipmentList = getQueryData(useEquipment(greenhouse.id)) ?? [];
   const runs = useLiveQuery(
     equipmentList.length > 0 ? [buildEquipmentRunsQuery(greenhouse, range)] : [],
   );
 
   if (!visible) return null;
-  if (runs.status === 'error')
-    return <Notice kind="warning" message={t('history.runs.loadFailed')} />;
+  if (runs.status === 'error') {
+    const action = { label: t('common.retry'), onPress: refreshQueries };
+    return <Notice kind="warning" message={t('history.runs.loadFailed')} action={action} />;
+  }
   if (runs.status === 'loading') {
     return equipmentList.map(({ id }) => <Skeleton key={id} height={30} />);
   }

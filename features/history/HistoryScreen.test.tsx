@@ -37,7 +37,7 @@ async function dragCursor(x: number) {
   await act(async () => fireGestureHandler(getByGestureTestId('chart-drag'), [{ x }, { x }]));
 }
 
-describe('History figures', () => {
+describe('History statistics', () => {
   it('shows the minimum, average, maximum and time in range', async () => {
     await renderHistory('', { thresholds: [buildThreshold()] });
 
@@ -114,7 +114,7 @@ describe('History drawing', () => {
 });
 
 describe('History scrubbing', () => {
-  it('selects the reading nearest to the finger', async () => {
+  it('selects the reading nearest to the touch', async () => {
     await renderHistory();
 
     await dragCursor(100);
@@ -122,7 +122,7 @@ describe('History scrubbing', () => {
     expect(getCursorText()).toMatch(/^20.0\s°C, Today 11:48$/);
   });
 
-  it('does not draw the plot again', async () => {
+  it('does not render the plot again', async () => {
     const downsampleSeries = jest.spyOn(downsample, 'downsampleSeries');
     await renderHistory();
 
@@ -212,7 +212,7 @@ describe('History states', () => {
     expect(screen.getByText(expectedMessage)).toBeVisible();
   });
 
-  it('shows no figures until the hourly documents have loaded too', async () => {
+  it('shows no statistics until the hourly documents have loaded too', async () => {
     await renderHistory(
       '?range=30d',
       {},
@@ -236,7 +236,20 @@ describe('History states', () => {
     expect(screen.getByLabelText('Max 35.0 °C')).toBeVisible();
   });
 
-  it('keeps its figures when the phone goes offline', async () => {
+  it('loads the equipment runs with Retry after their read failed', async () => {
+    const app = await renderHistory(
+      '',
+      { equipment: [buildEquipment()] },
+      { setUp: ({ backend }) => backend.setReadState('equipmentRuns', 'serverUnavailable') },
+    );
+    app.backend.setReadState('equipmentRuns', 'ready');
+
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Exhaust fan: Did not run')).toBeVisible();
+  });
+
+  it('keeps its statistics when the phone goes offline', async () => {
     const app = await renderHistory();
 
     await app.setIsConnected(false);

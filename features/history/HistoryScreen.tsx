@@ -26,10 +26,10 @@ import { EquipmentRuns } from './EquipmentRuns';
 import { describeGaps } from './gapText';
 import { HistoryChart } from './HistoryChart';
 import { NoReadings } from './NoReadings';
-import { StatisticsCard } from './StatisticsCard';
+import { StatisticsCard, StatisticsSkeleton } from './StatisticsCard';
 import { useMetricHistory } from './useMetricHistory';
 
-/** From iOS 26 a back swipe can start anywhere, which would take over scrubbing to the right. */
+/** From iOS 26 a back swipe can start anywhere, and would intercept a rightward scrub. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactElement {
@@ -77,6 +77,7 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
         )}
         <EquipmentRuns greenhouse={greenhouse} range={plan.range} visible={history !== null} />
       </Card>
+      {state.status === 'loading' && <StatisticsSkeleton />}
       {history && (
         <>
           <StatisticsCard
@@ -88,6 +89,7 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
             timezone={timezone}
             resolution={plan.resolution}
             detail={describeGaps(history.gaps, { timezone, now }, t, formatters)}
+            hasLimitBand={history.timeInRange !== null}
           />
         </>
       )}

@@ -20,7 +20,7 @@ interface LabelledQuantityProps extends QuantityProps {
   flag?: QuantityFlag;
 }
 
-/** A value under its label, which a screen reader speaks as one phrase. */
+/** A value under its label, grouped as one accessibility element. */
 export function LabelledQuantity({
   label,
   flag,
@@ -28,9 +28,13 @@ export function LabelledQuantity({
 }: LabelledQuantityProps): ReactElement {
   const { t } = useTranslation();
   const { text, unit } = quantityProps;
-  const phrase = `${label} ${text === MISSING_VALUE ? t('common.noValue') : appendUnit(text, unit)}`;
+  const accessibleName = `${label} ${text === MISSING_VALUE ? t('common.noValue') : appendUnit(text, unit)}`;
   return (
-    <View accessible role="group" aria-label={flag ? `${phrase}, ${flag.description}` : phrase}>
+    <View
+      accessible
+      role="group"
+      aria-label={flag ? `${accessibleName}, ${flag.description}` : accessibleName}
+    >
       <View style={styles.labelRow}>
         <Text variant="caption" color="textSecondary">
           {label}

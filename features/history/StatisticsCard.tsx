@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { SPACING } from '@/constants/theme';
+import { Skeleton } from '@/components/Skeleton';
+import { MAX_WIDTH, SPACING } from '@/constants/theme';
 import { STATISTIC_KEYS, type Statistics, type TimeInRange } from '@/domain/history/statistics';
 import { METRICS, type MetricKey } from '@/domain/metrics';
 import { formatMetricValue } from '@/i18n/numberFormat';
@@ -38,33 +39,48 @@ export function StatisticsCard({
 
   return (
     <Card style={styles.card}>
-      {STATISTIC_KEYS.map((key) => (
-        <LabelledQuantity
-          key={key}
-          label={t(`history.statistics.${key}`)}
-          text={formatMetricValue(metric, statistics[key])}
-          unit={unit}
-          size={size}
-        />
-      ))}
-      {timeInRange && (
-        <LabelledQuantity
-          label={t('history.statistics.inRange')}
-          text={formatTimeInRange(timeInRange)}
-          unit="%"
-          size={size}
-        />
-      )}
+      <View style={styles.row}>
+        {STATISTIC_KEYS.map((key) => (
+          <LabelledQuantity
+            key={key}
+            label={t(`history.statistics.${key}`)}
+            text={formatMetricValue(metric, statistics[key])}
+            unit={unit}
+            size={size}
+          />
+        ))}
+        {timeInRange && (
+          <LabelledQuantity
+            label={t('history.statistics.inRange')}
+            text={formatTimeInRange(timeInRange)}
+            unit="%"
+            size={size}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function StatisticsSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {STATISTIC_KEYS.map((key) => (
+          <Skeleton key={key} width="28%" height={48} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { paddingVertical: SPACING.md },
+  row: {
+    maxWidth: MAX_WIDTH.form,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    paddingVertical: SPACING.md,
   },
 });

@@ -6,7 +6,7 @@ import type { Formatters } from '@/i18n/formatters';
 
 const MAX_LISTED_GAP_COUNT = 2;
 
-/** Names a few gaps and totals many. Null when there is none. */
+/** Lists up to `MAX_LISTED_GAP_COUNT` gaps, and otherwise their count and total duration. */
 export function describeGaps(
   gaps: readonly TimeRange[],
   { timezone, now }: { timezone: string; now: EpochMs },

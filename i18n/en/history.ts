@@ -46,6 +46,7 @@ export const history = {
     gaps: 'no readings {{periods}}',
     gapTotal: '{{gapCount}} gaps without readings, {{duration}} in all',
     hourly: 'Hourly averages, shaded from lowest to highest reading',
+    limitBand: 'The green band and “In range” use today’s limits',
   },
   empty: {
     title: 'No readings in this period',

@@ -49,6 +49,7 @@ export const history: Translation<typeof english> = {
     gaps: 'ไม่มีข้อมูลช่วง {{periods}}',
     gapTotal: 'ข้อมูลขาดหาย {{gapCount}} ช่วง รวม {{duration}}',
     hourly: 'เส้นคือค่าเฉลี่ยรายชั่วโมง แถบจางคือค่าต่ำสุดถึงสูงสุด',
+    limitBand: 'แถบสีเขียวและค่า “อยู่ในเกณฑ์” อิงเกณฑ์ปัจจุบัน',
   },
   empty: {
     title: 'ไม่มีข้อมูลในช่วงเวลานี้',
