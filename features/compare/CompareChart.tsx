@@ -9,11 +9,13 @@ import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { useChartCursor } from '@/components/charts/useChartCursor';
 import { MetricValue } from '@/components/MetricValue';
 import { Text } from '@/components/Text';
-import { MAX_WIDTH, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import type { HistoryPlan } from '@/domain/history/plan';
 import type { MetricKey } from '@/domain/metrics';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
+import { useTheme } from '@/hooks/useTheme';
 import { formatMetricValueWithUnit } from '@/i18n/numberFormat';
 
 import type { ComparedGreenhouse } from './useComparison';
@@ -37,6 +39,8 @@ export function CompareChart({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const now = useNow();
+  const { colors } = useTheme();
+  const isPhone = useBreakpoint() === 'phone';
   const data = useMemo(() => {
     const seriesList = comparison.map(({ series }) => series);
     return { metric, range, resolution, timezone, seriesList, limitPeriods: [] };
@@ -49,43 +53,57 @@ export function CompareChart({
     const value = cursor.seriesPoints[index]?.value ?? null;
     const valueText =
       value === null ? t('common.noValue') : formatMetricValueWithUnit(metric, value);
-    return { id, name, value, phrase: `${name} ${valueText}` };
+    return { id, name, value, accessibleName: `${name} ${valueText}` };
   });
 
   return (
     <>
       <View>
         <ChartReadout cursor={cursor}>
-          <Text variant="caption" color="textSecondary">
-            {timeText}
-          </Text>
+          <Text variant="label">{timeText}</Text>
         </ChartReadout>
-        {legend.map(({ id, name, value, phrase }, index) => (
-          <View key={id} accessible role="group" aria-label={phrase} style={styles.legendRow}>
-            <SeriesSwatch seriesIndex={index} showsLine />
-            <Text variant="bodySmall" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <MetricValue metric={metric} value={value} size="small" animated={false} />
-          </View>
-        ))}
+        <View style={!isPhone && styles.horizontalLegend}>
+          {legend.map(({ id, name, value, accessibleName }, index) => (
+            <View
+              key={id}
+              accessible
+              role="group"
+              aria-label={accessibleName}
+              style={[
+                styles.legendItem,
+                !isPhone && styles.horizontalLegendItem,
+                { borderColor: colors.divider },
+              ]}
+            >
+              <SeriesSwatch seriesIndex={index} showsLine />
+              <Text variant="bodySmall" numberOfLines={1} style={styles.name}>
+                {name}
+              </Text>
+              <MetricValue metric={metric} value={value} size="small" animated={false} />
+            </View>
+          ))}
+        </View>
       </View>
       <TimeSeriesChart
         data={data}
         cursor={cursor}
         label={t('history.chart.label', { metric: metricName })}
-        valueText={[timeText, ...legend.map(({ phrase }) => phrase)].join(', ')}
+        valueText={[timeText, ...legend.map(({ accessibleName }) => accessibleName)].join(', ')}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  legendRow: {
-    maxWidth: MAX_WIDTH.dialog,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+  horizontalLegend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // A fixed width keeps the items in position while scrubbing changes their values.
+  horizontalLegendItem: {
+    width: 300,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
   },
   name: { flex: 1 },
 });

@@ -52,14 +52,19 @@ describe('CompareScreen', () => {
     expect(getCursorText()).toMatch(/^Today 11:03, House A 1,000\slux, House B 20\slux$/);
   });
 
-  it('lists a greenhouse without readings and draws the others', async () => {
+  it('lists a greenhouse without readings', async () => {
     await renderCompare('&greenhouseIds=A,C,B');
 
     expect(screen.getByLabelText('House C: No readings')).toBeVisible();
+  });
+
+  it('draws a line only for each greenhouse that has readings', async () => {
+    await renderCompare('&greenhouseIds=A,C,B');
+
     expect(countSubpaths('chart-line')).toEqual([1, 1]);
   });
 
-  it('says so when no greenhouse has readings', async () => {
+  it('shows the empty state when no greenhouse has readings', async () => {
     await renderCompare('&greenhouseIds=C,D');
 
     expect(screen.getByText('No readings in this period')).toBeVisible();

@@ -22,8 +22,8 @@ import { useNow } from '@/hooks/useNow';
 import { SYSTEM_TIMEZONE } from '@/i18n/dateFormat';
 
 import { CompareChart } from './CompareChart';
-import { DeviceChoices } from './DeviceChoices';
-import { GreenhouseChooser } from './GreenhouseChooser';
+import { DevicePickerCard } from './DevicePickerCard';
+import { GreenhousePicker } from './GreenhousePicker';
 import { StatisticsTable } from './StatisticsTable';
 import { useComparison } from './useComparison';
 import { useListParam } from './useListParam';
@@ -89,7 +89,7 @@ export function Comparison({ allGreenhouses }: { allGreenhouses: Greenhouse[] })
           {allGreenhouses.length > MIN_COMPARED_GREENHOUSES && (
             <>
               <Divider />
-              <GreenhouseChooser
+              <GreenhousePicker
                 greenhouses={allGreenhouses}
                 selectedIds={greenhouses.map(({ id }) => id)}
                 onChange={setRequestedIds}
@@ -98,7 +98,7 @@ export function Comparison({ allGreenhouses }: { allGreenhouses: Greenhouse[] })
           )}
         </Card>
       )}
-      <DeviceChoices
+      <DevicePickerCard
         comparison={comparison}
         preferredDeviceIds={preferredDeviceIds}
         onChange={setPreferredDeviceIds}

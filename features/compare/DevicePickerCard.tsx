@@ -9,21 +9,21 @@ import { SPACING } from '@/constants/theme';
 
 import type { ComparedGreenhouse } from './useComparison';
 
-interface DeviceChoicesProps {
+interface DevicePickerCardProps {
   comparison: readonly ComparedGreenhouse[];
   preferredDeviceIds: readonly string[];
   onChange: (preferredDeviceIds: string[]) => void;
 }
 
 /** A device picker for each greenhouse in which several devices report the metric. */
-export function DeviceChoices({
+export function DevicePickerCard({
   comparison,
   preferredDeviceIds,
   onChange,
-}: DeviceChoicesProps): ReactElement | null {
+}: DevicePickerCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const choices = comparison.filter(({ devices }) => devices.length > 1);
-  if (choices.length === 0) return null;
+  const rows = comparison.filter(({ devices }) => devices.length > 1);
+  if (rows.length === 0) return null;
 
   function selectDevice({ devices }: ComparedGreenhouse, deviceId: string): void {
     const otherIds = preferredDeviceIds.filter((id) => !devices.some((device) => device.id === id));
@@ -32,18 +32,18 @@ export function DeviceChoices({
 
   return (
     <Card>
-      <Text role="heading" aria-level={2} variant="caption" color="textSecondary">
+      <Text role="heading" aria-level={2} variant="label">
         {t('compare.measuredBy')}
       </Text>
-      {choices.map((choice) => (
-        <View key={choice.greenhouse.id} style={styles.row}>
+      {rows.map((row) => (
+        <View key={row.greenhouse.id} style={styles.row}>
           <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
-            {choice.greenhouse.name}
+            {row.greenhouse.name}
           </Text>
           <DevicePicker
-            devices={choice.devices}
-            value={choice.deviceId}
-            onChange={(deviceId) => selectDevice(choice, deviceId)}
+            devices={row.devices}
+            value={row.deviceId}
+            onChange={(deviceId) => selectDevice(row, deviceId)}
           />
         </View>
       ))}

@@ -12,17 +12,17 @@ import { MAX_COMPARED_GREENHOUSES, MIN_COMPARED_GREENHOUSES } from '@/domain/his
 
 const COUNT_LIMITS = { min: MIN_COMPARED_GREENHOUSES, max: MAX_COMPARED_GREENHOUSES };
 
-interface GreenhouseChooserProps {
+interface GreenhousePickerProps {
   greenhouses: readonly Greenhouse[];
   selectedIds: string[];
   onChange: (greenhouseIds: string[]) => void;
 }
 
-export function GreenhouseChooser({
+export function GreenhousePicker({
   greenhouses,
   selectedIds,
   onChange,
-}: GreenhouseChooserProps): ReactElement {
+}: GreenhousePickerProps): ReactElement {
   const { t } = useTranslation();
   // A draft may hold too few greenhouses while one is swapped. It is null while the dialog is closed.
   const [draftIds, setDraftIds] = useState<string[] | null>(null);
