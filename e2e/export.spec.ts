@@ -75,7 +75,11 @@ test('a 365-day export in Thai has every reading and a Thai file name', async ({
   expect(fileName).toMatch(/^โรงเรือน-ผักน้ำ_20\d\d-\d\d-\d\d_20\d\d-\d\d-\d\d\.csv$/);
 });
 
-test('an export of an empty range says so', async ({ page, organisation, signIn }) => {
+test('an export of an empty range reports that it has no readings', async ({
+  page,
+  organisation,
+  signIn,
+}) => {
   await organisation.addGreenhouse();
   await signIn({ path: '/export' });
 

@@ -21,14 +21,14 @@ import { useTimezoneNote } from '@/hooks/useTimezoneNote';
 
 import { createExportRequest } from './exportRequest';
 import { ExportStatus } from './ExportStatus';
-import { MetricChoices } from './MetricChoices';
+import { MetricCheckboxGroup } from './MetricCheckboxGroup';
 import { useCsvExport } from './useCsvExport';
 
 interface ExportFormProps {
   greenhouses: Greenhouse[];
   /** Selected unless the URL names another of `greenhouses`. */
   defaultGreenhouse: Greenhouse;
-  /** Called when the progress or the result appears, which can be below a small window. */
+  /** Called when the progress or the result appears, which can be outside the viewport. */
   onStatusLayout: () => void;
 }
 
@@ -52,7 +52,9 @@ export function ExportForm({
 
   const settingsKey = JSON.stringify([greenhouse.id, selection, metrics]);
   const isRunning = state.status === 'running';
-  const isResultStale = !isRunning && settingsKey !== exportedSettingsKey;
+  // A failure stays visible, because losing access to the greenhouse also changes `settingsKey`.
+  const isResultStale =
+    !isRunning && state.status !== 'failed' && settingsKey !== exportedSettingsKey;
   const retentionStart = getOldestRetainedDayStart(now);
   const exceedsRetention = resolveRange(selection, timezone, now).startTime < retentionStart;
 
@@ -79,7 +81,7 @@ export function ExportForm({
           disabled={isRunning}
         />
         <Text variant="caption" color="textSecondary">
-          {timezoneNote}
+          {`${t('export.rangeHint', { dayCount: MAX_EXPORT_DAYS })} · ${timezoneNote}`}
         </Text>
         {exceedsRetention && (
           <Notice
@@ -92,7 +94,7 @@ export function ExportForm({
         <Text role="heading" aria-level={2} variant="subheading">
           {t('export.metrics')}
         </Text>
-        <MetricChoices
+        <MetricCheckboxGroup
           value={metrics}
           onChange={setMetrics}
           greenhouseType={greenhouse.type}

@@ -16,6 +16,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 type Page = CallableOutput<'exportReadings'>;
 
+const TOTAL_RETRY_DELAY_MS = 13 * SECOND_MS;
+
 const FIRST_PAGE = {
   csv: '\uFEFFgreenhouse\r\nเมลอน\r\n',
   nextCursor: 'page-2',
@@ -213,14 +215,37 @@ describe('an incomplete export', () => {
   it.each([
     ['serverUnavailable', /server is not answering/],
     ['permissionDenied', /role does not allow/],
-  ] as const)('reports %s and leaves no file', async (reason, expectedMessage) => {
+  ] as const)('reports %s', async (reason, expectedMessage) => {
     await renderExport(() => Promise.reject(new BackendError(reason)));
 
     await pressButton('Export CSV');
-    await advanceTime(13 * SECOND_MS);
+    await advanceTime(TOTAL_RETRY_DELAY_MS);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-    expect(listFileNames()).toEqual([]);
+  });
+
+  it.each(['serverUnavailable', 'permissionDenied'] as const)(
+    'leaves no file after %s',
+    async (reason) => {
+      await renderExport(() => Promise.reject(new BackendError(reason)));
+
+      await pressButton('Export CSV');
+      await advanceTime(TOTAL_RETRY_DELAY_MS);
+
+      expect(listFileNames()).toEqual([]);
+    },
+  );
+
+  it('reports the failure when its greenhouse is deleted', async () => {
+    const lastPage = createDeferred<Page>();
+    const greenhouses = [buildGreenhouse(), buildGreenhouse({ id: 'other' })];
+    const app = await renderExport(() => lastPage.promise, { documents: { greenhouses } });
+    await pressButton('Export CSV');
+    await app.deleteDocument('greenhouses', 'melon-house');
+
+    await act(async () => lastPage.reject(new BackendError('notFound')));
+
+    expect(screen.getByText('The export failed. No file was saved.')).toBeVisible();
   });
 
   it('reports a full disk', async () => {

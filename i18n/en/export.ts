@@ -1,5 +1,6 @@
 export const csvExport = {
   subtitle: 'Every reading, in a file that Excel opens',
+  rangeHint: 'Up to {{dayCount}} days',
   metrics: 'Metrics',
   metricRequired: 'Choose at least one metric.',
   retentionWarning:

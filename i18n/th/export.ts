@@ -2,11 +2,11 @@ import type { csvExport as english } from '../en/export';
 import type { Translation } from '../translation';
 
 export const csvExport: Translation<typeof english> = {
-  subtitle: 'ค่าที่วัดได้ทุกครั้ง ในไฟล์ที่เปิดด้วย Excel ได้',
+  subtitle: 'บันทึกทุกค่าที่วัดเป็นไฟล์ เปิดใน Excel ได้',
+  rangeHint: 'เลือกได้ถึง {{dayCount}} วัน',
   metrics: 'ค่าที่วัด',
   metricRequired: 'โปรดเลือกอย่างน้อย 1 ค่า',
-  retentionWarning:
-    'ระบบเก็บค่ารายครั้งไว้ 1 ปี ไฟล์จึงไม่มีข้อมูลก่อน {{date}} แต่ยังดูค่ารายชั่วโมงได้ในหน้าข้อมูลย้อนหลัง',
+  retentionWarning: 'ระบบเก็บค่ารายครั้งไว้ 1 ปี ไฟล์จึงไม่มีข้อมูลก่อน {{date}} แต่ยังดูค่ารายชั่วโมงได้จากกราฟ',
   submit: 'ส่งออก CSV',
   progress: 'กำลังเตรียมไฟล์',
   rowCount_other: '{{rowCount}} รายการ',

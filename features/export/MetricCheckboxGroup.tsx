@@ -10,19 +10,19 @@ import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { METRIC_KEYS, type MetricKey } from '@/domain/metrics';
 import { useFormatters } from '@/hooks/useFormatters';
 
-interface MetricChoicesProps {
+interface MetricCheckboxGroupProps {
   value: MetricKey[];
   onChange: (metrics: MetricKey[]) => void;
   greenhouseType: GreenhouseType;
   disabled: boolean;
 }
 
-export function MetricChoices({
+export function MetricCheckboxGroup({
   value,
   onChange,
   greenhouseType,
   disabled,
-}: MetricChoicesProps): ReactElement {
+}: MetricCheckboxGroupProps): ReactElement {
   const { t } = useTranslation();
   const { getMetricName } = useFormatters();
   return (
