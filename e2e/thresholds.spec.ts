@@ -70,8 +70,9 @@ test('a night limit alerts after its delay, within the chosen night hours', asyn
   await saveLimits(page);
 
   await device.sendReading({ airTempC: 30 }, getTimeYesterday(19, 57));
-  for (const minute of [0, 3, 6])
+  for (const minute of [0, 3, 6]) {
     await device.sendReading({ airTempC: 30 }, getTimeYesterday(20, minute));
+  }
 
   expect(await listLimitAlerts(greenhouseId)).toMatchObject([
     { limit: 28, openedAt: getTimeYesterday(20, 6) },
@@ -110,5 +111,5 @@ test('a greenhouse without limits gets them from an adjusted crop preset', async
   await saveLimits(page);
 
   await expect(page.getByRole('main').getByText('In range 5.6–7.2')).toBeVisible();
-  await expect(page.getByText('No limit alerts for Melon House')).toBeHidden();
+  await expect(page.getByText('Limit alerts are off for Melon House')).toBeHidden();
 });

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING, TONES } from '@/constants/theme';
 import type { Alert } from '@/domain/alerts/types';
+import { useTheme } from '@/hooks/useTheme';
 import type { TranslationKey } from '@/i18n/createI18n';
+
+import { getAlertTone } from './alertAppearance';
 
 function getAdviceKey(alert: Alert): TranslationKey | null {
   switch (alert.kind) {
@@ -24,12 +27,14 @@ function getAdviceKey(alert: Alert): TranslationKey | null {
 /** What to check, for a fault that has not resolved. */
 export function AlertAdvice({ alert }: { alert: Alert }): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const adviceKey = getAdviceKey(alert);
   if (adviceKey === null || alert.status === 'resolved') return null;
 
+  const { content, container } = TONES[getAlertTone(alert)];
   return (
-    <View style={styles.row}>
-      <Icon name="build-outline" size={14} color="textSecondary" style={styles.icon} />
+    <View style={[styles.row, { backgroundColor: colors[container] }]}>
+      <Icon name="build" size={14} color={content} style={styles.icon} />
       <Text variant="caption" style={styles.text}>
         {t(adviceKey)}
       </Text>
@@ -38,7 +43,14 @@ export function AlertAdvice({ alert }: { alert: Alert }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
   icon: { marginTop: 2 },
   text: { flex: 1 },
 });

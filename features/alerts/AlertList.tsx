@@ -5,12 +5,12 @@ import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { NextPageFooter } from '@/components/NextPageFooter';
-import { PushPermissionNotice } from '@/components/PushPermissionNotice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { isAlertInScope } from '@/domain/alerts/alertGroups';
 
 import { AlertCard } from './AlertCard';
 import { AlertFilterRow } from './AlertFilterRow';
+import { MissingPushNotice } from './MissingPushNotice';
 import { NoAlerts } from './NoAlerts';
 import { useAlertFilters } from './useAlertFilters';
 import { useAlertRows, type AlertListData, type AlertRow } from './useAlertRows';
@@ -33,8 +33,9 @@ export function AlertList({ greenhouses, unresolvedAlerts }: AlertListData): Rea
   }
 
   function renderRow(row: AlertRow): ReactElement {
-    if (row.type === 'acknowledgedHeading')
+    if (row.type === 'acknowledgedHeading') {
       return <SectionHeader title={t('alerts.acknowledged')} />;
+    }
     return <AlertCard group={row.group} greenhouse={row.greenhouse} />;
   }
 
@@ -83,7 +84,7 @@ export function AlertList({ greenhouses, unresolvedAlerts }: AlertListData): Rea
             greenhouses={greenhouses}
             unresolvedCount={unresolvedCount}
           />
-          <PushPermissionNotice />
+          <MissingPushNotice />
         </>
       }
       data={rows}

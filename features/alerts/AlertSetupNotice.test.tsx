@@ -40,7 +40,7 @@ describe('AlertSetupNotice', () => {
   it('shows nothing before the first reading', async () => {
     await renderApp(GREENHOUSE_PATH, { documents: { devices: [buildPendingDevice()] } });
 
-    expect(screen.queryByText(/No limit alerts|Get alerts on this phone/)).toBeNull();
+    expect(screen.queryByText(/Limit alerts are off|Get alerts on this phone/)).toBeNull();
   });
 });
 
@@ -59,8 +59,14 @@ describe('the push permission notice on Alerts', () => {
     expect(app.backend.listCallInputs('registerPushToken')).toEqual([PUSH_TOKEN]);
   });
 
+  it('warns when the phone blocks notifications', async () => {
+    await renderApp('/alerts', { pushPermission: 'denied' });
+
+    expect(screen.getByText('This phone blocks notifications')).toBeOnTheScreen();
+  });
+
   it.each(['granted', 'denied', 'unsupported'] as const)(
-    'is hidden when the permission is %s',
+    'offers no system prompt when the permission is %s',
     async (pushPermission) => {
       await renderApp('/alerts', { pushPermission });
 

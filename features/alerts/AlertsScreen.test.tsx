@@ -73,10 +73,18 @@ describe('the active list', () => {
     expect(listTitles()).toEqual([HEAT_TITLE]);
   });
 
+  it('marks an empty list as stale while offline', async () => {
+    const app = await renderAlerts([]);
+
+    await app.setIsConnected(false);
+
+    expect(screen.getByText('No alerts when last online')).toBeOnTheScreen();
+  });
+
   it('names a greenhouse without limits when it is empty', async () => {
     await renderApp('/alerts', { documents: { devices: [buildDevice()] } });
 
-    expect(screen.getByText('No limit alerts for Melon House')).toBeOnTheScreen();
+    expect(screen.getByText('Limit alerts are off for Melon House')).toBeOnTheScreen();
   });
 
   it.each([

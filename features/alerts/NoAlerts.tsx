@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { MissingLimitsNotice } from './MissingLimitsNotice';
 import { useGreenhousesWithoutLimitAlerts } from './useGreenhousesWithoutLimitAlerts';
@@ -12,10 +13,21 @@ interface NoAlertsProps {
   onClearFilters?: () => void;
 }
 
-/** A greenhouse without limits has no alerts either, so it is named instead of looking healthy. */
+/** The list is also empty when it is stale or no limits are set, so both cases are stated. */
 function NoUnresolvedAlerts(): ReactElement {
   const { t } = useTranslation();
   const greenhousesWithoutLimits = useGreenhousesWithoutLimitAlerts();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('alerts.empty.offline.title')}
+        message={t('alerts.empty.offline.message')}
+      />
+    );
+  }
   return (
     <EmptyState title={t('alerts.empty.active.title')} message={t('alerts.empty.active.message')}>
       <MissingLimitsNotice greenhouses={greenhousesWithoutLimits} />

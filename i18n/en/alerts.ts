@@ -1,4 +1,5 @@
 export const alerts = {
+  offline: 'Showing the last loaded alerts',
   filters: {
     active: 'Active',
     activeWithCount: 'Active {{count}}',
@@ -39,7 +40,7 @@ export const alerts = {
   justOpened: 'Just opened',
   openFor: 'Open for {{duration}}',
   since: 'Since {{time}}',
-  currentValue: 'now {{value}}',
+  currentValue: 'now\u00A0{{value}}',
   resolvedAfter: 'Resolved {{time}} · lasted {{duration}}',
   ongoing: 'still active',
   repeats: '{{count}} times since {{time}}',
@@ -48,6 +49,10 @@ export const alerts = {
     active: {
       title: 'No active alerts',
       message: 'Tonkla checks every reading, day and night. Anything that needs you appears here.',
+    },
+    offline: {
+      title: 'No alerts when last online',
+      message: 'Connect to the internet to check for new ones.',
     },
     resolved: {
       title: 'No resolved alerts yet',
@@ -64,8 +69,8 @@ export const alerts = {
     dismiss: 'Dismiss new alert',
   },
   missingLimits: {
-    title: 'No limit alerts for {{name}}',
-    titleWithOthers: 'No limit alerts for {{name}} and {{count}} more',
+    title: 'Limit alerts are off for {{name}}',
+    titleWithOthers: 'Limit alerts are off for {{name}} and {{count}} more',
     editorMessage: 'Nobody will be told if it gets too hot, too cold or too dry.',
     readerMessage: 'Nobody will be told if it gets too hot or dry. Ask a Manager to set limits.',
     action: 'Set limits',

@@ -2,6 +2,7 @@ import type { alerts as english } from '../en/alerts';
 import type { Translation } from '../translation';
 
 export const alerts: Translation<typeof english> = {
+  offline: 'แสดงรายการล่าสุดที่โหลดไว้',
   filters: {
     active: 'ยังผิดปกติ',
     activeWithCount: 'ยังผิดปกติ {{count}}',
@@ -42,7 +43,7 @@ export const alerts: Translation<typeof english> = {
   justOpened: 'เพิ่งเกิดขึ้น',
   openFor: 'ผ่านมา {{duration}}',
   since: 'ตั้งแต่ {{time}} น.',
-  currentValue: 'ตอนนี้ {{value}}',
+  currentValue: 'ตอนนี้\u00A0{{value}}',
   resolvedAfter: 'กลับเป็นปกติ {{time}} น. · เป็นอยู่ {{duration}}',
   ongoing: 'ยังผิดปกติ',
   repeats: 'เกิด {{count}} ครั้ง ตั้งแต่ {{time}} น.',
@@ -50,7 +51,11 @@ export const alerts: Translation<typeof english> = {
   empty: {
     active: {
       title: 'ตอนนี้ไม่มีการแจ้งเตือน',
-      message: 'Tonkla ตรวจทุกค่าที่วัดได้ทั้งวันทั้งคืน หากมีสิ่งผิดปกติจะแสดงที่นี่',
+      message: 'Tonkla ตรวจทุกค่าทั้งวันทั้งคืน หากพบสิ่งผิดปกติจะแสดงในหน้านี้',
+    },
+    offline: {
+      title: 'ก่อนออฟไลน์ไม่มีการแจ้งเตือน',
+      message: 'เชื่อมต่ออินเทอร์เน็ตเพื่อดูว่ามีรายการใหม่หรือไม่',
     },
     resolved: {
       title: 'ยังไม่มีประวัติการแจ้งเตือน',
