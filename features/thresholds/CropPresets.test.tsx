@@ -39,6 +39,16 @@ describe('crop presets', () => {
     expect(screen.getByLabelText('Soil moisture: Minimum')).toHaveDisplayValue('');
   });
 
+  it('keep an adjusted limit when the selected crop is pressed again', async () => {
+    await renderSetup();
+    await pressControl('radio', 'Melon');
+    fillFields({ 'Air temp: Maximum': '36' });
+
+    await pressControl('radio', 'Melon');
+
+    expect(screen.getByLabelText('Air temp: Maximum')).toHaveDisplayValue('36');
+  });
+
   it('can be undone', async () => {
     await renderSetup();
     await pressControl('radio', 'Melon');

@@ -44,6 +44,9 @@ export function CropPresets({
   }
 
   function applyPreset(crop: Crop): void {
+    // Applying the selected crop again would discard the edits made since.
+    if (crop === appliedPreset?.crop) return;
+
     const values = getValuesWithoutPreset();
     const replacedValues: Partial<ThresholdFormValues> = {};
     for (const threshold of getPresetThresholds(crop, greenhouseType)) {

@@ -6,6 +6,7 @@ import { withForm } from '@/components/form/useAppForm';
 import { SPACING } from '@/constants/theme';
 import { applyLimitEdit } from '@/domain/alerts/thresholdSettings';
 import { METRICS } from '@/domain/metrics';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { THRESHOLD_FORM_OPTIONS, type MetricSectionProps } from './formOptions';
@@ -15,7 +16,7 @@ import { validateField } from './validateFields';
 
 const PERIOD_FIELDS = { day: ['min', 'max'], night: ['nightMin', 'nightMax'] } as const;
 
-/** A minimum and a maximum, side by side. */
+/** A minimum and a maximum, side by side. Large text stacks them, or a unit would hide its value. */
 export const LimitFields = withForm({
   ...THRESHOLD_FORM_OPTIONS,
   props: {} as MetricSectionProps & { period: keyof typeof PERIOD_FIELDS },
@@ -23,6 +24,7 @@ export const LimitFields = withForm({
     const { metric, inputRefs } = section;
     const { t } = useTranslation();
     const getControlName = useControlName(section);
+    const isLargeText = useIsLargeText();
     const isOnline = useIsOnline();
     const renderedValues = useSelector(form.store, (state) => state.values[metric]);
     const [minField, maxField] = PERIOD_FIELDS[period];
@@ -40,7 +42,7 @@ export const LimitFields = withForm({
     }
 
     return (
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         {[minField, maxField].map((name) => (
           <form.AppField
             key={name}
@@ -60,7 +62,7 @@ export const LimitFields = withForm({
                 unit={METRICS[metric].unit}
                 rules={getInputRules(metric, name)}
                 disabled={!isOnline}
-                style={styles.field}
+                style={!isLargeText && styles.rowField}
               />
             )}
           </form.AppField>
@@ -72,5 +74,6 @@ export const LimitFields = withForm({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  rowField: { flex: 1 },
+  column: { gap: SPACING.md },
 });

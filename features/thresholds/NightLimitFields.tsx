@@ -30,6 +30,7 @@ export const NightLimitFields = withForm({
     const values = useSelector(form.store, (state) => state.values[metric]);
     const dayHours = useSelector(form.store, (state) => state.values.dayHours);
     const [isEditingHours, setIsEditingHours] = useState(false);
+    const nightHoursText = t('thresholds.night.hours', { from: dayHours.to, to: dayHours.from });
 
     function setHasNightLimits(hasNightLimits: boolean): void {
       const threshold = parseThreshold(metric, values);
@@ -53,15 +54,15 @@ export const NightLimitFields = withForm({
         >
           <RowText
             title={t('thresholds.night.toggle')}
-            subtitle={t('thresholds.night.hours', { from: dayHours.to, to: dayHours.from })}
+            subtitle={values.hasNightLimits ? t('thresholds.night.hint') : nightHoursText}
           />
         </Toggle>
         {values.hasNightLimits && (
           <View>
             <LimitFields form={form} period="night" {...section} />
-            <View style={styles.hintRow}>
-              <Text variant="caption" color="textSecondary" style={styles.hint}>
-                {t('thresholds.night.hint')}
+            <View style={styles.hoursRow}>
+              <Text variant="caption" color="textSecondary" style={styles.hours}>
+                {nightHoursText}
               </Text>
               <Button
                 label={t('thresholds.dayHours.change')}
@@ -86,12 +87,12 @@ export const NightLimitFields = withForm({
 });
 
 const styles = StyleSheet.create({
-  hintRow: {
+  hoursRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     marginHorizontal: SPACING.xs,
     marginBottom: -SPACING.sm,
   },
-  hint: { flex: 1 },
+  hours: { flex: 1 },
 });

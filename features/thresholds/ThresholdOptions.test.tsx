@@ -14,8 +14,8 @@ describe('night limits and delay', () => {
 
   it.each([
     [{ nightLimits: { min: -5, max: 28 }, delayMin: 10 }, 'Night −5 to 28 °C · 10 min delay'],
-    [{ nightLimits: { min: 15, max: null } }, 'Night at least 15 °C'],
-    [{ nightLimits: { min: null, max: 28 } }, 'Night up to 28 °C'],
+    [{ nightLimits: { min: 15, max: null } }, 'Night minimum 15 °C'],
+    [{ nightLimits: { min: null, max: 28 } }, 'Night maximum 28 °C'],
   ])('%j are summarised as %j', async (overrides, expected) => {
     await renderThresholds({ thresholds: [buildThreshold(overrides)] });
 

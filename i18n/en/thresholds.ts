@@ -23,15 +23,15 @@ export const thresholds = {
   options: {
     title: 'Night limits and delay',
     nightRange: 'Night {{min}} to {{max}}',
-    nightMin: 'Night at least {{min}}',
-    nightMax: 'Night up to {{max}}',
+    nightMin: 'Night minimum {{min}}',
+    nightMax: 'Night maximum {{max}}',
     noNightLimits: 'No limits at night',
     delay: '{{duration}} delay',
   },
   night: {
     toggle: 'Other limits at night',
     hours: 'Night is {{from}}–{{to}}',
-    hint: 'Empty means no limit.',
+    hint: 'An empty field means no limit',
   },
   delay: {
     unit: 'min',
