@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

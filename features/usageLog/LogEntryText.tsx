@@ -43,11 +43,11 @@ export function LogEntryText({ entry, timezone, lookups }: LogEntryTextProps): R
           }}
         />
       ))}
-      {notes.length > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {notes.join(' · ')}
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="textSecondary">
+          {note}
         </Text>
-      )}
+      ))}
     </>
   );
 }

@@ -72,8 +72,9 @@ export function LogList({ timezone }: { timezone: string }): ReactElement {
   }
 
   function renderEmptyList(): ReactElement {
-    if (state.status !== 'ready')
+    if (state.status !== 'ready') {
       return <QueryFallback state={state} skeleton={<SkeletonList rowCount={7} />} />;
+    }
     if (filters.actor === null && filters.type === null) {
       return (
         <EmptyState
@@ -87,6 +88,7 @@ export function LogList({ timezone }: { timezone: string }): ReactElement {
     return (
       <EmptyState
         icon="funnel-outline"
+        tone="primary"
         title={t('usageLog.noMatches.title')}
         message={t('usageLog.noMatches.message')}
         action={{

@@ -19,6 +19,7 @@ export interface EntryText {
   /** The values of the sentence's placeholders other than `user` and `target`. */
   values?: Record<string, string>;
   changes?: FieldChange[];
+  /** One line each. */
   notes?: string[];
 }
 

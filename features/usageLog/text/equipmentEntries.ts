@@ -31,7 +31,7 @@ function listEquipmentNotes(
   { t }: EntryTextContext,
   { kind, channel }: EquipmentSettings,
 ): string[] {
-  return [t(`common.equipmentKinds.${kind}`), t('usageLog.notes.channel', { channel })];
+  return [`${t(`common.equipmentKinds.${kind}`)} · ${t('usageLog.notes.channel', { channel })}`];
 }
 
 function findCauseRule(cause: SwitchCause): RuleSettings | null {

@@ -21,7 +21,10 @@ export const GREENHOUSE_DESCRIBERS: EntryDescribers<
 > = {
   createGreenhouse(context, { after }) {
     const { growingType, timezone } = formatGreenhouseFields(context, after);
-    return { sentenceKey: 'usageLog.entries.createGreenhouse', notes: [growingType, timezone] };
+    return {
+      sentenceKey: 'usageLog.entries.createGreenhouse',
+      notes: [`${growingType} · ${timezone}`],
+    };
   },
   updateGreenhouse: (context, detail) => ({
     sentenceKey: 'usageLog.entries.updateGreenhouse',

@@ -24,7 +24,8 @@ function describeAccess(
   sentenceKey: EntryText['sentenceKey'],
   access: AccessDescription,
 ): EntryText {
-  return { sentenceKey, notes: Object.values(formatAccessFields(context, access)) };
+  const { role, greenhouses } = formatAccessFields(context, access);
+  return { sentenceKey, notes: [`${role} · ${greenhouses}`] };
 }
 
 export const TEAM_DESCRIBERS: EntryDescribers<keyof TeamLogDetails> = {

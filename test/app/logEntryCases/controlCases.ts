@@ -51,9 +51,10 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
       detail: { action: 'off', cause: { kind: 'ruleReleased', ruleId: RULE.id, rule: RULE } },
       en: [
         'A rule turned off Fan',
-        'Reason: air temp below 30 °C · Rule: On when air temp is above 32 °C',
+        'Reason: air temp below 30 °C',
+        'Rule: On when air temp is above 32 °C',
       ],
-      th: ['ระบบปิด Fan ตามกฎ', 'สาเหตุ: อุณหภูมิ ต่ำกว่า 30 °C · กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
+      th: ['ระบบปิด Fan ตามกฎ', 'สาเหตุ: อุณหภูมิ ต่ำกว่า 30 °C', 'กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
     },
     {
       detail: {
@@ -67,9 +68,10 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
       detail: { action: 'off', cause: { kind: 'ruleRemoved', ruleId: RULE.id, rule: RULE } },
       en: [
         'Tonkla turned off Fan',
-        'Reason: its rule was removed · Rule: On when air temp is above 32 °C',
+        'Reason: its rule was removed',
+        'Rule: On when air temp is above 32 °C',
       ],
-      th: ['ระบบปิด Fan', 'สาเหตุ: กฎถูกลบ · กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
+      th: ['ระบบปิด Fan', 'สาเหตุ: กฎถูกลบ', 'กฎ: เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C'],
     },
     {
       detail: { action: 'off', cause: { kind: 'timerEnded' } },
@@ -87,8 +89,8 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
   saveRule: [
     {
       detail: { before: null, after: RULE },
-      en: ['User added a rule for Fan', 'On when air temp is above 32 °C · Until below 30 °C'],
-      th: ['User เพิ่มกฎให้ Fan', 'เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C · จนต่ำกว่า 30 °C'],
+      en: ['User added a rule for Fan', 'On when air temp is above 32 °C', 'Until below 30 °C'],
+      th: ['User เพิ่มกฎให้ Fan', 'เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C', 'จนต่ำกว่า 30 °C'],
     },
     {
       detail: { before: RULE, after: { ...RULE, hysteresis: 3, durationMin: 10 } },
@@ -114,15 +116,15 @@ export const CONTROL_CASES: LogEntryCases<keyof ControlLogDetails> = {
     },
     {
       detail: { before: SCHEDULE, after: { ...SCHEDULE, enabled: false } },
-      en: ['User disabled a schedule for Fan', 'On from 06:00 to 18:00 · Every day'],
-      th: ['User ปิดใช้งานตารางเวลาของ Fan', 'เปิดตั้งแต่ 06:00 ถึง 18:00 · ทุกวัน'],
+      en: ['User disabled a schedule for Fan', 'On from 06:00 to 18:00', 'Every day'],
+      th: ['User ปิดใช้งานตารางเวลาของ Fan', 'เปิดตั้งแต่ 06:00 ถึง 18:00', 'ทุกวัน'],
     },
   ],
   deleteRule: [
     {
       detail: { before: RULE },
-      en: ['User deleted a rule for Fan', 'On when air temp is above 32 °C · Until below 30 °C'],
-      th: ['User ลบกฎของ Fan', 'เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C · จนต่ำกว่า 30 °C'],
+      en: ['User deleted a rule for Fan', 'On when air temp is above 32 °C', 'Until below 30 °C'],
+      th: ['User ลบกฎของ Fan', 'เปิดเมื่ออุณหภูมิ สูงกว่า 32 °C', 'จนต่ำกว่า 30 °C'],
     },
   ],
 };
