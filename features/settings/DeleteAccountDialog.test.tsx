@@ -70,6 +70,16 @@ describe('DeleteAccountDialog', () => {
     expect(app.backend.listCallInputs('deleteAccount')).toEqual([]);
   });
 
+  it('accepts the correct password after a wrong one', async () => {
+    const app = await openDialog();
+    app.backend.auth.reauthenticate.mockRejectedValueOnce(new BackendError('wrongCredentials'));
+    await submitPassword('wrong password');
+
+    await submitPassword('correct password');
+
+    expect(app.backend.listCallInputs('deleteAccount')).toEqual([{}]);
+  });
+
   it('requires the password', async () => {
     await openDialog();
 
@@ -99,7 +109,7 @@ describe('DeleteAccountDialog', () => {
   it('deletes an account that has no organisation', async () => {
     const app = await renderApp('/welcome', {
       documents: { memberships: [] },
-      routes: { welcome: () => <DeleteAccountDialog visible onDismiss={jest.fn()} /> },
+      routes: { welcome: () => <DeleteAccountDialog onDismiss={jest.fn()} /> },
     });
 
     await submitPassword('correct password');

@@ -12,12 +12,8 @@ import { useToast } from '@/hooks/useToast';
 
 import { EndMembershipDialog } from './EndMembershipDialog';
 
-interface DeleteAccountDialogProps {
-  visible: boolean;
-  onDismiss: () => void;
-}
-
-function OpenDeleteAccountDialog({ onDismiss }: DeleteAccountDialogProps): ReactElement {
+/** Visible while mounted, so that closing discards the password. It needs no organisation. */
+export function DeleteAccountDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   const { backend } = useServices();
   const session = useSession();
@@ -71,10 +67,4 @@ function OpenDeleteAccountDialog({ onDismiss }: DeleteAccountDialogProps): React
       </form.AppField>
     </EndMembershipDialog>
   );
-}
-
-/** Needs a signed-in user, with or without an organisation. */
-export function DeleteAccountDialog(props: DeleteAccountDialogProps): ReactElement | null {
-  // Unmounting discards the typed password.
-  return props.visible ? <OpenDeleteAccountDialog {...props} /> : null;
 }

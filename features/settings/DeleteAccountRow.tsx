@@ -13,7 +13,7 @@ export function DeleteAccountRow(): ReactElement {
         title={t('settings.deleteAccount.action')}
         onPress={() => setIsDialogVisible(true)}
       />
-      <DeleteAccountDialog visible={isDialogVisible} onDismiss={() => setIsDialogVisible(false)} />
+      {isDialogVisible && <DeleteAccountDialog onDismiss={() => setIsDialogVisible(false)} />}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { IconBadge } from '@/components/IconBadge';
+import { ListRow } from '@/components/ListRow';
 import { LanguageSwitch } from '@/components/navigation/LanguageSwitch';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { StyleSheet, View } from 'react-native';
-import { IconBadge } from '@/components/IconBadge';
-import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/theme';
 import { APPEARANCES, usePreferences } from '@/hooks/usePreferences';
 import { useMemberSession } from '@/hooks/useSession';
@@ -16,7 +16,9 @@ import { useMemberSession } from '@/hooks/useSession';
 export function DisplaySection(): ReactElement {
   const { t } = useTranslation();
   const { user } = useMemberSession();
-  const { appearance, setAppearance } = usePreferences();
+  const { locale, appearance, setAppearance } = usePreferences();
+  // Push uses the locale of the User document, which another phone may have changed.
+  const pushLanguageKey = user.locale === locale ? 'same' : 'different';
 
   return (
     <>
@@ -25,7 +27,7 @@ export function DisplaySection(): ReactElement {
         <ListRow
           leading={<IconBadge icon="language" />}
           title={t('navigation.language')}
-          subtitle={t(`settings.display.pushLanguage.${user.locale}`)}
+          subtitle={t(`settings.display.pushLanguage.${pushLanguageKey}`)}
         />
         <View style={styles.control}>
           <LanguageSwitch />

@@ -67,6 +67,12 @@ describe('NotificationSection', () => {
     },
   );
 
+  it('qualifies the enabled switch while the permission is denied', async () => {
+    await renderApp('/settings', { pushPermission: 'denied' });
+
+    expect(screen.getByText('On, but not yet allowed on this phone')).toBeOnTheScreen();
+  });
+
   it('opens the system settings when the permission is denied', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderApp('/settings', { pushPermission: 'denied' });

@@ -17,6 +17,12 @@ import { useToast } from '@/hooks/useToast';
 import { PushAvailabilityNotice } from './PushAvailabilityNotice';
 import { PushTestRow } from './PushTestRow';
 
+const STATUS_BADGES = {
+  enabled: { icon: 'notifications', tone: 'success' },
+  notPermitted: { icon: 'notifications-off', tone: 'warning' },
+  disabled: { icon: 'notifications-off', tone: 'neutral' },
+} as const;
+
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation();
   const { backend } = useServices();
@@ -24,9 +30,9 @@ export function NotificationSection(): ReactElement {
   const { permission, requestPermission } = usePushRegistration();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const isEnabled = user.notificationsEnabled;
-  // The server would report a test as sent although this phone discards it.
   const isPermissionMissing = permission === 'denied' || permission === 'undetermined';
+  const statusWhenEnabled = isPermissionMissing ? 'notPermitted' : 'enabled';
+  const status = user.notificationsEnabled ? statusWhenEnabled : 'disabled';
 
   async function saveNotificationsEnabled(notificationsEnabled: boolean): Promise<void> {
     try {
@@ -43,25 +49,21 @@ export function NotificationSection(): ReactElement {
       <PushAvailabilityNotice />
       <Card padded={false}>
         <ListRow
-          leading={
-            <IconBadge
-              icon={isEnabled ? 'notifications' : 'notifications-off'}
-              tone={isEnabled ? 'success' : 'neutral'}
-            />
-          }
+          leading={<IconBadge {...STATUS_BADGES[status]} />}
           title={t('settings.notifications.toggle')}
-          subtitle={t(`settings.notifications.${isEnabled ? 'enabled' : 'disabled'}`)}
+          subtitle={t(`settings.notifications.${status}`)}
           control={
             <Toggle
               label={t('settings.notifications.toggle')}
-              value={isEnabled}
+              value={user.notificationsEnabled}
               disabled={!isOnline}
               onChange={saveNotificationsEnabled}
             />
           }
         />
         <Divider inset />
-        <PushTestRow disabled={!isOnline || !isEnabled || isPermissionMissing} />
+        {/* The server reports a test as sent even if this phone has no permission to show it. */}
+        <PushTestRow disabled={!isOnline || status !== 'enabled'} />
       </Card>
     </>
   );

@@ -4,7 +4,10 @@ export const settings = {
   },
   display: {
     title: 'Display',
-    pushLanguage: { en: 'Notifications are in English.', th: 'Notifications are in Thai.' },
+    pushLanguage: {
+      same: 'Also used for notifications',
+      different: 'Notifications are in Thai. Tap English to change them.',
+    },
     appearance: 'Appearance',
     appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   },
@@ -12,6 +15,7 @@ export const settings = {
     title: 'Notifications',
     toggle: 'Alert notifications',
     enabled: 'Sent to all your phones',
+    notPermitted: 'On, but not yet allowed on this phone',
     disabled: 'Off. Alerts will only appear inside the app.',
     denied: {
       title: 'This phone blocks notifications',

@@ -7,7 +7,10 @@ export const settings: Translation<typeof english> = {
   },
   display: {
     title: 'การแสดงผล',
-    pushLanguage: { en: 'ข้อความแจ้งเตือนเป็นภาษาอังกฤษ', th: 'ข้อความแจ้งเตือนเป็นภาษาไทย' },
+    pushLanguage: {
+      same: 'ใช้กับข้อความแจ้งเตือนด้วย',
+      different: 'ยังแจ้งเตือนเป็นภาษาอังกฤษ แตะ “ไทย” เพื่อเปลี่ยน',
+    },
     appearance: 'ธีม',
     appearances: { system: 'ตามระบบ', light: 'สว่าง', dark: 'มืด' },
   },
@@ -15,6 +18,7 @@ export const settings: Translation<typeof english> = {
     title: 'การแจ้งเตือน',
     toggle: 'แจ้งเตือนทางโทรศัพท์',
     enabled: 'ส่งถึงทุกเครื่องของคุณ',
+    notPermitted: 'เปิดอยู่ แต่เครื่องนี้ยังไม่อนุญาต',
     disabled: 'ปิดอยู่ การแจ้งเตือนจะแสดงในแอปเท่านั้น',
     denied: {
       title: 'เครื่องนี้ปิดกั้นการแจ้งเตือน',
