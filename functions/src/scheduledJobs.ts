@@ -55,7 +55,7 @@ export async function runScheduledJob(
   const failedStepNames: string[] = [];
   for (const runStep of SCHEDULED_JOBS[jobName].steps) {
     try {
-      await runStep(context);
+      await runStep({ ...context, isScheduledJob: true });
     } catch (error) {
       logger.error(`${jobName} failed in step ${runStep.name}`, error);
       failedStepNames.push(runStep.name);

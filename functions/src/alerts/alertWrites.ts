@@ -5,10 +5,15 @@ import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import type { Transaction } from '../core/transaction';
-import { enqueueAndSendPush } from '../push/pushOutbox';
+import { enqueuePush } from '../push/pushOutbox';
 
-/** Writes an open alert. The caller must enqueue its push in the same transaction. */
-export function createAlert(transaction: Transaction, device: Device, cause: AlertCause): Alert {
+/** Writes an open alert with its outbox entry, and returns the alert's ID. */
+export function openAlert(
+  transaction: Transaction,
+  greenhouse: Greenhouse,
+  device: Device,
+  cause: AlertCause,
+): string {
   const alert: Alert = {
     ...cause,
     id: transaction.createDocumentId('alerts'),
@@ -24,7 +29,8 @@ export function createAlert(transaction: Transaction, device: Device, cause: Ale
     resolvedAt: null,
   };
   transaction.setDocument('alerts', alert);
-  return alert;
+  enqueuePush(transaction, alert, greenhouse);
+  return alert.id;
 }
 
 export function resolveAlert(transaction: Transaction, alertId: string): void {
@@ -48,9 +54,7 @@ export function writeAlertChanges(
     unresolvedAlertIds = otherAlertIds;
   }
   for (const cause of causesToOpen) {
-    const alert = createAlert(transaction, device, cause);
-    enqueueAndSendPush(transaction, alert, greenhouse);
-    unresolvedAlertIds[getAlertKey(cause)] = alert.id;
+    unresolvedAlertIds[getAlertKey(cause)] = openAlert(transaction, greenhouse, device, cause);
   }
   return { violations, unresolvedAlertIds };
 }

@@ -1,22 +1,12 @@
 import { getOfflineCause } from '@/domain/alerts/offlineCause';
-import type { Alert } from '@/domain/alerts/types';
 import { getDeviceStatus } from '@/domain/devices/deviceStatus';
-import type { Device } from '@/domain/devices/types';
 
 import { applyOfflineDeviceToControl } from '../control/deviceEvents';
 import { getCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { processQueryResults } from '../core/queryPages';
 import { runTransaction, type Transaction } from '../core/transaction';
-import { enqueuePush } from '../push/pushOutbox';
-import { createAlert } from './alertWrites';
-
-/** Leaves the push to a later step of the job, so a slow transport cannot delay stopping a pump. */
-function openOfflineAlert(transaction: Transaction, device: Device): Alert {
-  const alert = createAlert(transaction, device, getOfflineCause(device));
-  enqueuePush(transaction, alert);
-  return alert;
-}
+import { openAlert } from './alertWrites';
 
 async function markDeviceOffline(transaction: Transaction, deviceId: string): Promise<void> {
   // A reading or an overlapping run may have changed the device since the query.
@@ -30,10 +20,12 @@ async function markDeviceOffline(transaction: Transaction, deviceId: string): Pr
     return;
   }
 
-  const alertId = device.unresolvedAlertIds.offline ?? openOfflineAlert(transaction, device).id;
+  const alertId =
+    device.unresolvedAlertIds.offline ??
+    openAlert(transaction, greenhouse, device, getOfflineCause(device));
   const unresolvedAlertIds = { ...device.unresolvedAlertIds, offline: alertId };
   transaction.updateDocument('devices', deviceId, { status: 'offline', unresolvedAlertIds });
-  await applyOfflineDeviceToControl(transaction, { ...device, status: 'offline' });
+  await applyOfflineDeviceToControl(transaction, greenhouse, { ...device, status: 'offline' });
 }
 
 export function detectOfflineDevices(context: RequestContext): Promise<void> {

@@ -2,8 +2,7 @@ import type { Equipment, SwitchState } from '@/domain/control/types';
 import type { Device } from '@/domain/devices/types';
 
 import type { Transaction } from '../core/transaction';
-import { enqueueAndSendPush } from '../push/pushOutbox';
-import { createAlert, resolveAlert } from './alertWrites';
+import { openAlert, resolveAlert } from './alertWrites';
 import { listUnresolvedAlerts } from './queries';
 
 /** If the equipment already has an unresolved alert, only its `failedAction` is updated. */
@@ -23,7 +22,7 @@ export async function openEquipmentFaultAlert(
 
   const greenhouse = await transaction.getDocument('greenhouses', device.greenhouseId);
   if (greenhouse === null) return;
-  const alert = createAlert(transaction, device, {
+  openAlert(transaction, greenhouse, device, {
     kind: 'equipmentFault',
     bound: 'equipmentFault',
     metric: null,
@@ -32,7 +31,6 @@ export async function openEquipmentFaultAlert(
     equipmentName: equipment.name,
     failedAction,
   });
-  enqueueAndSendPush(transaction, alert, greenhouse);
 }
 
 export async function resolveEquipmentFaultAlert(

@@ -4,6 +4,7 @@ import { applyOfflineTimeout } from '@/domain/control/relayReconciliation';
 import { getSourceDeviceId, updateDefaultSource } from '@/domain/control/ruleSources';
 import type { Equipment, Rule } from '@/domain/control/types';
 import type { Device } from '@/domain/devices/types';
+import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import { requireDocument } from '../core/access';
 import type { Transaction } from '../core/transaction';
@@ -60,16 +61,13 @@ export async function applyReadingToControl(
 
 export async function applyOfflineDeviceToControl(
   transaction: Transaction,
+  greenhouse: Greenhouse,
   device: Device,
 ): Promise<void> {
   const { now } = transaction.context;
-  const rules = await listRules(transaction, 'greenhouseId', device.greenhouseId);
-  const equipmentList = await listDependentEquipment(transaction, device, rules);
-  if (equipmentList.length === 0) return;
-
-  const greenhouse = await requireDocument(transaction, 'greenhouses', device.greenhouseId);
+  const rules = await listRules(transaction, 'greenhouseId', greenhouse.id);
   const snapshot = { rules, devices: [device], timezone: greenhouse.timezone, now };
-  for (const equipment of equipmentList) {
+  for (const equipment of await listDependentEquipment(transaction, device, rules)) {
     const input = createEvaluationInput(applyOfflineTimeout(equipment, device, now), snapshot);
     await storeEquipmentUpdate(transaction, greenhouse, equipment, evaluateEquipment(input));
   }

@@ -2,13 +2,22 @@ import * as logger from 'firebase-functions/logger';
 
 import { getCommandProgress } from '@/domain/control/commandProgress';
 import { MINUTE_MS } from '@/domain/time';
-import { buildEquipment } from '@/test/builders/control';
+import { buildCommand, buildEquipment } from '@/test/builders/control';
 import { GREENHOUSE_ID, NOW } from '@/test/builders/organisation';
 import { createControlFixture } from '@/test/server/control';
 
+import { JOB_CONCURRENCY } from '../core/processItems';
 import { evaluateDueEquipment } from './evaluateDueEquipment';
 
 jest.mock('firebase-functions/logger');
+
+function buildFansWithUnansweredOff(fanCount: number) {
+  return Array.from({ length: fanCount }, (_, index) => {
+    const id = `fan${index}`;
+    const latestCommand = buildCommand({ id: `${id}-1`, equipmentId: id, action: 'off' });
+    return buildEquipment({ id, latestCommand, dueAt: NOW });
+  });
+}
 
 describe('evaluateDueEquipment', () => {
   it("acceptance check 7: reverts an Operator's unanswered switch after 6 minutes", async () => {
@@ -75,6 +84,23 @@ describe('evaluateDueEquipment', () => {
     await Promise.all([pump.runJobAfter(0), pump.runJobAfter(0)]);
 
     expect(await pump.context.listDocuments('alerts')).toMatchObject([{ kind: 'equipmentFault' }]);
+  });
+
+  it('stops a pump before the job sends the pushes of earlier faults', async () => {
+    const pump = await createControlFixture('pump');
+    const { context } = pump;
+    await pump.startEquipment(5);
+    await context.setDocuments('equipment', buildFansWithUnansweredOff(JOB_CONCURRENCY));
+    const switchesAtFirstSend = new Promise((resolve) => {
+      jest.spyOn(context.pushSender, 'send').mockImplementation(async () => {
+        resolve(await pump.listSwitches());
+        return [];
+      });
+    });
+
+    await pump.runJobAfter(6);
+
+    expect(await switchesAtFirstSend).toEqual(['on user', 'off timerEnded']);
   });
 
   it('ends a timed run once when two job runs overlap', async () => {

@@ -19,6 +19,8 @@ export interface RequestContext extends ServerServices {
   now: EpochMs;
   /** Aborts when the request times out. A scheduled job has none. */
   signal?: AbortSignal;
+  /** Set by `runScheduledJob`. */
+  isScheduledJob?: boolean;
 }
 
 export interface Caller {

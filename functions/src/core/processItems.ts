@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
-const JOB_CONCURRENCY = 16;
+export const JOB_CONCURRENCY = 16;
 
 /** Processes a job's due items. A failed item is logged, stays due and does not stop the others. */
 export async function processItems<Item extends { id: string }>(

@@ -101,7 +101,9 @@ export async function authenticateDevice(
   if (credential === null) throw createAuthenticationError(deviceId);
 
   const cachedSender = findCachedSender(deviceId, token);
-  if (cachedSender?.secretHash === credential.secretHash) return cachedSender;
+  if (cachedSender !== null && cachedSender.secretHash === credential.secretHash) {
+    return cachedSender;
+  }
 
   const { greenhouseId, pairingCode } = credential;
   const code = normaliseDeviceCode(token);

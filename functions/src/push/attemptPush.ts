@@ -26,17 +26,19 @@ import {
   sendLocalisedPush,
 } from './sendLocalisedPush';
 
-/** The documents of an attempt that exist before its alert does. */
+/** The documents that an attempt can read before its alert is committed. */
 interface DeliveryState {
   rateLimitSnapshot: DocumentSnapshot<PushRateLimitDocument>;
   recipients: User[];
 }
 
-interface PushAttempt extends DeliveryState {
+export interface QueuedPush {
   pendingPush: PendingPush;
   alert: Alert;
   greenhouse: Greenhouse;
 }
+
+type PushAttempt = QueuedPush & DeliveryState;
 
 /** Short enough for every token of the largest organisation to fit in one document. */
 const TOKEN_HASH_LENGTH = 16;
