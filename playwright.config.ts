@@ -59,9 +59,10 @@ export default defineConfig({
     },
   },
   projects: [
+    // Exclusive tests come first, so that their jobs have no devices of other tests to process.
     // A teardown project runs even after a failure, which would skip a dependent project.
-    { name: 'parallel', grepInvert: exclusivePattern, teardown: 'exclusive' },
-    { name: 'exclusive', grep: exclusivePattern, workers: 1 },
+    { name: 'exclusive', grep: exclusivePattern, workers: 1, teardown: 'parallel' },
+    { name: 'parallel', grepInvert: exclusivePattern },
   ],
   webServer: ENVIRONMENT.name === 'test' ? staticServer : undefined,
 });

@@ -58,7 +58,7 @@ const prepareEndToEndSuite: PrepareSuite = async (runnerArgs, reportPath) => {
     ],
     variables: getExpoVariables(TEST_ENVIRONMENT),
   };
-  // Playwright would otherwise run every exclusive test after the selected ones.
+  // Playwright would otherwise run its whole teardown project after the selected tests.
   const selectionArgs = runnerArgs.length > 0 ? ['--no-deps', '--workers', '1', ...runnerArgs] : [];
   const playwrightCommand = {
     name: 'playwright',
