@@ -31,7 +31,7 @@ export async function seedFarm(farmName: FarmName, locale: Locale) {
   const orgId = randomBytes(3).toString('hex').toUpperCase();
   const owner = await createTestUser({ displayName: translateName('Demo Owner') });
   const viewer = await createTestUser({ displayName: translateName('Demo Viewer') });
-  const farmDocuments = FARM_BUILDERS[farmName]({ orgId, owner, viewer, translateName });
+  const farmDocuments = FARM_BUILDERS[farmName]({ orgId, owner, viewer, locale, translateName });
   await writeDocuments(adminServices.firestore, farmDocuments);
   return { owner, viewer, ids: getIds(orgId) };
 }

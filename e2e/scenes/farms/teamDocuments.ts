@@ -12,7 +12,7 @@ const INVITES: Partial<Invite>[] = [
 ];
 
 /** The Owner's membership is the first. */
-export function buildTeamDocuments({ orgId, owner, viewer, translateName }: FarmIdentity) {
+export function buildTeamDocuments({ orgId, owner, viewer, locale, translateName }: FarmIdentity) {
   const members = [
     { role: 'owner', userId: owner.userId, name: 'Demo Owner' },
     { role: 'manager', userId: `${orgId}-manager`, name: 'Demo Manager' },
@@ -23,7 +23,7 @@ export function buildTeamDocuments({ orgId, owner, viewer, translateName }: Farm
   return {
     organisations: [buildOrganisation({ id: orgId, name: translateName('Demo Farm') })],
     users: [owner, viewer].map(({ userId, email, displayName }) =>
-      buildUser({ id: userId, email, displayName }),
+      buildUser({ id: userId, email, displayName, locale }),
     ),
     memberships: members.map(({ role, userId, name }) =>
       buildMembership({

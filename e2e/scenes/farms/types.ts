@@ -1,4 +1,5 @@
 import type { CollectionDocuments, CollectionName } from '@/domain/collections';
+import type { Locale } from '@/domain/teams/types';
 
 import type { TestUser } from '../../support/TestUser';
 import type { NameTranslator } from './names';
@@ -10,5 +11,6 @@ export interface FarmIdentity {
   orgId: string;
   owner: TestUser;
   viewer: TestUser;
+  locale: Locale;
   translateName: NameTranslator;
 }
