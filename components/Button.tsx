@@ -65,7 +65,7 @@ export function Button({
       onPress={handlePress}
       style={[
         styles.button,
-        compact && { paddingHorizontal: fill ? SPACING.md : 0, gap: SPACING.xs },
+        compact && (fill ? styles.compactFilled : styles.compactText),
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         disabled && styles.disabled,
@@ -99,6 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  compactFilled: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  compactText: { gap: SPACING.xs, paddingHorizontal: 0, outlineOffset: SPACING.xs },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1 },
 });

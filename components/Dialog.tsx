@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -50,6 +50,26 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+/** Has a divider above and below it while `children` overflow, to show that they scroll. */
+function DialogScrollView({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const borderColor = contentHeight > viewportHeight ? colors.divider : colors.surface;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      persistentScrollbar
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[styles.scrollView, { borderColor }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 function DialogCard({
   title,
   onDismiss,
@@ -94,11 +114,11 @@ function DialogCard({
     >
       {isPinned && heading}
       {scrollable ? (
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <DialogScrollView>
           {!isPinned && heading}
           <View style={styles.content}>{children}</View>
           {!isPinned && footer}
-        </ScrollView>
+        </DialogScrollView>
       ) : (
         children
       )}
@@ -157,6 +177,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: DIALOG_PADDING,
   },
+  scrollView: { borderTopWidth: 1, borderBottomWidth: 1 },
   heading: { outlineStyle: 'solid', outlineWidth: 0 },
   section: { marginHorizontal: DIALOG_PADDING },
   content: { gap: SPACING.md, paddingHorizontal: DIALOG_PADDING, paddingVertical: SPACING.xs },

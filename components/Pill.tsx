@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: 288,
     justifyContent: 'center',
-    borderRadius: RADIUS.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    outlineOffset: 1,
   },
   pill: {
     minHeight: 36,

@@ -21,16 +21,22 @@ const SIZE_VARIANTS = {
   large: { value: 'display', unit: 'bodySmall' },
 } as const;
 
+type QuantitySize = keyof typeof SIZE_VARIANTS;
+
 /** A long value takes the next smaller size in a narrow window, where it would be cut off. */
 const SMALLER_SIZES = { small: 'small', medium: 'small', large: 'medium' } as const;
-const NARROW_WINDOW_WIDTH = 375;
-const LONG_TEXT_LENGTH = 6;
+
+/** The narrowest window whose tiles fit `text` and a unit at `size`. */
+function getMinWindowWidth(text: string, size: QuantitySize): number {
+  if (text.length >= '200,000'.length) return 375;
+  return size === 'large' && text.length >= '20,000'.length ? 340 : 0;
+}
 
 export interface QuantityProps {
   /** A formatted number, or MISSING_VALUE. */
   text: string;
   unit: string;
-  size?: keyof typeof SIZE_VARIANTS;
+  size?: QuantitySize;
   color?: ColorName;
   /** False for a value that follows the user's finger. */
   animated?: boolean;
@@ -57,7 +63,7 @@ export function Quantity({
     opacity.set(withSequence(withTiming(0.5, { duration: 0 }), withTiming(1, { duration: 400 })));
   }, [animated, opacity, text]);
 
-  const isTooWide = windowWidth < NARROW_WINDOW_WIDTH && text.length >= LONG_TEXT_LENGTH;
+  const isTooWide = windowWidth < getMinWindowWidth(text, size);
   const variants = SIZE_VARIANTS[isTooWide ? SMALLER_SIZES[size] : size];
   const { lineHeight } = TEXT_VARIANTS[SIZE_VARIANTS[size].value];
   const { fontFamily, fontSize } = TEXT_VARIANTS[variants.unit];

@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 
 import { ToggleTrack } from './ToggleTrack';
 import { Touchable } from './Touchable';
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    outlineOffset: 2,
+    borderRadius: RADIUS.control,
+    outlineOffset: SPACING.xs,
   },
 });

@@ -11,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { OPACITY } from '@/constants/theme';
+import { OPACITY, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { getSpaceKeyProps } from './spaceKey';
@@ -24,21 +24,21 @@ interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout' 
   disabled?: boolean;
   /** Use `opacity` where the touch target is larger than the visible shape. */
   feedback?: 'ripple' | 'opacity';
+  rippleColor?: ColorName;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
+interface StateLayerProps extends PressableStateCallbackType {
+  color: string;
+}
+
 /** Tints a pressed or hovered control. Android draws its own ripple. */
-function StateLayer({ pressed, hovered }: PressableStateCallbackType): ReactElement | null {
-  const { colors } = useTheme();
+function StateLayer({ color, pressed, hovered }: StateLayerProps): ReactElement | null {
   if (Platform.OS === 'android' || !(pressed || hovered)) return null;
   return (
     <View
-      style={[
-        styles.stateLayer,
-        { backgroundColor: colors.ripple },
-        !pressed && styles.hoveredLayer,
-      ]}
+      style={[styles.stateLayer, { backgroundColor: color }, !pressed && styles.hoveredLayer]}
     />
   );
 }
@@ -47,6 +47,7 @@ function StateLayer({ pressed, hovered }: PressableStateCallbackType): ReactElem
 export function Touchable({
   role = 'button',
   feedback = 'ripple',
+  rippleColor = 'ripple',
   onPress,
   style,
   children,
@@ -69,7 +70,6 @@ export function Touchable({
       <Pressable
         {...pressableProps}
         style={({ pressed, hovered }) => [
-          styles.focusRing,
           style,
           hovered && styles.hovered,
           pressed && styles.pressed,
@@ -83,13 +83,13 @@ export function Touchable({
   return (
     <Pressable
       {...pressableProps}
-      android_ripple={{ color: colors.ripple, foreground: true }}
+      android_ripple={{ color: colors[rippleColor], foreground: true }}
       style={[styles.focusRing, styles.clipped, style]}
     >
       {(state) => (
         <>
           {children}
-          <StateLayer {...state} />
+          <StateLayer {...state} color={colors[rippleColor]} />
         </>
       )}
     </Pressable>

@@ -53,6 +53,7 @@ const LIGHT_COLORS = {
   drawerShade: '#41505C',
   drawerActive: '#61707D',
   drawerDivider: 'rgba(255, 255, 255, 0.12)',
+  drawerRipple: 'rgba(255, 255, 255, 0.14)',
   drawerText: '#FFFFFF',
   drawerTextSecondary: '#DDE4E9',
   drawerDanger: '#FFD0CC',

@@ -46,6 +46,7 @@ export function PushedScreen({
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           align="center"
           numberOfLines={2}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -66,6 +67,8 @@ export function PushedScreen({
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1 },
+  // With a smaller line height, browsers show the Thai tone marks of a truncated third line.
+  title: { lineHeight: 29, paddingHorizontal: SPACING.xs },
   actionSlot: { minWidth: MIN_TOUCH_SIZE },
 });

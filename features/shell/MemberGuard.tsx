@@ -3,6 +3,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { LoadingScreen } from '@/components/navigation/LoadingScreen';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
@@ -34,7 +35,7 @@ export function MemberGuard({ children }: PropsWithChildren): ReactElement {
   const isAccountConfirmed = useIsAccountConfirmed();
   const { signOut } = useSignOut();
   const href = useUnstableGlobalHref();
-  // The link that opened the app is kept for after sign-in, but a sign-out leaves no link behind.
+  // `returnTo` is the link that opened the app. It is reset once used, so a sign-out has none.
   const [returnTo, setReturnTo] = useState(href);
   if (session.status === 'member' && isAccountConfirmed && returnTo !== '/') setReturnTo('/');
 
@@ -52,8 +53,10 @@ export function MemberGuard({ children }: PropsWithChildren): ReactElement {
     case 'error':
       return (
         <EntryScreen title={t('common.loadFailed')}>
-          <QueryErrorState reason={session.reason} />
-          <Button variant="text" label={t('navigation.signOut')} onPress={signOut} />
+          <Card>
+            <QueryErrorState reason={session.reason} />
+            <Button variant="text" label={t('navigation.signOut')} onPress={signOut} />
+          </Card>
         </EntryScreen>
       );
   }

@@ -46,6 +46,7 @@ export function DrawerAccount({
       {organisations.length > 1 ? (
         <Touchable
           aria-label={`${t('navigation.switchOrganisation')}, ${description}`}
+          rippleColor="drawerRipple"
           onPress={() => setIsPickerVisible(true)}
           style={[styles.switcher, { backgroundColor: colors.drawer }]}
         >
@@ -79,6 +80,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
 });

@@ -37,6 +37,7 @@ export function DrawerRow({
       aria-label={label}
       {...(current && CURRENT_PAGE_PROPS)}
       {...touchableProps}
+      rippleColor="drawerRipple"
       style={[
         styles.row,
         nested && styles.nestedRow,
