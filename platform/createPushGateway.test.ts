@@ -82,10 +82,19 @@ it('registers with the device token of the platform', async () => {
   expect(await createGateway().register()).toEqual({ platform: Platform.OS, token: 'token-1' });
 });
 
-it('registers nothing and shows no prompt without the permission', async () => {
-  notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  expect(await createGateway().register()).toBeNull();
-  expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+describe('register without the permission', () => {
+  beforeEach(() => {
+    notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  });
+
+  it('returns no token', async () => {
+    expect(await createGateway().register()).toBeNull();
+  });
+
+  it('shows no prompt', async () => {
+    await createGateway().register();
+    expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
 });
 
 it('registers nothing in Expo Go', async () => {
@@ -128,14 +137,21 @@ it.each([
   expect(listener).toHaveBeenCalledWith({ greenhouseId });
 });
 
-it('reports and clears the tap that launched the app', () => {
-  notifications.getLastNotificationResponse.mockReturnValue(
-    buildResponse({ greenhouseId: 'melon-house' }),
-  );
-  const listener = jest.fn();
+describe('the tap that launched the app', () => {
+  beforeEach(() => {
+    notifications.getLastNotificationResponse.mockReturnValue(
+      buildResponse({ greenhouseId: 'melon-house' }),
+    );
+  });
 
-  createGateway().subscribeToTaps(listener);
+  it('is reported to the first subscriber', () => {
+    const listener = jest.fn();
+    createGateway().subscribeToTaps(listener);
+    expect(listener).toHaveBeenCalledWith({ greenhouseId: 'melon-house' });
+  });
 
-  expect(listener).toHaveBeenCalledWith({ greenhouseId: 'melon-house' });
-  expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  it('is cleared once it has been reported', () => {
+    createGateway().subscribeToTaps(jest.fn());
+    expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
 });

@@ -22,8 +22,9 @@ function applyOrder<Name extends CollectionName>(
   documents: CollectionDocuments[Name][],
   { orderBy, startAfter, endAt }: DocumentQuery<Name>,
 ) {
-  if (orderBy === undefined)
+  if (orderBy === undefined) {
     return documents.sort((first, second) => (first.id < second.id ? -1 : 1));
+  }
   return sortDocuments(documents, orderBy).filter((document) => {
     const cursor = getCursor(document, orderBy);
     return (

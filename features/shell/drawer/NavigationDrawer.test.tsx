@@ -57,10 +57,15 @@ it('collapses the greenhouse group', async () => {
   expect(screen.queryByText('Melon House')).toBeNull();
 });
 
-it('opens a greenhouse and closes', async () => {
+it('opens a greenhouse', async () => {
   const app = await openDrawer();
   await pressButton(/Melon House/);
   expect(app.getPathname()).toBe('/greenhouses/melon-house');
+});
+
+it('closes when a row is pressed', async () => {
+  await openDrawer();
+  await pressButton(/Melon House/);
   expect(screen.queryByLabelText('Main menu')).toBeNull();
 });
 

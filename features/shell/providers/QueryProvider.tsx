@@ -18,7 +18,7 @@ import { subscribeToAppResume } from '@/platform/appResume';
 import { subscribeToNetworkStatus } from '@/platform/networkStatus';
 import { OfflineCache } from '@/platform/OfflineCache';
 
-/** A connection outlives a shorter stay in the background, and reconnecting costs reads. */
+/** The connection survives a shorter time in the background, and reconnecting costs reads. */
 const MIN_BACKGROUND_MS_FOR_REFRESH = 30 * SECOND_MS;
 
 export function QueryProvider({

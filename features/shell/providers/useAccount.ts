@@ -17,7 +17,7 @@ function parseAccount(storedValue: unknown): Account | null {
 
 /**
  * Firebase reports a stored session only after a network request, which on WiFi with no internet
- * takes up to a minute to fail. A copy of the account stands in until then.
+ * takes up to a minute to fail. A stored copy of the account is used until then.
  */
 export function useAccount(): AccountState {
   const { backend } = useServices();
