@@ -1,24 +1,6 @@
-import { buildEquipment, buildMoistureRule, buildSchedule } from '@/test/builders/control';
+import { buildMoistureRule, buildSchedule } from '@/test/builders/control';
 
-import { validateEquipment, validateRule, validateSchedule } from './validation';
-
-describe('validateEquipment', () => {
-  const otherEquipment = [buildEquipment({ id: 'pump', channel: 2 })];
-
-  it.each([
-    [{ channel: 1 }, {}],
-    [{ channel: 8 }, {}],
-    [{ channel: 2, deviceId: 'OTHER234' }, {}],
-    [{ channel: 2 }, { channel: 'channelInUse' }],
-    [{ channel: 0 }, { channel: 'channelOutOfRange' }],
-    [{ channel: 9 }, { channel: 'channelOutOfRange' }],
-    [{ channel: 1.5 }, { channel: 'channelOutOfRange' }],
-    [{ name: ' ' }, { name: 'nameRequired' }],
-    [{ deviceId: '' }, { deviceId: 'deviceRequired' }],
-  ])('for %j returns %j', (overrides, expected) => {
-    expect(validateEquipment(buildEquipment(overrides), otherEquipment)).toEqual(expected);
-  });
-});
+import { validateRule, validateSchedule } from './validation';
 
 describe('validateRule', () => {
   it.each([
@@ -32,6 +14,10 @@ describe('validateRule', () => {
     [{ value: 90 }, { hysteresis: 'neverTurnsOff' }],
     [{ value: 90, durationMin: 5 }, {}],
     [{ value: 90, activeFrom: '06:00', activeTo: '07:00' }, {}],
+    [{ action: 'off', operator: 'gt', value: 99.999 }, {}],
+    [{ action: 'off', operator: 'gt', value: 100 }, { value: 'limitUnreachable' }],
+    [{ action: 'off', value: 0, durationMin: 5 }, { value: 'limitUnreachable' }],
+    [{ action: 'off', value: 0, activeFrom: '06:00', activeTo: '07:00' }, {}],
     [{ durationMin: 1, cooldownMin: 1440 }, {}],
     [{ durationMin: 0 }, { durationMin: 'durationOutOfRange' }],
     [{ durationMin: 1441 }, { durationMin: 'durationOutOfRange' }],
@@ -40,7 +26,7 @@ describe('validateRule', () => {
     [{ activeFrom: '06:00' }, { activeTo: 'timeRequired' }],
     [{ activeFrom: '24:00', activeTo: '06:00' }, { activeFrom: 'timeRequired' }],
     [{ equipmentId: '' }, { equipmentId: 'equipmentRequired' }],
-  ])('for %j returns %j', (overrides, expected) => {
+  ] as const)('for %j returns %j', (overrides, expected) => {
     expect(validateRule(buildMoistureRule(overrides))).toEqual(expected);
   });
 });

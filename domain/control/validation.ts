@@ -1,9 +1,9 @@
+import { getWindowLengthMin } from '../dailyWindows';
 import { isBetween } from '../isBetween';
 import { METRICS } from '../metrics';
 import { validateName, type NameError } from '../names';
 import { TIME_OF_DAY_PATTERN } from '../time';
-import { getWindowLengthMin } from '../dailyWindows';
-import { isPastReleaseValue } from './ruleSettings';
+import { isPastLimit, isPastReleaseValue } from './ruleSettings';
 import type { Equipment, EquipmentSettings, ScheduleSettings, SensorRuleSettings } from './types';
 
 export const RELAY_CHANNELS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8];
@@ -12,7 +12,7 @@ export const MAX_SUPERSEDED_REQUEST_COUNT = 20;
 /** The limit of a timed run, a cooldown and each half of a cycle. */
 export const MAX_DURATION_MIN = 1440;
 
-export type DurationError = 'durationOutOfRange';
+type DurationError = 'durationOutOfRange';
 type TimeError = 'timeRequired';
 
 interface EquipmentErrors {
@@ -23,7 +23,7 @@ interface EquipmentErrors {
 
 export interface RuleErrors {
   equipmentId?: 'equipmentRequired';
-  value?: 'valueOutOfRange';
+  value?: 'valueOutOfRange' | 'limitUnreachable';
   hysteresis?: 'hysteresisOutOfRange' | 'neverTurnsOff';
   durationMin?: DurationError;
   cooldownMin?: DurationError;
@@ -64,12 +64,15 @@ export function validateEquipment(
   return errors;
 }
 
-/** False for an "on" rule that no valid reading, timer or end of active hours can reverse. */
+/** False when no valid reading, timer or end of active hours can stop what the rule starts. */
 function canTurnOff(rule: SensorRuleSettings): boolean {
+  const hasActiveHours = rule.activeFrom !== rule.activeTo;
+  if (hasActiveHours) return true;
+
   const { min, max } = METRICS[rule.metric];
-  const hasTimeLimit = rule.durationMin !== null || rule.activeFrom !== rule.activeTo;
-  const isReleasable = isPastReleaseValue(rule, min) || isPastReleaseValue(rule, max);
-  return rule.action === 'off' || hasTimeLimit || isReleasable;
+  // The release of an "off" rule starts the equipment, and only its trigger stops it.
+  if (rule.action === 'off') return [min, max].some((value) => isPastLimit(rule, value));
+  return rule.durationMin !== null || [min, max].some((value) => isPastReleaseValue(rule, value));
 }
 
 export function validateRule(rule: SensorRuleSettings): RuleErrors {
@@ -77,9 +80,12 @@ export function validateRule(rule: SensorRuleSettings): RuleErrors {
   const errors: RuleErrors = {};
   if (rule.equipmentId === '') errors.equipmentId = 'equipmentRequired';
   if (!isBetween(rule.value, { min, max })) errors.value = 'valueOutOfRange';
-  if (!isBetween(rule.hysteresis, { min: 0, max: max - min }))
+  if (!isBetween(rule.hysteresis, { min: 0, max: max - min })) {
     errors.hysteresis = 'hysteresisOutOfRange';
-  else if (errors.value === undefined && !canTurnOff(rule)) errors.hysteresis = 'neverTurnsOff';
+  } else if (errors.value === undefined && !canTurnOff(rule)) {
+    if (rule.action === 'on') errors.hysteresis = 'neverTurnsOff';
+    else errors.value = 'limitUnreachable';
+  }
 
   for (const field of ['durationMin', 'cooldownMin'] as const) {
     const durationMin = rule[field];
