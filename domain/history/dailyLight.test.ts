@@ -1,6 +1,7 @@
 import { NOW } from '@/test/builders/organisation';
 import { buildHistoryData, buildReadings } from '@/test/builders/readings';
 
+import type { Reading } from '../readings/types';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { calculateDailyLight } from './dailyLight';
 import { resolveRange } from './ranges';
@@ -23,7 +24,7 @@ describe.each([
   ['raw', 2],
   ['hourly', 30],
 ])('calculateDailyLight from %s data', (_resolution, dayCount) => {
-  function calculateDays(readings) {
+  function calculateDays(readings: Reading[]) {
     const range = { startTime: MIDNIGHT, endTime: MIDNIGHT + dayCount * DAY_MS };
     return calculateDailyLight(buildHistoryData(readings, range), timezone, NOW);
   }
@@ -42,7 +43,7 @@ describe.each([
   it('adds nothing for six hours offline', () => {
     const readings = buildDayOfLight().filter((_, index) => index < 180 || index >= 300);
 
-    expect(calculateDays(readings)[0].dliMolM2).toBeCloseTo(7.99, 2);
+    expect(calculateDays(readings)[0]?.dliMolM2).toBeCloseTo(7.99, 2);
   });
 
   it.each([
@@ -53,7 +54,7 @@ describe.each([
       (_, index) => index < 245 || index >= 245 + missingCount,
     );
 
-    expect(calculateDays(readings)[0].hasMissingData).toBe(expected);
+    expect(calculateDays(readings)[0]?.hasMissingData).toBe(expected);
   });
 
   it('returns null, not 0, for a day without values', () => {
@@ -61,6 +62,12 @@ describe.each([
       dliMolM2: null,
       hasMissingData: true,
     });
+  });
+
+  it('excludes a reading at the midnight that ends the day', () => {
+    const readings = buildReadings({ startTime: MIDNIGHT + DAY_MS, count: 20 });
+
+    expect(calculateDays(readings)[0]?.dliMolM2).toBeNull();
   });
 });
 

@@ -21,7 +21,7 @@ function integrateDay(
 ): DailyLight {
   const endTime = Math.min(day.endTime, now);
   const points = allPoints.filter(
-    (point) => point.endTime > day.startTime && point.time <= endTime,
+    (point) => point.endTime > day.startTime && point.time < day.endTime && point.time <= now,
   );
   const medianCount = getMedian(points.map((point) => point.count));
   if (medianCount === undefined) return { ...day, dliMolM2: null, hasMissingData: true };
