@@ -13,7 +13,7 @@ describe('normaliseName', () => {
 });
 
 describe('validateName', () => {
-  it.each(['', ' \n '])('rejects the blank name %j', (name) => {
+  it.each(['', ' \n ', '\u200B \u200B'])('rejects the blank name %j', (name) => {
     expect(validateName(name)).toBe('nameRequired');
   });
 

@@ -1,5 +1,8 @@
 export const MAX_NAME_LENGTH = 60;
 
+/** `\p{Cf}` includes the zero-width spaces that mark word boundaries in pasted Thai text. */
+const BLANK_PATTERN = /^[\s\p{Cf}]*$/u;
+
 export type NameError = 'nameRequired' | 'nameTooLong';
 
 /**
@@ -12,7 +15,7 @@ export function normaliseName(name: string): string {
 
 /** The length is counted in code points, so Thai and emoji count the same as Latin text. */
 export function validateName(name: string): NameError | null {
-  const characterCount = [...normaliseName(name)].length;
-  if (characterCount === 0) return 'nameRequired';
-  return characterCount > MAX_NAME_LENGTH ? 'nameTooLong' : null;
+  const normalisedName = normaliseName(name);
+  if (BLANK_PATTERN.test(normalisedName)) return 'nameRequired';
+  return [...normalisedName].length > MAX_NAME_LENGTH ? 'nameTooLong' : null;
 }
