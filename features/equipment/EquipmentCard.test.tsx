@@ -109,6 +109,16 @@ describe('a manual switch', () => {
     expect(offInput).toMatchObject({ action: 'off', supersededRequestIds: [onInput?.requestId] });
   });
 
+  it('keeps the warning when the "off" after a timed-out "on" also fails', async () => {
+    const app = await renderEquipment();
+    app.backend.setCallFailure('switchEquipment', 'serverUnavailable');
+    await pressControl('switch', 'Exhaust fan');
+
+    await pressButton('Turn off');
+
+    expect(screen.getByText(/It may still be running/)).toBeVisible();
+  });
+
   it('does not supersede a call that the server has confirmed', async () => {
     const app = await renderEquipment();
     await pressControl('switch', 'Exhaust fan');
@@ -144,6 +154,24 @@ describe('a manual switch', () => {
     expect(screen.getByText(/It may still be running/)).toBeVisible();
   });
 });
+
+it.each([
+  [null, 1],
+  [5, 0],
+])(
+  'with durationMin %p, a running pump has %d "No timer" warnings',
+  async (durationMin, expected) => {
+    const scenario = new ControlScenario('pump');
+    scenario.switchEquipment('on', durationMin);
+    scenario.confirmCommand();
+
+    await renderPump(scenario);
+
+    expect(screen.queryAllByText('No timer: it runs until you turn it off.')).toHaveLength(
+      expected,
+    );
+  },
+);
 
 describe('a timed run', () => {
   it('starts a pump with one tap', async () => {

@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,11 +16,11 @@ import { EquipmentControls } from './EquipmentControls';
 import { EquipmentNotes } from './EquipmentNotes';
 import { EquipmentStatus } from './EquipmentStatus';
 import { createControlSnapshot, type GreenhouseControls } from './greenhouseControls';
-import { getRetryAction } from './retryAction';
 import { RunCountdown } from './RunCountdown';
+import { getRetryAction, isSwitchPending } from './switchProgress';
 import { TimedRunDialog } from './TimedRunDialog';
 import { TimedRunPresets } from './TimedRunPresets';
-import { isSwitchPending, useEquipmentSwitch } from './useEquipmentSwitch';
+import { useEquipmentSwitch } from './useEquipmentSwitch';
 import { SWITCH_OFF } from './useSwitchCall';
 
 interface EquipmentCardProps {
@@ -41,6 +42,7 @@ export function EquipmentCard({ equipment, controls }: EquipmentCardProps): Reac
   const retryAction = getRetryAction(equipment, progress);
 
   function startTimedRun(durationMin: number): void {
+    void selectionAsync();
     setIsTimedRunOpen(false);
     switchEquipment({ action: 'on', durationMin });
   }

@@ -47,8 +47,9 @@ export const EquipmentFields = withForm({
             name="deviceId"
             listeners={{
               onChange: ({ value }) => {
-                if (value !== deviceId)
+                if (value !== deviceId) {
                   form.setFieldValue('channel', findFreeChannel(otherEquipment, value));
+                }
               },
             }}
           >

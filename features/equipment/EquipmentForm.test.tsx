@@ -120,7 +120,7 @@ describe('removing equipment', () => {
     return app;
   }
 
-  it('counts the rules that go with it', async () => {
+  it('counts the rules that are deleted with it', async () => {
     await renderForm('exhaust-fan', { rules: [buildSensorRule(), buildSchedule()] });
 
     await pressButton('Remove equipment');

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { StatusLine } from '@/components/StatusLine';
-import { isPossiblyRunning } from '@/domain/control/commands';
 import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
 import type { Equipment } from '@/domain/control/types';
 import { getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { isDeviceFailure, isUnansweredStart, type SwitchProgress } from './useEquipmentSwitch';
+import { isDeviceFailure, mayBeRunningAfterFailure, type SwitchProgress } from './switchProgress';
 
 interface EquipmentNotesProps {
   equipment: Equipment;
@@ -19,7 +18,7 @@ interface EquipmentNotesProps {
   onTurnOff: (() => void) | null;
 }
 
-/** Says when the shown state cannot be trusted: after a failed command, or with the device offline. */
+/** Warns about a failed switch, a device that is not online, and a pump that nothing will stop. */
 export function EquipmentNotes({
   equipment,
   snapshot,
@@ -30,19 +29,23 @@ export function EquipmentNotes({
   const isOnline = useIsOnline();
   const device = snapshot.devices.find(({ id }) => id === equipment.deviceId);
   const deviceStatus = device && getObservedDeviceStatus(device, snapshot.now, isOnline);
-  const hasFailed = isDeviceFailure(progress);
-  const mayBeRunning = (hasFailed && isPossiblyRunning(equipment)) || isUnansweredStart(progress);
+  const { kind, mode, state, runEndsAt } = equipment;
+  const isUntimedPumpRun =
+    kind === 'pump' && mode === 'manual' && state === 'on' && runEndsAt === null;
 
   return (
     <>
-      {mayBeRunning && (
+      {mayBeRunningAfterFailure(equipment, progress) && (
         <Notice
           kind="warning"
           message={t('equipment.mayBeRunning')}
           action={onTurnOff ? { label: t('equipment.turnOff'), onPress: onTurnOff } : undefined}
         />
       )}
-      {hasFailed && equipment.mode === 'auto' && (
+      {isUntimedPumpRun && progress.status === 'idle' && (
+        <Notice kind="warning" icon="infinite" message={t('equipment.untimedPumpRun')} />
+      )}
+      {isDeviceFailure(progress) && mode === 'auto' && (
         <StatusLine icon="refresh" text={t('equipment.retriesAutomatically')} />
       )}
       {(deviceStatus === 'offline' || deviceStatus === 'pending') && (

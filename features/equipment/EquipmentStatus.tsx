@@ -12,7 +12,7 @@ import { useRuleText } from '@/features/rules/useRuleText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { isDeviceFailure, isSwitchPending, type SwitchProgress } from './useEquipmentSwitch';
+import { isDeviceFailure, isSwitchPending, type SwitchProgress } from './switchProgress';
 
 interface EquipmentStatusProps {
   equipment: Equipment;

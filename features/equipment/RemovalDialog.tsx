@@ -22,7 +22,7 @@ interface RemovalDialogProps {
   message: string;
   confirmLabel: string;
   confirmDisabled?: boolean;
-  /** The live documents of all equipment that the removal takes with it. */
+  /** The live documents of all equipment that `onRemove` deletes. */
   equipmentList: readonly Equipment[];
   onRemove: () => Promise<unknown>;
   onDismiss: () => void;

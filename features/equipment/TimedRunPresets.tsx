@@ -28,7 +28,9 @@ export function TimedRunPresets({ equipment, onStart }: TimedRunPresetsProps): R
   const isOnline = useIsOnline();
   return (
     <View style={styles.row}>
-      <Text variant="label">{t('equipment.timedRun.label')}</Text>
+      <Text variant="label" style={styles.label}>
+        {t('equipment.timedRun.label')}
+      </Text>
       <View style={styles.pills}>
         {PRESET_DURATIONS_MIN[equipment.kind].map((durationMin) => {
           const duration = formatDuration(durationMin * MINUTE_MS);
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginVertical: -SPACING.xs,
   },
+  label: { marginVertical: SPACING.xs },
   pills: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,22 +1,13 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 
-import {
-  getCommandProgress,
-  getToggleState,
-  type CommandProgress,
-} from '@/domain/control/commandProgress';
+import { getCommandProgress, getToggleState } from '@/domain/control/commandProgress';
 import type { Equipment, SwitchState } from '@/domain/control/types';
 import type { EpochMs } from '@/domain/time';
-import type { FailureReason } from '@/firebase/backendError';
 import type { CallResult } from '@/hooks/useCallable';
 
+import type { SwitchProgress } from './switchProgress';
 import { useSwitchCall, type ManualSwitch } from './useSwitchCall';
-
-export type SwitchProgress =
-  | CommandProgress
-  | { status: 'sending'; action: SwitchState }
-  | { status: 'refused'; request: ManualSwitch; reason: FailureReason };
 
 /** A tap whose command has not yet appeared in the Equipment document. */
 interface SwitchAttempt {
@@ -31,23 +22,6 @@ interface EquipmentSwitch {
   switchEquipment: (request: ManualSwitch) => void;
 }
 
-export function isSwitchPending({ status }: SwitchProgress): boolean {
-  return status === 'sending' || status === 'queued' || status === 'sent';
-}
-
-export function isDeviceFailure({ status }: SwitchProgress): boolean {
-  return status === 'failed' || status === 'noResponse';
-}
-
-/** A timeout does not abort the request, so the server can still carry it out. */
-export function isUnansweredStart(progress: SwitchProgress): boolean {
-  return (
-    progress.status === 'refused' &&
-    progress.reason === 'serverUnavailable' &&
-    progress.request.action === 'on'
-  );
-}
-
 function isAttemptStored(attempt: SwitchAttempt, { latestCommand }: Equipment): boolean {
   if (latestCommand === null) return false;
   const { result, expectedSequenceNumber } = attempt;
@@ -55,7 +29,7 @@ function isAttemptStored(attempt: SwitchAttempt, { latestCommand }: Equipment): 
   return isOwnCommand || latestCommand.sequenceNumber >= expectedSequenceNumber;
 }
 
-/** Shows a tap at once, and hands over to the stored command when the listener delivers it. */
+/** Shows a switch optimistically, until the listener delivers its stored command. */
 export function useEquipmentSwitch(equipment: Equipment, now: EpochMs): EquipmentSwitch {
   const sendSwitch = useSwitchCall();
   const [attempt, setAttempt] = useState<SwitchAttempt | null>(null);

@@ -29,6 +29,7 @@ export const equipment = {
   retryNamed: 'Retry {{name}}',
   retriesAutomatically: 'Auto mode tries again if the switch is still needed.',
   mayBeRunning: 'It may still be running. Check it in the greenhouse.',
+  untimedPumpRun: 'No timer: it runs until you turn it off.',
   turnOff: 'Turn off',
   deviceStatus: {
     offline: '{{deviceName}} is offline. This is the last known state.',

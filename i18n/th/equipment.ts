@@ -26,6 +26,7 @@ export const equipment: Translation<typeof english> = {
   retryNamed: 'ลองอีกครั้ง {{name}}',
   retriesAutomatically: 'โหมดอัตโนมัติจะสั่งซ้ำให้เองหากยังจำเป็น',
   mayBeRunning: 'เครื่องอาจยังทำงานอยู่ โปรดไปตรวจที่โรงเรือน',
+  untimedPumpRun: 'ไม่ได้จับเวลา ปั๊มจะทำงานจนกว่าจะสั่งปิด',
   turnOff: 'สั่งปิด',
   deviceStatus: {
     offline: '{{deviceName}} ขาดการเชื่อมต่อ แสดงสถานะล่าสุด',
