@@ -131,7 +131,7 @@ export const rules = {
     hasActiveHours: 'Only during set hours',
     from: 'From',
     to: 'To',
-    hoursHint: '{{city}} time. Equal times mean all day.',
+    isAllDay: 'All day and night',
     weekdays: 'Days',
     hasCycle: 'Run in cycles',
     cycleExample: 'For example, 15 min on, 45 min off',
@@ -141,6 +141,7 @@ export const rules = {
   errors: {
     equipmentRequired: 'Choose the equipment to switch.',
     valueOutOfRange: 'The sensor cannot read this value.',
+    limitUnreachable: 'No reading can pass this value, so it would never turn off.',
     hysteresisOutOfRange: 'This is wider than the sensor’s range.',
     neverTurnsOff: 'It would never turn off. Lower this, or set a time.',
     durationOutOfRange: 'Enter 1 to 1,440 minutes.',

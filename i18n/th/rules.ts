@@ -134,7 +134,7 @@ export const rules: Translation<typeof english> = {
     hasActiveHours: 'ทำงานเฉพาะช่วงเวลา',
     from: 'ตั้งแต่',
     to: 'ถึง',
-    hoursHint: 'ตามเวลา {{city}} หากตั้งเวลาเท่ากันจะทำงานตลอดวัน',
+    isAllDay: 'ตลอด 24 ชั่วโมง',
     weekdays: 'วัน',
     hasCycle: 'เปิดสลับพักเป็นรอบ',
     cycleExample: 'เช่น เปิด 15 นาที พัก 45 นาที',
@@ -144,6 +144,7 @@ export const rules: Translation<typeof english> = {
   errors: {
     equipmentRequired: 'โปรดเลือกอุปกรณ์ที่จะสั่ง',
     valueOutOfRange: 'ค่านี้อยู่นอกช่วงที่เซนเซอร์วัดได้',
+    limitUnreachable: 'ค่าที่วัดได้ไม่มีทางผ่านค่านี้ อุปกรณ์จึงจะไม่ปิด',
     hysteresisOutOfRange: 'ค่านี้กว้างกว่าช่วงที่เซนเซอร์วัดได้',
     neverTurnsOff: 'อุปกรณ์จะไม่มีวันปิด โปรดลดค่านี้หรือจำกัดระยะเวลา',
     durationOutOfRange: 'โปรดกรอก 1 ถึง 1,440 นาที',

@@ -1,16 +1,18 @@
 import { useSelector } from '@tanstack/react-form';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
+import { useTimezoneNote } from '@/hooks/useTimezoneNote';
 
 import { EquipmentSelectField } from './EquipmentSelectField';
 import { FieldPair } from './FieldPair';
 import { COOLDOWN_INPUT_RULES, DEFAULT_SENSOR_RULE_VALUES } from './sensorRuleValues';
-import { useHoursHint } from './useHoursHint';
 
 const ACTIONS = ['on', 'off'] as const;
 
@@ -19,7 +21,8 @@ export const ActionFields = withForm({
   props: {} as { controls: GreenhouseControls },
   render: function Render({ form, controls }) {
     const { t } = useTranslation();
-    const hoursHint = useHoursHint(controls.greenhouse.timezone);
+    const timezoneNote = useTimezoneNote(controls.greenhouse.timezone);
+    const cooldownInputRef = useRef<TextInput>(null);
     const values = useSelector(form.store, (state) => state.values);
     const startsPump =
       values.action === 'on' && findEquipment(controls, values.equipmentId)?.kind === 'pump';
@@ -55,12 +58,14 @@ export const ActionFields = withForm({
                   label={t('rules.editor.duration')}
                   unit={minuteUnit}
                   rules={DURATION_INPUT_RULES}
+                  nextInputRef={cooldownInputRef}
                 />
               )}
             </form.AppField>
             <form.AppField name="cooldownMin">
               {(field) => (
                 <field.NumberField
+                  ref={cooldownInputRef}
                   label={t('rules.editor.cooldown')}
                   unit={minuteUnit}
                   rules={COOLDOWN_INPUT_RULES}
@@ -75,7 +80,7 @@ export const ActionFields = withForm({
           {(field) => <field.ToggleRow label={t('rules.editor.hasActiveHours')} />}
         </form.AppField>
         {values.hasActiveHours && (
-          <FieldPair hint={hoursHint}>
+          <FieldPair hint={timezoneNote}>
             <form.AppField name="activeFrom">
               {(field) => <field.TimeField label={t('rules.editor.from')} />}
             </form.AppField>

@@ -3,20 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-/** Two fields side by side, with one hint under both. */
-export function FieldPair({
-  hint,
-  children,
-}: {
+interface FieldPairProps {
   hint?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Two fields side by side, or stacked with large text, and one hint under both. */
+export function FieldPair({ hint, children }: FieldPairProps): ReactElement {
+  const isRow = !useIsLargeText();
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.fields, isRow && styles.row]}>
         {Children.map(children, (field) => (
-          <View style={styles.cell}>{field}</View>
+          <View style={isRow && styles.cell}>{field}</View>
         ))}
       </View>
       <FieldMessage hint={hint} />
@@ -25,6 +26,7 @@ export function FieldPair({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  fields: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

@@ -11,31 +11,25 @@ import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { useFormExit } from '@/components/navigation/useFormExit';
 import { Notice } from '@/components/Notice';
 import { ToggleRow } from '@/components/ToggleRow';
-import type { Rule } from '@/domain/control/types';
-import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
+import { findEquipment } from '@/features/equipment/greenhouseControls';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DeleteRuleDialog } from '../DeleteRuleDialog';
-import type { RuleSaver } from './useSaveRule';
+import { ConflictNotices } from './ConflictNotices';
+import { isValidRule } from './formValues';
+import { SentenceCard } from './SentenceCard';
+import type { RuleEditorState } from './useRuleForm';
 
 interface RuleEditorFrameProps {
-  controls: GreenhouseControls;
-  kind: Rule['kind'];
-  /** Null for a new rule. */
-  rule: Rule | null;
-  /** The equipment that the form has selected. */
-  equipmentId: string;
-  saver: RuleSaver;
+  editor: RuleEditorState;
+  preview: ReactNode;
   children: ReactNode;
 }
 
-/** What both editors share: the header, saving, deleting and leaving. Belongs in `form.AppForm`. */
+/** The screen around the fields of both editors. Belongs in `form.AppForm`. */
 export function RuleEditorFrame({
-  controls,
-  kind,
-  rule,
-  equipmentId,
-  saver,
+  editor: { controls, rule, draft, debouncedDraft, saver },
+  preview,
   children,
 }: RuleEditorFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +37,7 @@ export function RuleEditorFrame({
   const isDirty = useSelector(useFormContext().store, (state) => !state.isDefaultValue);
   const { discardDialog, exitForm } = useFormExit(isDirty);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const { kind, equipmentId } = draft;
   const equipment = findEquipment(controls, equipmentId);
   const isSaved = saver.outcome !== null;
 
@@ -70,7 +65,13 @@ export function RuleEditorFrame({
       action={deleteButton}
     >
       <ScreenScrollView width="form">
+        <SentenceCard settings={draft} controls={controls}>
+          {preview}
+        </SentenceCard>
         {children}
+        {isValidRule(debouncedDraft) && (
+          <ConflictNotices controls={controls} ruleId={rule?.id} settings={debouncedDraft} />
+        )}
         {equipment?.mode === 'manual' && (
           <Card>
             <Notice

@@ -43,6 +43,26 @@ it('saves a cycle', async () => {
   ]);
 });
 
+it('saves "All day and night" as midnight to midnight', async () => {
+  const app = await renderEditor();
+  await pressControl('switch', 'All day and night');
+
+  await pressButton('Save schedule');
+
+  expect(app.backend.listCallInputs('saveSchedule')).toMatchObject([
+    { activeFrom: '00:00', activeTo: '00:00' },
+  ]);
+});
+
+it.each(['00:00', '06:00'])('keeps the hours of a 24-hour schedule from %s', async (time) => {
+  const hours = { activeFrom: time, activeTo: time };
+  const app = await renderEditor(buildSchedule(hours));
+
+  await pressButton('Save schedule');
+
+  expect(app.backend.listCallInputs('saveSchedule')).toMatchObject([hours]);
+});
+
 it('updates the next switch when today is deselected', async () => {
   await renderEditor();
 

@@ -9,10 +9,10 @@ import { useNow } from '@/hooks/useNow';
 
 import { RuleStatusLine } from '../RuleStatusLine';
 import { ScheduleBar } from '../ScheduleBar';
+import { isValidRule } from './formValues';
 
 interface SchedulePreviewProps {
-  /** Null while the form is invalid. */
-  schedule: ScheduleSettings | null;
+  schedule: ScheduleSettings;
   timezone: string;
 }
 
@@ -23,20 +23,21 @@ export const SchedulePreview = memo(function SchedulePreview({
 }: SchedulePreviewProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isValid = isValidRule(schedule);
   return (
     <>
-      {schedule === null ? (
-        <StatusLine icon="time-outline" text={t('rules.preview.incompleteSchedule')} />
-      ) : (
+      {isValid ? (
         <RuleStatusLine
           status={getScheduleStatus(schedule, timezone, now)}
           appearance={{ icon: 'time-outline', tone: 'primary' }}
           timezone={timezone}
           now={now}
         />
+      ) : (
+        <StatusLine icon="time-outline" text={t('rules.preview.incompleteSchedule')} />
       )}
       <ScheduleBar
-        schedule={schedule && { ...schedule, weekdays: [...ISO_WEEKDAYS] }}
+        schedule={isValid ? { ...schedule, weekdays: [...ISO_WEEKDAYS] } : null}
         timezone={timezone}
         now={now}
       />

@@ -217,10 +217,17 @@ describe('the preview', () => {
     expect(screen.getByText('Last 7 days: would have run 2 times, 9 min in all')).toBeVisible();
   });
 
-  it('is evaluated again only after typing pauses', async () => {
+  it('is not evaluated on each keystroke', async () => {
+    await renderWithTemperatures([33, 29]);
+
+    fillFields({ Value: '40' });
+
+    expect(screen.getByText('Last 7 days: would have run once, for 3 min')).toBeVisible();
+  });
+
+  it('is evaluated again after typing pauses', async () => {
     await renderWithTemperatures([33, 29]);
     fillFields({ Value: '40' });
-    expect(screen.getByText('Last 7 days: would have run once, for 3 min')).toBeVisible();
 
     await advanceTime(DEBOUNCE_DELAY_MS);
 

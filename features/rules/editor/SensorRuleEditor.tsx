@@ -1,8 +1,6 @@
-import { useSelector } from '@tanstack/react-form';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppForm } from '@/components/form/useAppForm';
 import { Notice } from '@/components/Notice';
 import type { SensorRule } from '@/domain/control/types';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
@@ -10,20 +8,11 @@ import { findEquipment, type GreenhouseControls } from '@/features/equipment/gre
 import { useRuleText } from '../useRuleText';
 import { ActionFields } from './ActionFields';
 import { ConditionFields } from './ConditionFields';
-import { ConflictNotices } from './ConflictNotices';
-import { getDefaultEquipmentId, isValidRule } from './formValues';
 import { RuleEditorFrame } from './RuleEditorFrame';
 import { SensorRulePreview } from './SensorRulePreview';
-import {
-  DEFAULT_SENSOR_RULE_VALUES,
-  getSensorRuleSettings,
-  getSensorRuleValues,
-  validateSensorRuleValues,
-} from './sensorRuleValues';
-import { SentenceCard } from './SentenceCard';
-import { useDebouncedValue } from './useDebouncedValue';
+import { SENSOR_RULE_FORM } from './sensorRuleValues';
+import { useRuleForm } from './useRuleForm';
 import { useRulePreview } from './useRulePreview';
-import { useSaveRule } from './useSaveRule';
 
 interface SensorRuleEditorProps {
   controls: GreenhouseControls;
@@ -34,38 +23,14 @@ interface SensorRuleEditorProps {
 export function SensorRuleEditor({ controls, rule }: SensorRuleEditorProps): ReactElement {
   const { t } = useTranslation();
   const { describeRelease } = useRuleText(controls.greenhouse.type);
-  const saver = useSaveRule(controls, rule);
-  const [defaultValues] = useState(() =>
-    rule === null
-      ? {
-          ...DEFAULT_SENSOR_RULE_VALUES,
-          equipmentId: getDefaultEquipmentId(controls.equipmentList, 'fan'),
-        }
-      : getSensorRuleValues(rule),
-  );
-  const form = useAppForm({
-    defaultValues,
-    validators: { onChange: ({ value }) => ({ fields: validateSensorRuleValues(value) }) },
-    onSubmit: ({ value }) => saver.submitRule(getSensorRuleSettings(value)),
-  });
-  const values = useSelector(form.store, (state) => state.values);
-  const draft = useMemo(() => getSensorRuleSettings(values), [values]);
-  const debouncedDraft = useDebouncedValue(draft);
+  const { form, editor } = useRuleForm(SENSOR_RULE_FORM, controls, rule);
+  const { draft, debouncedDraft } = editor;
   const previewState = useRulePreview(controls, debouncedDraft);
   const equipment = findEquipment(controls, draft.equipmentId);
 
   return (
     <form.AppForm>
-      <RuleEditorFrame
-        kind="sensor"
-        controls={controls}
-        rule={rule}
-        equipmentId={draft.equipmentId}
-        saver={saver}
-      >
-        <SentenceCard settings={draft} controls={controls}>
-          <SensorRulePreview state={previewState} />
-        </SentenceCard>
+      <RuleEditorFrame editor={editor} preview={<SensorRulePreview state={previewState} />}>
         <ConditionFields form={form} controls={controls} />
         <ActionFields form={form} controls={controls} />
         {draft.action === 'off' && equipment !== null && (
@@ -86,9 +51,6 @@ export function SensorRuleEditor({ controls, rule }: SensorRuleEditorProps): Rea
               count: previewState.preview.maxStartsPerHour,
             })}
           />
-        )}
-        {isValidRule(debouncedDraft) && (
-          <ConflictNotices controls={controls} ruleId={rule?.id} settings={debouncedDraft} />
         )}
       </RuleEditorFrame>
     </form.AppForm>

@@ -1,37 +1,65 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useChoiceBinding } from '@/components/form/fieldBindings';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { toggleValue } from '@/components/options';
-import { Pill } from '@/components/Pill';
-import { SPACING } from '@/constants/theme';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { ISO_WEEKDAYS } from '@/domain/control/schedules';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTheme } from '@/hooks/useTheme';
 
-/** Belongs in a `form.AppField`. Seven 48 dp targets do not fit a phone's card, so they wrap. */
+/** The part of a touch target that lies outside its visible shape. */
+const TOUCH_MARGIN = 5;
+/** The narrowest window whose card holds seven targets of `MIN_TOUCH_SIZE`. */
+const SINGLE_ROW_MIN_WIDTH = 390;
+
+/** Belongs in a `form.AppField`. */
 export function WeekdayPicker(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { getWeekdayName } = useFormatters();
   const { value, onChange, error } = useChoiceBinding<number[]>();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH * Math.max(fontScale, 1);
+
+  function toggleWeekday(weekday: number): void {
+    onChange(toggleValue(value, weekday).sort((first, second) => first - second));
+  }
+
+  function renderWeekday(weekday: number): ReactElement {
+    const isSelected = value.includes(weekday);
+    const backgroundColor = isSelected ? colors.primary : colors.surfaceMuted;
+    return (
+      <Touchable
+        key={weekday}
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={getWeekdayName(weekday, 'long')}
+        feedback="opacity"
+        onPress={() => toggleWeekday(weekday)}
+        style={[styles.target, isSingleRow ? styles.rowTarget : styles.gridTarget]}
+      >
+        <View style={[styles.shape, { backgroundColor }]}>
+          <Text
+            variant="caption"
+            weight={isSelected ? 'semibold' : 'regular'}
+            color={isSelected ? 'onPrimary' : 'text'}
+          >
+            {getWeekdayName(weekday)}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
     <View>
       <View role="group" aria-label={t('rules.editor.weekdays')} style={styles.grid}>
-        {ISO_WEEKDAYS.map((weekday) => (
-          <Pill
-            key={weekday}
-            role="checkbox"
-            aria-checked={value.includes(weekday)}
-            aria-label={getWeekdayName(weekday, 'long')}
-            label={getWeekdayName(weekday)}
-            selected={value.includes(weekday)}
-            onPress={() =>
-              onChange(toggleValue(value, weekday).sort((first, second) => first - second))
-            }
-            style={styles.cell}
-          />
-        ))}
+        {ISO_WEEKDAYS.map(renderWeekday)}
       </View>
       <FieldMessage error={error} />
     </View>
@@ -39,6 +67,14 @@ export function WeekdayPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { minWidth: '25%', paddingHorizontal: SPACING.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -TOUCH_MARGIN,
+    marginTop: -TOUCH_MARGIN,
+  },
+  target: { minHeight: MIN_TOUCH_SIZE, padding: TOUCH_MARGIN, borderRadius: MIN_TOUCH_SIZE / 2 },
+  rowTarget: { flex: 1 },
+  gridTarget: { width: '25%' },
+  shape: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

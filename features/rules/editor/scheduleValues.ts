@@ -1,15 +1,24 @@
 import { ISO_WEEKDAYS } from '@/domain/control/schedules';
 import type { ScheduleSettings } from '@/domain/control/types';
 import { validateSchedule } from '@/domain/control/validation';
-import { validateNumberInput } from '@/domain/numberInput';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 
-import { getFieldError, parseDraftNumber, type FormErrors } from './formValues';
+import {
+  getFieldError,
+  getNumberFieldError,
+  parseDraftNumber,
+  type FormErrors,
+  type RuleFormConfig,
+} from './formValues';
+
+const MIDNIGHT = '00:00';
 
 interface ScheduleValues extends Pick<
   ScheduleSettings,
   'equipmentId' | 'activeFrom' | 'activeTo' | 'weekdays'
 > {
+  /** Stored as `MIDNIGHT` to `MIDNIGHT`. */
+  isAllDay: boolean;
   hasCycle: boolean;
   onMin: string;
   offMin: string;
@@ -17,6 +26,7 @@ interface ScheduleValues extends Pick<
 
 export const DEFAULT_SCHEDULE_VALUES: ScheduleValues = {
   equipmentId: '',
+  isAllDay: false,
   activeFrom: '06:00',
   activeTo: '18:00',
   weekdays: [...ISO_WEEKDAYS],
@@ -25,10 +35,13 @@ export const DEFAULT_SCHEDULE_VALUES: ScheduleValues = {
   offMin: '45',
 };
 
-export function getScheduleValues(schedule: ScheduleSettings): ScheduleValues {
-  const { equipmentId, activeFrom, activeTo, weekdays, cycle } = schedule;
+function getScheduleValues(schedule: ScheduleSettings): ScheduleValues {
+  const { equipmentId, weekdays, cycle } = schedule;
+  const isAllDay = schedule.activeFrom === MIDNIGHT && schedule.activeTo === MIDNIGHT;
+  const { activeFrom, activeTo } = isAllDay ? DEFAULT_SCHEDULE_VALUES : schedule;
   return {
     equipmentId,
+    isAllDay,
     activeFrom,
     activeTo,
     weekdays,
@@ -38,32 +51,39 @@ export function getScheduleValues(schedule: ScheduleSettings): ScheduleValues {
   };
 }
 
-export function getScheduleSettings({
-  hasCycle,
-  onMin,
-  offMin,
-  ...fields
-}: ScheduleValues): ScheduleSettings {
+function getScheduleSettings(values: ScheduleValues): ScheduleSettings {
+  const { equipmentId, isAllDay, weekdays, hasCycle } = values;
   const cycle = {
-    onMin: parseDraftNumber(onMin, DURATION_INPUT_RULES),
-    offMin: parseDraftNumber(offMin, DURATION_INPUT_RULES),
+    onMin: parseDraftNumber(values.onMin, DURATION_INPUT_RULES),
+    offMin: parseDraftNumber(values.offMin, DURATION_INPUT_RULES),
   };
-  return { ...fields, kind: 'schedule', enabled: true, cycle: hasCycle ? cycle : null };
+  return {
+    kind: 'schedule',
+    enabled: true,
+    equipmentId,
+    activeFrom: isAllDay ? MIDNIGHT : values.activeFrom,
+    activeTo: isAllDay ? MIDNIGHT : values.activeTo,
+    weekdays,
+    cycle: hasCycle ? cycle : null,
+  };
 }
 
-export function validateScheduleValues(values: ScheduleValues): FormErrors<ScheduleValues> {
+function validateScheduleValues(values: ScheduleValues): FormErrors<ScheduleValues> {
   const codes = validateSchedule(getScheduleSettings(values));
-  const errors: FormErrors<ScheduleValues> = {
+  return {
     equipmentId: getFieldError(codes.equipmentId),
     activeFrom: getFieldError(codes.activeFrom),
     activeTo: getFieldError(codes.activeTo),
     weekdays: getFieldError(codes.weekdays),
+    onMin: getNumberFieldError(codes.onMin, values.onMin, DURATION_INPUT_RULES),
+    offMin: getNumberFieldError(codes.offMin, values.offMin, DURATION_INPUT_RULES),
   };
-  for (const name of ['onMin', 'offMin'] as const) {
-    if (codes[name]) {
-      errors[name] =
-        validateNumberInput(values[name], DURATION_INPUT_RULES) ?? getFieldError(codes[name]);
-    }
-  }
-  return errors;
 }
+
+export const SCHEDULE_FORM: RuleFormConfig<ScheduleValues, ScheduleSettings> = {
+  defaultValues: DEFAULT_SCHEDULE_VALUES,
+  defaultEquipmentKind: 'led',
+  getValues: getScheduleValues,
+  getSettings: getScheduleSettings,
+  validateValues: validateScheduleValues,
+};

@@ -5,15 +5,20 @@ import {
   formatNumberInput,
   getMetricInputRules,
   parseNumberInput,
-  validateNumberInput,
   type NumberInputRules,
 } from '@/domain/numberInput';
 import type { TimeOfDay } from '@/domain/time';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 
-import { getFieldError, parseDraftNumber, type FormErrors } from './formValues';
+import {
+  getFieldError,
+  getNumberFieldError,
+  parseDraftNumber,
+  type FormErrors,
+  type RuleFormConfig,
+} from './formValues';
 
-/** The fields of a closed option keep their text, so that reopening it loses nothing. */
+/** Fields that `hasDuration` or `hasActiveHours` hides keep their text until they are shown again. */
 interface SensorRuleValues extends Pick<
   SensorRuleSettings,
   'metric' | 'operator' | 'sourceDeviceId' | 'equipmentId' | 'action'
@@ -63,7 +68,7 @@ export function getHysteresisInputRules(metric: MetricKey): NumberInputRules {
   return { ...rules, min: 0, max: rules.max - rules.min };
 }
 
-export function getSensorRuleValues(rule: SensorRuleSettings): SensorRuleValues {
+function getSensorRuleValues(rule: SensorRuleSettings): SensorRuleValues {
   const { metric, operator, sourceDeviceId, equipmentId, action } = rule;
   const defaults = DEFAULT_SENSOR_RULE_VALUES;
   return {
@@ -83,7 +88,7 @@ export function getSensorRuleValues(rule: SensorRuleSettings): SensorRuleValues 
   };
 }
 
-export function getSensorRuleSettings(values: SensorRuleValues): SensorRuleSettings {
+function getSensorRuleSettings(values: SensorRuleValues): SensorRuleSettings {
   const { metric, operator, sourceDeviceId, equipmentId, action, hasDuration, hasActiveHours } =
     values;
   const cooldown = parseNumberInput(values.cooldownMin, COOLDOWN_INPUT_RULES);
@@ -105,23 +110,24 @@ export function getSensorRuleSettings(values: SensorRuleValues): SensorRuleSetti
   };
 }
 
-/** The domain decides which fields are invalid. A typing error gives the more exact message. */
-export function validateSensorRuleValues(values: SensorRuleValues): FormErrors<SensorRuleValues> {
+function validateSensorRuleValues(values: SensorRuleValues): FormErrors<SensorRuleValues> {
+  const { metric, value, hysteresis, durationMin, cooldownMin } = values;
   const codes = validateRule(getSensorRuleSettings(values));
-  const errors: FormErrors<SensorRuleValues> = {
+  return {
     equipmentId: getFieldError(codes.equipmentId),
     activeFrom: getFieldError(codes.activeFrom),
     activeTo: getFieldError(codes.activeTo),
+    value: getNumberFieldError(codes.value, value, getMetricInputRules(metric)),
+    hysteresis: getNumberFieldError(codes.hysteresis, hysteresis, getHysteresisInputRules(metric)),
+    durationMin: getNumberFieldError(codes.durationMin, durationMin, DURATION_INPUT_RULES),
+    cooldownMin: getNumberFieldError(codes.cooldownMin, cooldownMin, COOLDOWN_INPUT_RULES),
   };
-  const numberFields = [
-    ['value', getMetricInputRules(values.metric)],
-    ['hysteresis', getHysteresisInputRules(values.metric)],
-    ['durationMin', DURATION_INPUT_RULES],
-    ['cooldownMin', COOLDOWN_INPUT_RULES],
-  ] as const;
-  for (const [name, rules] of numberFields) {
-    if (codes[name])
-      errors[name] = validateNumberInput(values[name], rules) ?? getFieldError(codes[name]);
-  }
-  return errors;
 }
+
+export const SENSOR_RULE_FORM: RuleFormConfig<SensorRuleValues, SensorRuleSettings> = {
+  defaultValues: DEFAULT_SENSOR_RULE_VALUES,
+  defaultEquipmentKind: 'fan',
+  getValues: getSensorRuleValues,
+  getSettings: getSensorRuleSettings,
+  validateValues: validateSensorRuleValues,
+};

@@ -34,8 +34,9 @@ export function useRulePreview(
   return useMemo(() => {
     if (equipment === null || !isValidRule(settings)) return { status: 'incomplete' };
     if (history.status === 'loading') return history;
-    if (history.status === 'error' || history.data.resolution !== 'raw')
+    if (history.status === 'error' || history.data.resolution !== 'raw') {
       return { status: 'unavailable' };
+    }
 
     const { readings, range } = history.data;
     if (readings.length === 0) return { status: 'noReadings' };
