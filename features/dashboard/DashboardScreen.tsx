@@ -56,6 +56,7 @@ export function DashboardScreen(): ReactElement {
     if (!isOnline) return t('dashboard.offline');
     const attentionCount = [...state.data.statuses.values()].filter(needsAttention).length;
     if (attentionCount === 0) return t('dashboard.noAttention');
+    if (greenhouses.length === 1) return t('dashboard.singleAttention');
     return t('dashboard.attention', { count: attentionCount, total: greenhouses.length });
   }
 

@@ -41,6 +41,31 @@ describe('Greenhouse detail', () => {
       screen.getByRole('heading', { name: 'Waiting for the first reading' }),
     ).toBeOnTheScreen();
   });
+
+  it('leads an Owner to the pending device', async () => {
+    const app = await renderApp(PATH, { documents: { devices: [buildPendingDevice()] } });
+
+    await pressButton('Open device');
+
+    expect(app.getPathname()).toBe('/greenhouses/melon-house/devices/K7M4X9PA');
+  });
+
+  it('warns when the readings are stale', async () => {
+    await renderApp(PATH, { documents: { devices: [buildDevice()] } });
+
+    await suspendApp(10 * MINUTE_MS);
+
+    expect(screen.getByText('Readings have stopped')).toBeOnTheScreen();
+  });
+
+  it('does not warn of stale readings while the phone is offline', async () => {
+    const app = await renderApp(PATH, { documents: { devices: [buildDevice()] } });
+    await app.setIsConnected(false);
+
+    await suspendApp(10 * MINUTE_MS);
+
+    expect(screen.queryByText('Readings have stopped')).toBeNull();
+  });
 });
 
 describe('a metric tile', () => {

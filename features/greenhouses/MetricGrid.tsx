@@ -48,7 +48,7 @@ export function MetricGridSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   cell: { flexGrow: 1, flexBasis: '33%' },
   skeletonCell: { minWidth: MIN_CELL_WIDTH, height: 48, justifyContent: 'space-around' },
   // The widest value, in lux, is in the last column, where it may extend into the card's padding.

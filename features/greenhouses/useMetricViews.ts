@@ -30,7 +30,7 @@ interface StatusView {
 }
 
 /** What a tile or a Dashboard cell shows for one metric. */
-export interface MetricView extends Pick<MetricCondition, 'metric' | 'deviceId'> {
+export interface MetricView extends Pick<MetricCondition, 'kind' | 'metric' | 'deviceId'> {
   name: string;
   valueText: string;
   unit: string;
@@ -109,13 +109,13 @@ export function useMetricViews(
   const { t } = useTranslation();
   const { getMetricName } = useFormatters();
   return listMetricConditions(input, now).map((condition) => {
-    const { metric, deviceId } = condition;
+    const { kind, metric, deviceId } = condition;
     const { unit } = METRICS[metric];
     const name = getMetricName(metric, input.greenhouse.type);
     const valueText = formatConditionValue(condition);
     const status = describeMetricStatus(t, condition);
     const label = condition.value === null ? name : `${name} ${appendUnit(valueText, unit)}`;
     const accessibleName = `${label}, ${status.text}`;
-    return { metric, deviceId, name, valueText, unit, status, accessibleName };
+    return { kind, metric, deviceId, name, valueText, unit, status, accessibleName };
   });
 }

@@ -1,6 +1,7 @@
 export const dashboard = {
   attention_one: '{{count}} of {{total}} needs attention',
   attention_other: '{{count}} of {{total}} need attention',
+  singleAttention: 'Your greenhouse needs attention',
   noAttention: 'Nothing needs attention',
   offline: 'Showing the last loaded values',
   shortcuts: { greenhouse: 'Greenhouse', alerts: 'Alerts', export: 'Export' },

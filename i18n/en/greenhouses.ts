@@ -26,6 +26,11 @@ export const greenhouses = {
     title: 'Waiting for the first reading',
     ownerMessage: 'Check the power and WiFi, or open the device for a new pairing code.',
     memberMessage: 'Readings appear as soon as the device connects.',
+    action: 'Open device',
+  },
+  stale: {
+    title: 'Readings have stopped',
+    message: 'Check the controller’s power, WiFi and clock.',
   },
   add: 'Add greenhouse',
   added: 'Greenhouse added',

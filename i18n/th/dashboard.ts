@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const dashboard: Translation<typeof english> = {
   attention_other: 'ต้องดูแล {{count}} จาก {{total}} หลัง',
+  singleAttention: 'มีเรื่องที่ต้องดูแล',
   noAttention: 'ไม่พบสิ่งผิดปกติ',
   offline: 'แสดงค่าล่าสุดที่โหลดไว้',
   shortcuts: { greenhouse: 'โรงเรือน', alerts: 'แจ้งเตือน', export: 'ส่งออก' },

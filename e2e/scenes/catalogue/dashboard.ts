@@ -41,4 +41,11 @@ export const DASHBOARD_SCENES: Scene[] = [
     farm: 'noDevices',
     expectedText: 'dashboard.status.noDevices',
   },
+  {
+    name: 'dashboard-no-reading-viewer',
+    path: '/',
+    farm: 'pairing',
+    account: 'viewer',
+    expectedText: 'greenhouses.noReadings.memberMessage',
+  },
 ];

@@ -3,6 +3,7 @@ import {
   disconnectNetwork,
   fillField,
   pressButton,
+  pressControl,
   pressControlContaining,
   scrollToHeading,
 } from '../steps';
@@ -92,6 +93,12 @@ export const GREENHOUSE_SCENES: Scene[] = [
     isAudited: true,
   },
   {
+    name: 'greenhouse-add-invalid',
+    path: '/greenhouses/new',
+    steps: [pressControl('radio', 'common.greenhouseTypes.hydroponic'), pressButton('common.save')],
+    expectedText: 'errors.nameRequired',
+  },
+  {
     name: 'greenhouse-add-saving',
     path: '/greenhouses/new',
     steps: [fillField('common.name', '2'), pressButton('common.save')],
@@ -116,6 +123,12 @@ export const GREENHOUSE_SCENES: Scene[] = [
     farm: 'extreme',
     expectedText: 'greenhouses.deletion.action',
     isAudited: true,
+  },
+  {
+    name: 'greenhouse-edit-offline',
+    path: '/greenhouses/[greenhouseId]/edit',
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
   },
   {
     name: 'greenhouse-delete-dialog',
