@@ -74,6 +74,15 @@ describe('Add device', () => {
     expect(screen.getByText('FHJK-6789')).toBeOnTheScreen();
   });
 
+  it('does not report a missing reading when the code expires while the phone is offline', async () => {
+    const app = await startPairing();
+    await app.setIsConnected(false);
+
+    await suspendApp(11 * MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: 'The code has expired' })).toBeOnTheScreen();
+  });
+
   it('shows "Connected" when the first reading arrives', async () => {
     const app = await startPairing();
 

@@ -48,6 +48,7 @@ export function CalibrationExample({
       ? applyCalibration(input.value, calibration)
       : null;
   const isOutOfRange = storedValue !== null && !isBetween(storedValue, METRICS[metric]);
+  const backgroundColor = isOutOfRange ? colors.warningContainer : colors.primaryContainer;
 
   return (
     <>
@@ -64,12 +65,9 @@ export function CalibrationExample({
           style={styles.column}
         />
         <Icon name="arrow-forward" size={16} color="textSecondary" style={styles.arrow} />
-        <View
-          accessible
-          style={[styles.column, styles.result, { backgroundColor: colors.primaryContainer }]}
-        >
+        <View accessible style={[styles.column, styles.result, { backgroundColor }]}>
           <Text variant="caption" color="textSecondary">
-            {t('devices.calibration.exampleResult')}
+            {t(`devices.calibration.${isOutOfRange ? 'exampleRejected' : 'exampleResult'}`)}
           </Text>
           <Quantity
             size="small"

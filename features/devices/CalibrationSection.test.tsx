@@ -52,6 +52,15 @@ describe('calibration', () => {
     expect(screen.getByText('Outside 0 to 14, so it would be left empty.')).toBeOnTheScreen();
   });
 
+  it('does not label an out-of-range example as stored', async () => {
+    await renderDevice();
+    await pressButton(/^Soil pH/);
+
+    fillFields({ Scale: '10' });
+
+    expect(screen.queryByText('Tonkla stores')).toBeNull();
+  });
+
   it.each([
     ['0', 'The scale cannot be 0.'],
     ['', 'Enter a number.'],

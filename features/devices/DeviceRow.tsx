@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
@@ -18,6 +18,9 @@ import { useNow } from '@/hooks/useNow';
 import { formatAge } from '@/i18n/durationFormat';
 import { appendUnit, formatNumber } from '@/i18n/numberFormat';
 
+/** In a narrower window, or with larger text, a trailing chip leaves the text too little width. */
+const MIN_TRAILING_CHIP_WINDOW_WIDTH = 340;
+
 const STATUS_TONES: Record<DeviceStatus | 'unknown', Tone> = {
   unknown: 'neutral',
   pending: 'neutral',
@@ -26,7 +29,8 @@ const STATUS_TONES: Record<DeviceStatus | 'unknown', Tone> = {
 };
 
 function describeSignal(t: TFunction, rssi: number): string {
-  return `${t(`devices.signal.${getSignalQuality(rssi)}`)} (${appendUnit(formatNumber(rssi), 'dBm')})`;
+  const qualityText = t(`devices.signal.${getSignalQuality(rssi)}`);
+  return `${qualityText}\u00A0(${appendUnit(formatNumber(rssi), 'dBm')})`;
 }
 
 function listDetailLines(t: TFunction, device: Device, now: EpochMs): StatusLineProps[] {
@@ -62,23 +66,31 @@ interface DeviceRowProps {
 
 export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const now = useNow();
   const status = getObservedDeviceStatus(device, now, useIsOnline());
   const statusText = t(`devices.status.${status}`);
+  const statusChip = <StatusChip label={statusText} tone={STATUS_TONES[status]} />;
+  const hasTrailingChip = width / fontScale >= MIN_TRAILING_CHIP_WINDOW_WIDTH;
   const detailLines = listDetailLines(t, device, now);
   return (
     <ListRow
       title={device.name}
-      subtitle={detailLines.map((line) => (
-        <StatusLine key={line.icon} {...line} compact />
-      ))}
+      subtitle={
+        <>
+          {detailLines.map((line) => (
+            <StatusLine key={line.icon} {...line} compact />
+          ))}
+          {!hasTrailingChip && <View style={styles.chipRow}>{statusChip}</View>}
+        </>
+      }
       aria-label={[device.name, statusText, ...detailLines.map(({ text }) => text)].join(', ')}
       leading={
         <IconBadge icon="hardware-chip" tone={status === 'online' ? 'primary' : 'neutral'} />
       }
       trailing={
         <View style={styles.trailing}>
-          <StatusChip label={statusText} tone={STATUS_TONES[status]} />
+          {hasTrailingChip && statusChip}
           {onPress && (
             <Icon name="chevron-forward" size={16} color="textSecondary" style={styles.chevron} />
           )}
@@ -89,8 +101,9 @@ export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
   );
 }
 
-// The negative margins keep a usual network name and its signal on one line at 390 dp.
 const styles = StyleSheet.create({
+  chipRow: { flexDirection: 'row', marginTop: SPACING.xs },
+  // The negative margins keep a usual network name and its signal on one line at 390 dp.
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -SPACING.sm },
   chevron: { marginRight: -SPACING.sm },
 });

@@ -4,7 +4,7 @@ import type { Role } from '@/domain/permissions';
 import { fillFields, pressButton } from '@/test/app/interactions';
 import { renderApp } from '@/test/app/renderApp';
 import { buildEquipment } from '@/test/builders/control';
-import { buildDevice } from '@/test/builders/devices';
+import { buildDevice, buildDeviceWithFault } from '@/test/builders/devices';
 import { NOW } from '@/test/builders/organisation';
 
 function renderDevice(role: Role = 'owner') {
@@ -28,6 +28,14 @@ describe('Device screen', () => {
     expect(
       screen.queryByRole('button', { name: /Rename|Pair again|Replace secret|Remove device/ }),
     ).toBeNull();
+  });
+
+  it('gives the reason for a rejected value', async () => {
+    const app = await renderDevice();
+
+    await app.setDocuments({ devices: [buildDeviceWithFault('soilPh', 'outOfRange', 15)] });
+
+    expect(screen.getByText('Soil pH · Impossible value: 15')).toBeOnTheScreen();
   });
 
   it('renames the device', async () => {

@@ -16,6 +16,7 @@ import { useRemoval, type Removal } from '@/hooks/useRemoval';
 import { usePermission } from '@/hooks/useSession';
 
 import { CalibrationSection } from './CalibrationSection';
+import { DeviceSkeleton } from './DeviceSkeleton';
 import { DeviceStatusCard } from './DeviceStatusCard';
 import type { DeviceProps } from './LatestValues';
 import { ManageDeviceSection } from './ManageDeviceSection';
@@ -38,7 +39,7 @@ function DeviceDetail({
   if (issuedCode !== null && canManage) {
     return (
       <PairingScreen
-        title={t('devices.manage.pairAgain')}
+        title={t('devices.pairing.screenTitle')}
         greenhouse={greenhouse}
         issuedCode={issuedCode}
         renewCode={renewCode}
@@ -66,7 +67,7 @@ function DeviceDetail({
   );
 }
 
-function RouteDevice({ greenhouse }: { greenhouse: Greenhouse }): ReactElement | null {
+function DeviceContent({ greenhouse }: { greenhouse: Greenhouse }): ReactElement | null {
   const { t } = useTranslation();
   const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
   const state = useDevices(greenhouse.id);
@@ -82,15 +83,16 @@ function RouteDevice({ greenhouse }: { greenhouse: Greenhouse }): ReactElement |
   );
 
   if (removal.isComplete) return null;
-  if (device)
+  if (device) {
     return (
       <DeviceDetail key={device.id} greenhouse={greenhouse} device={device} removal={removal} />
     );
+  }
   if (state.status === 'ready') return <MissingDeviceScreen />;
   return (
     <PushedScreen title={t('devices.title')} subtitle={greenhouse.name}>
       <ScreenScrollView width="form">
-        <QueryFallback state={state} />
+        <QueryFallback state={state} skeleton={<DeviceSkeleton />} />
       </ScreenScrollView>
     </PushedScreen>
   );
@@ -99,8 +101,12 @@ function RouteDevice({ greenhouse }: { greenhouse: Greenhouse }): ReactElement |
 export function DeviceScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <GreenhouseGuard permission="calibrateDevices" title={t('devices.title')}>
-      {(greenhouse) => <RouteDevice greenhouse={greenhouse} />}
+    <GreenhouseGuard
+      permission="calibrateDevices"
+      title={t('devices.title')}
+      skeleton={<DeviceSkeleton />}
+    >
+      {(greenhouse) => <DeviceContent greenhouse={greenhouse} />}
     </GreenhouseGuard>
   );
 }

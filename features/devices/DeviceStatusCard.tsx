@@ -33,5 +33,5 @@ export function DeviceStatusCard({ greenhouse, device }: DeviceProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  reading: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  reading: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

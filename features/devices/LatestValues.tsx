@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { StatusLine } from '@/components/StatusLine';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MetricGrid } from '@/features/greenhouses/MetricGrid';
@@ -17,5 +18,19 @@ export interface DeviceProps {
 export function LatestValues({ greenhouse, device }: DeviceProps): ReactElement {
   const thresholds = getQueryData(useThresholds(greenhouse.id)) ?? [];
   const metricViews = useMetricViews({ greenhouse, devices: [device], thresholds }, useNow());
-  return <MetricGrid metricViews={metricViews} />;
+  const faultViews = metricViews.filter(({ kind }) => kind === 'fault');
+  return (
+    <>
+      <MetricGrid metricViews={metricViews} />
+      {faultViews.map(({ metric, name, status }) => (
+        <StatusLine
+          key={metric}
+          icon={status.icon}
+          text={`${name} · ${status.text}`}
+          color="warning"
+          compact
+        />
+      ))}
+    </>
+  );
 }

@@ -52,18 +52,22 @@ export function ManageDeviceSection({
           onPress={() => setOpenDialog('rename')}
         />
         <Divider inset />
-        <ListRow
-          title={t('devices.manage.pairAgain')}
-          subtitle={t('devices.manage.pairAgainDetail')}
-          leading={
-            <IconBadge
-              icon={pairing.isPending ? <ActivityIndicator color={colors.primary} /> : 'link'}
+        {device.status !== 'pending' && (
+          <>
+            <ListRow
+              title={t('devices.manage.pairAgain')}
+              subtitle={t('devices.manage.pairAgainDetail')}
+              leading={
+                <IconBadge
+                  icon={pairing.isPending ? <ActivityIndicator color={colors.primary} /> : 'link'}
+                />
+              }
+              disabled={!isOnline}
+              onPress={pairing.handlePress}
             />
-          }
-          disabled={!isOnline}
-          onPress={pairing.handlePress}
-        />
-        <Divider inset />
+            <Divider inset />
+          </>
+        )}
         <ListRow
           title={t('devices.secret.action')}
           subtitle={t('devices.secret.detail')}

@@ -37,8 +37,8 @@ export function PairingScreen({
   const devices = getQueryData(useDevicesIncludingRemoved(greenhouse.id)) ?? [];
   const device = devices.find(({ id }) => id === deviceId) ?? null;
   const state = getIssuedCodeState(device, issuedAt, useNow(SECOND_MS));
-  // A device waits for a reading after its secret was rotated, which also voids the code.
-  const isCodeVoid = state.status === 'timedOut' || state.status === 'waitingForReading';
+  // `waitingForReading` follows a secret rotation, which also revokes the code.
+  const isCodeInvalid = state.status === 'timedOut' || state.status === 'waitingForReading';
 
   if (device !== null && device.removedAt !== null) return <MissingDeviceScreen />;
   return (
@@ -62,17 +62,21 @@ export function PairingScreen({
         {state.status === 'connected' && device !== null && (
           <PairingSuccess greenhouse={greenhouse} device={device} />
         )}
-        {isCodeVoid && (
+        {isCodeInvalid && !isOnline && (
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="neutral"
+            title={t('devices.pairing.expired')}
+            message={t('devices.pairing.waitingOffline')}
+          />
+        )}
+        {isCodeInvalid && isOnline && (
           <EmptyState
             icon="time-outline"
             tone="warning"
             title={t('devices.pairing.timedOut.title')}
             message={t('devices.pairing.timedOut.message')}
-            action={{
-              label: t('common.retry'),
-              disabled: !isOnline,
-              onPress: () => renewCode(deviceId),
-            }}
+            action={{ label: t('common.retry'), onPress: () => renewCode(deviceId) }}
           />
         )}
       </ScreenScrollView>

@@ -23,6 +23,7 @@ export const devices = {
     namePlaceholder: 'For example, North controller',
   },
   pairing: {
+    screenTitle: 'Pair device',
     getCode: 'Get pairing code',
     title: 'Type these into your controller',
     message: 'Enter them on its setup page, then save.',
@@ -38,6 +39,7 @@ export const devices = {
       message:
         'A code works for 10 minutes, or until it is mistyped 10 times. Check the power, WiFi and server address, then retry with a new code.',
     },
+    expired: 'The code has expired',
     connected: 'Connected',
     connectedMessage: '{{name}} is sending readings.',
     limitsPrompt: 'One step left: pick your crop, so that Tonkla can warn you in time.',
@@ -82,6 +84,7 @@ export const devices = {
     example: 'Example',
     exampleInput: 'Sensor sends',
     exampleResult: 'Tonkla stores',
+    exampleRejected: 'Impossible value',
     exampleOutOfRange: 'Outside {{min}} to {{max}}, so it would be left empty.',
     reset: 'No adjustment',
     conversions: { soilEcMsCm: 'Sensor sends µS/cm', lightLux: 'Sensor sends kilolux' },

@@ -26,6 +26,7 @@ export const devices: Translation<typeof english> = {
     namePlaceholder: 'เช่น กล่องฝั่งเหนือ',
   },
   pairing: {
+    screenTitle: 'จับคู่กล่องควบคุม',
     getCode: 'รับรหัสจับคู่',
     title: 'กรอกค่าเหล่านี้ในกล่องควบคุม',
     message: 'เปิดหน้าตั้งค่าของกล่อง กรอกแล้วบันทึก',
@@ -39,8 +40,9 @@ export const devices: Translation<typeof english> = {
     timedOut: {
       title: 'ไม่ได้รับค่าจากกล่อง',
       message:
-        'รหัสใช้ได้ 10 นาที และกรอกผิดได้ไม่ถึง 10 ครั้ง โปรดตรวจไฟเลี้ยง WiFi และที่อยู่เซิร์ฟเวอร์ แล้วลองอีกครั้งด้วยรหัสใหม่',
+        'รหัสจะหมดอายุเมื่อครบ 10 นาที หรือกรอกผิด 10 ครั้ง โปรดตรวจไฟเลี้ยง WiFi และที่อยู่เซิร์ฟเวอร์ แล้วลองอีกครั้งด้วยรหัสใหม่',
     },
+    expired: 'รหัสหมดอายุแล้ว',
     connected: 'เชื่อมต่อแล้ว',
     connectedMessage: '{{name}} เริ่มส่งค่าแล้ว',
     limitsPrompt: 'เหลืออีกขั้นเดียว เลือกชนิดพืชเพื่อให้ Tonkla เตือนคุณได้ทันเวลา',
@@ -84,6 +86,7 @@ export const devices: Translation<typeof english> = {
     example: 'ตัวอย่าง',
     exampleInput: 'เซนเซอร์ส่งมา',
     exampleResult: 'ค่าที่จะบันทึก',
+    exampleRejected: 'ค่าที่เป็นไปไม่ได้',
     exampleOutOfRange: 'อยู่นอกช่วง {{min}} ถึง {{max}} จึงจะบันทึกเป็นค่าว่าง',
     reset: 'ไม่ปรับค่า',
     conversions: { soilEcMsCm: 'เซนเซอร์ส่งเป็น µS/cm', lightLux: 'เซนเซอร์ส่งเป็นกิโลลักซ์' },

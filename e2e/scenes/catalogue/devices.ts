@@ -4,9 +4,11 @@ import {
   fillField,
   pressButton,
   pressControlContaining,
+  waitForText,
 } from '../steps';
 import type { Scene } from '../types';
 
+const OPEN_CALIBRATION_STEP = pressControlContaining('button', 'metrics.names.airTempC');
 const PAIRING_STEPS = [fillField('devices.name', '1'), pressButton('devices.pairing.getCode')];
 
 export const DEVICE_SCENES: Scene[] = [
@@ -21,6 +23,18 @@ export const DEVICE_SCENES: Scene[] = [
     path: '/greenhouses/[greenhouseId]/devices/[secondDeviceId]',
     farm: 'extreme',
     expectedText: 'devices.clockWarning.unset',
+  },
+  {
+    name: 'device-loading',
+    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    pendingCollection: 'devices',
+    expectedText: 'devices.title',
+  },
+  {
+    name: 'device-error',
+    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    failingCollection: 'devices',
+    expectedText: 'common.loadFailed',
   },
   {
     name: 'device-offline',
@@ -47,6 +61,29 @@ export const DEVICE_SCENES: Scene[] = [
     path: '/greenhouses/[greenhouseId]/devices/[secondDeviceId]',
     steps: [pressControlContaining('button', 'metrics.names.soilEcMsCm')],
     expectedText: 'devices.calibration.futureOnly',
+  },
+  {
+    name: 'device-calibration-invalid',
+    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    steps: [
+      OPEN_CALIBRATION_STEP,
+      fillField('devices.calibration.scale', '0'),
+      pressButton('common.save'),
+    ],
+    expectedText: 'devices.calibration.scaleIsZero',
+  },
+  {
+    name: 'device-calibration-out-of-range',
+    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    steps: [OPEN_CALIBRATION_STEP, fillField('devices.calibration.scale', '10')],
+    expectedText: 'devices.calibration.exampleOutOfRange',
+  },
+  {
+    name: 'device-calibration-saved',
+    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    callResults: { calibrateDevice: null },
+    steps: [OPEN_CALIBRATION_STEP, pressButton('common.save')],
+    expectedText: 'devices.calibration.saved',
   },
   {
     name: 'device-rename-dialog',
@@ -82,6 +119,13 @@ export const DEVICE_SCENES: Scene[] = [
     expectedText: 'devices.intro.message',
   },
   {
+    name: 'device-add-refused',
+    path: '/greenhouses/[greenhouseId]/devices/new',
+    callRefusals: { createDevice: 'deviceLimitReached' },
+    steps: PAIRING_STEPS,
+    expectedText: 'errors.deviceLimitReached',
+  },
+  {
     name: 'device-pairing',
     path: '/greenhouses/[greenhouseId]/devices/new',
     farm: 'pairing',
@@ -89,6 +133,22 @@ export const DEVICE_SCENES: Scene[] = [
     steps: PAIRING_STEPS,
     expectedText: 'devices.pairing.waiting',
     isAudited: true,
+  },
+  {
+    name: 'device-pairing-offline',
+    path: '/greenhouses/[greenhouseId]/devices/new',
+    farm: 'pairing',
+    callResults: { createDevice: { deviceId: '[deviceId]', pairingCode: '48291736' } },
+    steps: [...PAIRING_STEPS, waitForText('devices.pairing.waiting'), disconnectNetwork()],
+    expectedText: 'devices.pairing.waitingOffline',
+  },
+  {
+    name: 'device-pairing-expired-offline',
+    path: '/greenhouses/[greenhouseId]/devices/new',
+    farm: 'pairing',
+    callResults: { createDevice: { deviceId: '[secondDeviceId]', pairingCode: '48291736' } },
+    steps: [...PAIRING_STEPS, waitForText('devices.pairing.timedOut.title'), disconnectNetwork()],
+    expectedText: 'devices.pairing.expired',
   },
   {
     name: 'device-pairing-expired',
