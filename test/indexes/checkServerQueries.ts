@@ -27,8 +27,9 @@ function getFilterKind(operator: string): FilterKind {
 }
 
 function listFilters(filter: Filter): QueryShape['filters'] {
-  if (filter.compositeFilter?.op === 'AND')
+  if (filter.compositeFilter?.op === 'AND') {
     return filter.compositeFilter.filters.flatMap(listFilters);
+  }
 
   const fieldFilter = filter.fieldFilter ?? filter.unaryFilter;
   if (fieldFilter === undefined) throw new Error('The index check does not support an OR filter');

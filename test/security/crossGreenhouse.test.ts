@@ -57,16 +57,9 @@ describe("a command for the first greenhouse's fan", () => {
   ] as const)('with a result from %s gives %j', async (sender, expected) => {
     const { context, devices } = await createTwoGreenhouseContext();
     const { commandId } = await context.callAs('owner', 'switchEquipment', input);
-    await context.sendDeviceRequest(
-      'GET',
-      `/commands?deviceId=${DEVICE_ID}`,
-      devices.device.secret,
-    );
+    await devices.device.sendPoll();
 
-    const { status } = await context.sendDeviceRequest('POST', '/results', devices[sender].secret, {
-      commandId,
-      result: 'done',
-    });
+    const { status } = await devices[sender].sendResult(commandId, 'done');
 
     const equipment = await context.getDocument('equipment', EQUIPMENT_ID);
     expect({ status, state: equipment?.state }).toEqual(expected);

@@ -85,17 +85,13 @@ export class ControlFixture {
     return this.context.runJob('runMinuteJob');
   }
 
-  async pollCommands({ deviceId, secret } = this.device) {
-    const { body } = await this.context.sendDeviceRequest(
-      'GET',
-      `/commands?deviceId=${deviceId}`,
-      secret,
-    );
+  async pollCommands(device = this.device) {
+    const { body } = await device.sendPoll();
     return body as CommandPollReply;
   }
 
-  sendResult(commandId: string, result: string, { secret } = this.device) {
-    return this.context.sendDeviceRequest('POST', '/results', secret, { commandId, result });
+  sendResult(commandId: string, result: string, device = this.device) {
+    return device.sendResult(commandId, result);
   }
 
   /** Polls, and answers every command with `result`. */

@@ -43,6 +43,18 @@ export class TestDevice {
     return this.sendMessage({ readings: rows.map((fields) => this.buildRow(fields)) });
   }
 
+  sendPoll() {
+    return this.context.sendDeviceRequest(
+      'GET',
+      `/commands?deviceId=${this.deviceId}`,
+      this.secret,
+    );
+  }
+
+  sendResult(commandId: string, result: string) {
+    return this.context.sendDeviceRequest('POST', '/results', this.secret, { commandId, result });
+  }
+
   getDocument() {
     return this.context.getDocument('devices', this.deviceId);
   }

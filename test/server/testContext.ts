@@ -27,6 +27,8 @@ import {
   ORG_ID,
 } from '@/test/builders/organisation';
 
+import { observeOperations, type Operation } from './observeOperations';
+
 afterEach(() => Promise.all(getApps().map((app) => deleteApp(app))));
 
 /** Runs the real handlers in this process, against a new project on the emulators. */
@@ -44,6 +46,11 @@ export class TestContext {
   now = NOW;
   /** Later requests time out when this aborts. */
   signal?: AbortSignal;
+  private readonly operations: Operation[] = [];
+
+  constructor() {
+    observeOperations(this.firestore, (operation) => this.operations.push(operation));
+  }
 
   advanceTime(durationMs: number) {
     this.now += durationMs;
@@ -86,6 +93,22 @@ export class TestContext {
     return runScheduledJob(jobName, this.getRequestContext());
   }
 
+  /** Returns the billed Firestore operations that `runRequest` makes. */
+  async recordOperations(runRequest: () => Promise<unknown>) {
+    const startIndex = this.operations.length;
+    await runRequest();
+    const operations = this.operations.slice(startIndex);
+    const reads = operations.filter((operation) => operation.kind === 'read');
+    const writes = operations.filter((operation) => operation.kind === 'write');
+    return {
+      readCount: reads.length,
+      writeCount: writes.length,
+      transactionReadCount: reads.filter(({ isInTransaction }) => isInTransaction).length,
+      readCollectionNames: reads.map(({ collectionName }) => collectionName),
+      writtenPaths: writes.map(({ path }) => path),
+    };
+  }
+
   async setDocument<Name extends ServerCollectionName>(
     name: Name,
     document: ServerDocuments[Name],
@@ -98,8 +121,9 @@ export class TestContext {
     documents: ServerDocuments[Name][],
   ) {
     const batch = this.firestore.batch();
-    for (const document of documents)
+    for (const document of documents) {
       batch.set(this.firestore.collection(name).doc(document.id), document);
+    }
     await batch.commit();
   }
 

@@ -1,7 +1,6 @@
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import { buildThreshold } from '@/test/builders/alerts';
 import { createAlertFixture, listAlerts } from '@/test/server/alerts';
-import { recordOperations } from '@/test/server/recordOperations';
 
 const ALERT_PATH_PATTERN = /^(thresholds|alerts|pendingPushes|pushRateLimits)/;
 
@@ -14,9 +13,9 @@ describe('an ingest that changes no alert', () => {
     await sendValues('airTempC', [30]);
     expect(await listAlerts(context)).toHaveLength(6);
 
-    const operations = await recordOperations(() => sendValues('airTempC', [31]));
+    const operations = await context.recordOperations(() => sendValues('airTempC', [31]));
 
-    const paths = [...operations.collectionsReadInTransactions, ...operations.writtenPaths];
+    const paths = [...operations.readCollectionNames, ...operations.writtenPaths];
     expect(paths.filter((path) => ALERT_PATH_PATTERN.test(path))).toEqual(
       Array(7).fill('thresholds'),
     );

@@ -100,7 +100,7 @@ describe('an offline device', () => {
     expect(await pump.listSwitches()).toEqual(['on ruleTriggered', 'off sourceOffline']);
   });
 
-  it('gets "on" again after its offline timeout while the probe still calls for water', async () => {
+  it('gets "on" again after its offline timeout while its rule is still triggered', async () => {
     const { pump, probe } = await startPumpFromProbe();
     await pump.sendNextReading({ soilMoisturePct: 20 }, probe);
 

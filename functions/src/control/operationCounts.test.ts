@@ -1,7 +1,6 @@
 import { buildDevice, buildReading } from '@/test/builders/devices';
 import { buildGreenhouse, NOW } from '@/test/builders/organisation';
 import { addEquipment, createControlFixture, MOISTURE_LIMIT } from '@/test/server/control';
-import { recordOperations } from '@/test/server/recordOperations';
 
 import { runTransaction } from '../core/transaction';
 import { applyReadingToControl } from './deviceEvents';
@@ -12,20 +11,20 @@ describe('the Firestore operations of control', () => {
     const fan = await createControlFixture();
     await fan.startEquipment();
 
-    const counts = await recordOperations(() => fan.pollCommands());
+    const counts = await fan.context.recordOperations(() => fan.pollCommands());
 
-    expect(counts).toMatchObject({ readCount: 3, writeCount: 0, transactionCount: 0 });
+    expect(counts).toMatchObject({ readCount: 3, writeCount: 0, transactionReadCount: 0 });
   });
 
   it('are one read for a job run with nothing due', async () => {
     const fan = await createControlFixture();
     await fan.saveSchedule();
 
-    const counts = await recordOperations(() =>
+    const counts = await fan.context.recordOperations(() =>
       evaluateDueEquipment(fan.context.getRequestContext()),
     );
 
-    expect(counts).toMatchObject({ readCount: 1, writeCount: 0, transactionCount: 0 });
+    expect(counts).toMatchObject({ readCount: 1, writeCount: 0, transactionReadCount: 0 });
   });
 
   it.each([
@@ -58,7 +57,7 @@ describe('the Firestore operations of control', () => {
         relayStates: { 1: 'off', 2: 'off', 3: 'off' },
       } as const;
 
-      const counts = await recordOperations(() =>
+      const counts = await context.recordOperations(() =>
         runTransaction(context.getRequestContext(), (transaction) =>
           applyReadingToControl(transaction, event),
         ),

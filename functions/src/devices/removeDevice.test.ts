@@ -21,13 +21,7 @@ describe('a removed device', () => {
   });
 
   it('gets 401 for a poll', async () => {
-    const reply = await context.sendDeviceRequest(
-      'GET',
-      `/commands?deviceId=${DEVICE_ID}`,
-      device.secret,
-    );
-
-    expect(reply.status).toBe(401);
+    expect(await device.sendPoll()).toMatchObject({ status: 401 });
   });
 
   it('keeps its name', async () => {

@@ -73,11 +73,18 @@ describe('pairing again while the old secret is in use', () => {
   });
 
   it('keeps waiting for the code after a reading with the old secret', async () => {
-    const { oldController, newController } = await startPairingAgain();
+    const { oldController } = await startPairingAgain();
 
     await oldController.sendReading();
 
     expect(await oldController.getDocument()).toMatchObject({ pairingExpiresAt: NOW + 600_000 });
+  });
+
+  it('accepts the code after a reading with the old secret', async () => {
+    const { oldController, newController } = await startPairingAgain();
+
+    await oldController.sendReading();
+
     expect(await newController.sendReading()).toMatchObject({ status: 200 });
   });
 

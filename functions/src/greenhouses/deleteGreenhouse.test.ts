@@ -111,11 +111,11 @@ describe.each([
   ['organisation', deleteOrganisation],
 ])('an interrupted deletion of the %s', (_, startDeletion) => {
   it('has revoked the devices', async () => {
-    const { deviceId, secret } = await addPairedDevice(context);
+    const device = await addPairedDevice(context);
     interruptNextBatch();
     await startDeletion();
 
-    const reply = await context.sendDeviceRequest('GET', `/commands?deviceId=${deviceId}`, secret);
+    const reply = await device.sendPoll();
 
     expect(reply.status).toBe(401);
   });
