@@ -6,7 +6,7 @@ import {
 } from '@/domain/alerts/types';
 import { METRIC_KEYS } from '@/domain/metrics';
 
-import { getCollection } from '../core/collections';
+import { getCollection, readQueryResults } from '../core/collections';
 import type { Transaction } from '../core/transaction';
 
 export function listThresholdIds(greenhouseId: string): string[] {
@@ -24,14 +24,13 @@ export function listThresholds(
  * `transaction` must read and write the Device or Equipment document with this `id`, whose lock
  * orders the changes to its alerts. The query takes no lock, so it cannot block other new alerts.
  */
-export async function listUnresolvedAlerts(
+export function listUnresolvedAlerts(
   transaction: Transaction,
   idField: 'deviceId' | 'equipmentId',
   id: string,
 ): Promise<Alert[]> {
-  const snapshot = await getCollection(transaction.context.firestore, 'alerts')
+  const query = getCollection(transaction.context.firestore, 'alerts')
     .where(idField, '==', id)
-    .where('status', 'in', UNRESOLVED_ALERT_STATUSES)
-    .get();
-  return snapshot.docs.map((document) => document.data());
+    .where('status', 'in', UNRESOLVED_ALERT_STATUSES);
+  return readQueryResults(query);
 }

@@ -84,7 +84,7 @@ export async function applyRemovedDeviceToControl(
     if (equipment.deviceId === device.id) {
       await deleteEquipment(transaction, { greenhouse }, equipment);
     } else {
-      await detachSourceDevice(transaction, { greenhouse, equipment, snapshot }, device.id);
+      await detachSourceDevice(transaction, greenhouse, equipment, snapshot, device.id);
     }
   }
 }

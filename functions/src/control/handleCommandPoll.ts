@@ -9,15 +9,15 @@ import {
 } from '@/domain/control/commandDelivery';
 import type { Command, CommandPollReply } from '@/domain/control/types';
 
-import { getCollection } from '../core/collections';
+import { getCollection, readDocument, readQueryResults } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
 import type { Transaction } from '../core/transaction';
 import { authenticateDevice, createAuthenticationError } from '../deviceApi/authenticateDevice';
 import { deviceIdSchema, validateFields } from '../deviceApi/requestParsing';
 import type { DeviceRequest } from '../deviceApi/types';
-import { buildPendingCommandsQuery } from './queries';
 import { loadCommand, storeCommand } from './commandDocuments';
+import { buildPendingCommandsQuery } from './queries';
 
 const querySchema = Joi.object<{ deviceId: string }>({ deviceId: deviceIdSchema });
 
@@ -34,8 +34,9 @@ async function storeFirstDelivery(
 
   const sentCommand = markCommandSent(command, transaction.context.now);
   storeCommand(transaction, sentCommand);
-  if (equipment?.pendingCommandId === id)
+  if (equipment?.pendingCommandId === id) {
     transaction.setDocument('equipment', recordDelivery(equipment, sentCommand));
+  }
   return sentCommand;
 }
 
@@ -58,15 +59,16 @@ export async function handleCommandPoll(
   const { deviceId } = validateFields(request.query, querySchema);
   await authenticateDevice(request, context, deviceId);
 
-  const [deviceSnapshot, commandsSnapshot] = await Promise.all([
-    getCollection(firestore, 'devices').doc(deviceId).get(),
-    buildPendingCommandsQuery(getCollection(firestore, 'commands'), deviceId, now).get(),
+  const [device, pendingCommands] = await Promise.all([
+    readDocument(firestore, 'devices', deviceId),
+    readQueryResults(
+      buildPendingCommandsQuery(getCollection(firestore, 'commands'), deviceId, now),
+    ),
   ]);
-  const device = deviceSnapshot.data();
-  if (device === undefined) throw createAuthenticationError(deviceId);
+  if (device === null) throw createAuthenticationError(deviceId);
 
   const commands = await Promise.all(
-    commandsSnapshot.docs.map((document) => deliverCommand(context, document.data())),
+    pendingCommands.map((command) => deliverCommand(context, command)),
   );
   return {
     commands: commands

@@ -13,8 +13,8 @@ import { authenticateDevice } from '../deviceApi/authenticateDevice';
 import { DeviceApiError } from '../deviceApi/errors';
 import { parseJsonBody } from '../deviceApi/requestParsing';
 import type { DeviceRequest } from '../deviceApi/types';
-import { evaluateWithoutReading } from './evaluateWithoutReading';
 import { loadCommand, storeCommand } from './commandDocuments';
+import { evaluateWithoutReading } from './evaluateWithoutReading';
 import { reportEquipmentFault } from './storeEquipmentUpdate';
 import { storeFinishedRun } from './storeFinishedRun';
 
@@ -57,8 +57,9 @@ export async function handleCommandResult(
 ): Promise<Record<string, never>> {
   const { commandId, result } = parseJsonBody(request, bodySchema);
   const command = await readDocument(context.firestore, 'commands', commandId);
-  if (command === null)
+  if (command === null) {
     throw new DeviceApiError('notFound', `commandId ${commandId} does not exist`);
+  }
 
   await authenticateDevice(request, context, command.deviceId);
   await runQueuedTransaction(context, command.deviceId, (transaction) =>

@@ -51,8 +51,9 @@ export async function storeEquipmentUpdate(
   storedEquipment: Equipment,
   { equipment, expiredCommand, issuedCommand }: EquipmentUpdate,
 ): Promise<void> {
-  if (!isDeepStrictEqual(equipment, storedEquipment))
+  if (!isDeepStrictEqual(equipment, storedEquipment)) {
     transaction.setDocument('equipment', equipment);
+  }
   if (expiredCommand !== null) {
     storeCommand(transaction, expiredCommand);
     await reportEquipmentFault(transaction, equipment, expiredCommand);

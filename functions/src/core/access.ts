@@ -18,8 +18,9 @@ export async function requireDocument<Name extends ServerCollectionName>(
   id: string,
 ): Promise<ServerDocuments[Name]> {
   const document = await transaction.getDocument(collectionName, id);
-  if (document === null)
+  if (document === null) {
     throw new CallableError('notFound', `${collectionName}/${id} does not exist`);
+  }
   return document;
 }
 

@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 
 import type { CollectionDocuments } from '@/domain/collections';
 import type { DeviceCredential } from '@/domain/devices/types';
@@ -34,4 +34,10 @@ export async function readDocument<Name extends ServerCollectionName>(
 ): Promise<ServerDocuments[Name] | null> {
   const snapshot = await getCollection(firestore, collectionName).doc(id).get();
   return snapshot.data() ?? null;
+}
+
+/** Reads outside any transaction, and so takes no lock. */
+export async function readQueryResults<Document>(query: Query<Document>): Promise<Document[]> {
+  const snapshot = await query.get();
+  return snapshot.docs.map((document) => document.data());
 }

@@ -83,8 +83,9 @@ export async function handleReadings(
     sender,
     body,
   );
-  if (message.timestampError !== null)
+  if (message.timestampError !== null) {
     throw new DeviceApiError('invalidTimestamp', message.timestampError);
+  }
   const dailyLimitWarnings = overLimitRows.map(createDailyLimitWarning);
   if (dailyLimitWarnings[0] && storedRows.length === 0) {
     throw new DeviceApiError('dailyLimitReached', dailyLimitWarnings[0].message);

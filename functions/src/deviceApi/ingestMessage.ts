@@ -78,8 +78,9 @@ function writeChangedFields(transaction: Transaction, before: Device, after: Dev
   const changes = Object.entries(after).filter(
     ([field, value]) => !isDeepStrictEqual(value, before[field as keyof Device]),
   );
-  if (changes.length > 0)
+  if (changes.length > 0) {
     transaction.updateDocument('devices', after.id, Object.fromEntries(changes));
+  }
 }
 
 /** A refused `ts` is returned, not thrown, so that the device's clock warning is committed. */

@@ -32,8 +32,9 @@ export const calibrateDevice = defineCallable<'calibrateDevice'>(
       const { [metric]: before = null, ...otherCalibrations } = device.calibrations;
       const after =
         calibration && !isSameCalibration(calibration, IDENTITY_CALIBRATION) ? calibration : null;
-      if (isSameCalibration(before ?? IDENTITY_CALIBRATION, after ?? IDENTITY_CALIBRATION))
+      if (isSameCalibration(before ?? IDENTITY_CALIBRATION, after ?? IDENTITY_CALIBRATION)) {
         return null;
+      }
 
       transaction.updateDocument('devices', deviceId, {
         calibrations: after ? { ...otherCalibrations, [metric]: after } : otherCalibrations,

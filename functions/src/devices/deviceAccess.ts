@@ -19,8 +19,9 @@ export async function requireDeviceAccess(
 ): Promise<DeviceAccess> {
   const device = await requireDocument(transaction, 'devices', deviceId);
   const access = await requireGreenhouseAccess(transaction, device.greenhouseId, permission);
-  if (device.removedAt !== null)
+  if (device.removedAt !== null) {
     throw new CallableError('notFound', `devices/${deviceId} has been removed`);
+  }
   return { ...access, device };
 }
 

@@ -1,21 +1,14 @@
 import { resolveDeviceAlerts } from '../alerts/resolveDeviceAlerts';
 import { applyRemovedDeviceToControl } from '../control/deviceEvents';
 import { defineCallable } from '../core/defineCallable';
-import { writeLogEntry } from '../core/logEntries';
 import { idSchema } from '../core/schemas';
-import { runTransaction } from '../core/transaction';
-import { getDeviceLogTarget, requireDeviceAccess } from './deviceAccess';
+import { runDeviceAction } from './runDeviceAction';
 
 /** Keeps the Device document and its readings, so that history and exports keep the device's name. */
 export const removeDevice = defineCallable<'removeDevice'>(
   { deviceId: idSchema },
   ({ deviceId }, context) =>
-    runTransaction(context, async (transaction) => {
-      const { device, ...access } = await requireDeviceAccess(
-        transaction,
-        deviceId,
-        'manageDevices',
-      );
+    runDeviceAction(context, 'removeDevice', deviceId, async (transaction, device) => {
       await applyRemovedDeviceToControl(transaction, device);
       await resolveDeviceAlerts(transaction, device);
 
@@ -25,11 +18,6 @@ export const removeDevice = defineCallable<'removeDevice'>(
         removedAt: context.now,
         status: 'offline',
         pairingExpiresAt: null,
-      });
-      writeLogEntry(transaction, access, {
-        ...getDeviceLogTarget(device),
-        action: 'removeDevice',
-        detail: {},
       });
       return null;
     }),

@@ -1,9 +1,7 @@
 import { defineCallable } from '../core/defineCallable';
-import { writeLogEntry } from '../core/logEntries';
 import { idSchema } from '../core/schemas';
-import { runTransaction } from '../core/transaction';
 import { createStoredPairingCode, generateDeviceCode } from './credentials';
-import { getDeviceLogTarget, requireDeviceAccess } from './deviceAccess';
+import { runDeviceAction } from './runDeviceAction';
 
 /**
  * The current secret works until a controller uses a new one, so an abandoned attempt to pair again
@@ -12,22 +10,12 @@ import { getDeviceLogTarget, requireDeviceAccess } from './deviceAccess';
 export const renewPairingCode = defineCallable<'renewPairingCode'>(
   { deviceId: idSchema },
   ({ deviceId }, context) =>
-    runTransaction(context, async (transaction) => {
-      const { device, ...access } = await requireDeviceAccess(
-        transaction,
-        deviceId,
-        'manageDevices',
-      );
+    runDeviceAction(context, 'renewPairingCode', deviceId, async (transaction) => {
       const pairingCode = generateDeviceCode();
       const storedCode = await createStoredPairingCode(pairingCode, context.now);
 
       transaction.updateDocument('deviceCredentials', deviceId, { pairingCode: storedCode });
       transaction.updateDocument('devices', deviceId, { pairingExpiresAt: storedCode.expiresAt });
-      writeLogEntry(transaction, access, {
-        ...getDeviceLogTarget(device),
-        action: 'renewPairingCode',
-        detail: {},
-      });
       return { pairingCode, issuedAt: new Date(context.now).toISOString() };
     }),
 );

@@ -16,8 +16,9 @@ async function removeFromAccessLists(
   );
   for (const document of documents) {
     const greenhouseIds = document.greenhouseIds.filter((id) => id !== greenhouseId);
-    if (greenhouseIds.length > 0)
+    if (greenhouseIds.length > 0) {
       transaction.updateDocument(collectionName, document.id, { greenhouseIds });
+    }
   }
 }
 

@@ -11,8 +11,8 @@ type DeletionScope<Document> = Document extends GreenhouseDocument
 type DataCollectionName = Exclude<ServerCollectionName, 'pendingDeletions'>;
 
 /**
- * With what each collection's documents are deleted. The scope follows from the document's type, so
- * a new collection does not compile until it is listed here with the right scope.
+ * Whether a collection's documents are deleted with their greenhouse or their organisation. The
+ * scope follows from the document's type, so a missing or wrong entry does not compile.
  */
 const DELETION_SCOPES: { [Name in DataCollectionName]: DeletionScope<ServerDocuments[Name]> } = {
   devices: 'greenhouse',

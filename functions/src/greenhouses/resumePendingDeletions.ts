@@ -1,6 +1,6 @@
 import type { PendingDeletion } from '@/domain/greenhouses/types';
 
-import { getCollection } from '../core/collections';
+import { getCollection, readQueryResults } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { processItems } from '../core/processItems';
 import { GREENHOUSE_COLLECTION_NAMES, ORGANISATION_COLLECTION_NAMES } from './deletionScopes';
@@ -49,8 +49,7 @@ export async function runDeletionBatches(
 }
 
 export async function resumePendingDeletions(context: RequestContext): Promise<void> {
-  const snapshot = await getCollection(context.firestore, 'pendingDeletions').get();
-  const deletions = snapshot.docs.map((document) => document.data());
+  const deletions = await readQueryResults(getCollection(context.firestore, 'pendingDeletions'));
   await processItems('resumePendingDeletions', deletions, (deletion) =>
     runDeletionBatches(context, deletion),
   );

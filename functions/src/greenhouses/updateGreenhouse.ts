@@ -21,8 +21,9 @@ export const updateGreenhouse = defineCallable<'updateGreenhouse'>(
       const before = { name, type, timezone };
       if (isDeepStrictEqual(before, after)) return null;
 
-      if (after.timezone !== timezone)
+      if (after.timezone !== timezone) {
         await applyTimezoneChangeToControl(transaction, greenhouseId);
+      }
       transaction.updateDocument('greenhouses', greenhouseId, after);
       writeLogEntry(
         transaction,

@@ -4,18 +4,17 @@ import type { GreenhouseDocument } from '@/domain/documents';
 import { canAccessGreenhouse } from '@/domain/permissions';
 import type { User } from '@/domain/teams/types';
 
-import { getCollection } from '../core/collections';
+import { getCollection, readQueryResults } from '../core/collections';
 
 /** The members who have access to the greenhouse and have notifications on. */
 export async function listRecipients(
   firestore: Firestore,
   { orgId, greenhouseId }: GreenhouseDocument,
 ): Promise<User[]> {
-  const memberships = await getCollection(firestore, 'memberships')
-    .where('orgId', '==', orgId)
-    .get();
-  const userReferences = memberships.docs
-    .map((document) => document.data())
+  const memberships = await readQueryResults(
+    getCollection(firestore, 'memberships').where('orgId', '==', orgId),
+  );
+  const userReferences = memberships
     .filter((membership) => canAccessGreenhouse(membership, greenhouseId))
     .map(({ userId }) => getCollection(firestore, 'users').doc(userId));
   if (userReferences.length === 0) return [];

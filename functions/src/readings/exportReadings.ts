@@ -6,7 +6,7 @@ import { METRIC_KEYS, SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import type { ExportReadingsInput } from '@/domain/readings/contract';
 
 import { requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
-import { getCollection } from '../core/collections';
+import { getCollection, readQueryResults } from '../core/collections';
 import { defineCallable } from '../core/defineCallable';
 import { CallableError } from '../core/errors';
 import { idSchema, requestIdSchema } from '../core/schemas';
@@ -79,10 +79,9 @@ export const exportReadings = defineCallable<'exportReadings'>(
     });
 
     // Readings are read outside the transaction, whose locks would delay ingest.
-    const deviceSnapshot = await getCollection(context.firestore, 'devices')
-      .where('greenhouseId', '==', greenhouse.id)
-      .get();
-    const devices = deviceSnapshot.docs.map((snapshot) => snapshot.data());
+    const devices = await readQueryResults(
+      getCollection(context.firestore, 'devices').where('greenhouseId', '==', greenhouse.id),
+    );
     const formatter = createCsvFormatter(greenhouse, devices, request.metrics);
     const page = await readExportPage(
       context.firestore,

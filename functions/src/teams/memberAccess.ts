@@ -1,26 +1,15 @@
-import type { Greenhouse } from '@/domain/greenhouses/types';
 import { canAccessAllGreenhouses, type MemberAccess } from '@/domain/permissions';
 import type { AccessDescription } from '@/domain/teams/types';
 
 import { CallableError } from '../core/errors';
 import type { Transaction } from '../core/transaction';
 
-async function getExistingGreenhouses(
-  transaction: Transaction,
-  greenhouseIds: string[],
-): Promise<Greenhouse[]> {
-  const greenhouses = await Promise.all(
-    greenhouseIds.map((id) => transaction.getDocument('greenhouses', id)),
-  );
-  return greenhouses.filter((greenhouse) => greenhouse !== null);
-}
-
 export async function requireGreenhousesInOrganisation(
   transaction: Transaction,
   orgId: string,
   greenhouseIds: string[],
 ): Promise<void> {
-  const greenhouses = await getExistingGreenhouses(transaction, greenhouseIds);
+  const greenhouses = await transaction.getExistingDocuments('greenhouses', greenhouseIds);
   const unknownId = greenhouseIds.find(
     (id) => !greenhouses.some((greenhouse) => greenhouse.id === id && greenhouse.orgId === orgId),
   );
@@ -39,6 +28,6 @@ export async function describeAccess(
 ): Promise<AccessDescription> {
   if (canAccessAllGreenhouses(access)) return { role: access.role, greenhouseNames: null };
 
-  const greenhouses = await getExistingGreenhouses(transaction, access.greenhouseIds);
+  const greenhouses = await transaction.getExistingDocuments('greenhouses', access.greenhouseIds);
   return { role: access.role, greenhouseNames: greenhouses.map(({ name }) => name) };
 }

@@ -5,10 +5,10 @@ import type { Equipment } from '@/domain/control/types';
 import { validateEquipment } from '@/domain/control/validation';
 
 import { CallableError } from '../../core/errors';
-import type { Transaction } from '../../core/transaction';
 import { assertNoFieldErrors } from '../../core/fieldErrors';
-import { buildPendingCommandsQuery, listEquipment } from '../queries';
+import type { Transaction } from '../../core/transaction';
 import { storeCommand } from '../commandDocuments';
+import { buildPendingCommandsQuery, listEquipment } from '../queries';
 
 async function listOtherEquipment(
   transaction: Transaction,

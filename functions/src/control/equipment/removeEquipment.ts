@@ -4,8 +4,8 @@ import { switchManually } from '@/domain/control/manualControl';
 import { defineCallable } from '../../core/defineCallable';
 import { idSchema } from '../../core/schemas';
 import { runTransaction } from '../../core/transaction';
-import { requireEquipmentAccess } from '../equipmentAccess';
 import { storeCommand } from '../commandDocuments';
+import { requireEquipmentAccess } from '../equipmentAccess';
 import { releaseChannel } from './channels';
 import { deleteEquipment } from './deleteEquipment';
 

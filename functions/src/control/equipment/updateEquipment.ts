@@ -18,8 +18,8 @@ import {
   requireEquipmentAccess,
   requireGreenhouseDocument,
 } from '../equipmentAccess';
-import { loadControlSnapshot } from '../queries';
 import { storeCommand } from '../commandDocuments';
+import { loadControlSnapshot } from '../queries';
 import { storeEquipmentUpdate } from '../storeEquipmentUpdate';
 import { storeFinishedRun } from '../storeFinishedRun';
 import { allocateChannel, releaseChannel } from './channels';

@@ -18,11 +18,9 @@ function getDetachedSettings(settings: RuleSettings): RuleSettings {
 /** Updates the rules of `equipment` whose source is the device that is being removed. */
 export async function detachSourceDevice(
   transaction: Transaction,
-  {
-    greenhouse,
-    equipment,
-    snapshot,
-  }: { greenhouse: Greenhouse; equipment: Equipment; snapshot: ControlSnapshot },
+  greenhouse: Greenhouse,
+  equipment: Equipment,
+  snapshot: ControlSnapshot,
   deviceId: string,
 ): Promise<void> {
   const dependentRules = snapshot.rules.filter(

@@ -5,10 +5,10 @@ import { validateRule } from '@/domain/control/validation';
 import { METRIC_KEYS, roundToStoredPrecision } from '@/domain/metrics';
 
 import { defineCallable } from '../../core/defineCallable';
+import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { idSchema, timeOfDaySchema } from '../../core/schemas';
 import type { Transaction } from '../../core/transaction';
-import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { commonRuleSchemas } from './schemas';
 import { storeRule } from './storeRule';
 

@@ -5,9 +5,9 @@ import type { ScheduleSettings } from '@/domain/control/types';
 import { validateSchedule } from '@/domain/control/validation';
 
 import { defineCallable } from '../../core/defineCallable';
+import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { runIdempotentTransaction } from '../../core/idempotency';
 import { timeOfDaySchema } from '../../core/schemas';
-import { assertNoFieldErrors } from '../../core/fieldErrors';
 import { commonRuleSchemas } from './schemas';
 import { storeRule } from './storeRule';
 
