@@ -20,7 +20,7 @@ export const alerts: Translation<typeof english> = {
     equipmentFault: 'อุปกรณ์ขัดข้อง',
   },
   advice: {
-    offline: 'ตรวจไฟเลี้ยงของกล่องควบคุม แล้วตรวจเราเตอร์ WiFi',
+    offline: 'ตรวจไฟเลี้ยงของกล่องควบคุม แล้วตรวจสัญญาณ WiFi',
     wrongClock: 'ปิดแล้วเปิดกล่องควบคุมใหม่ จากนั้นตรวจเวลาและเขตเวลา',
     sensorFault: 'ตรวจว่าปลั๊กหลวม สายชำรุด หรือขั้วต่อเปียกน้ำหรือไม่',
     equipmentFault: {
@@ -43,7 +43,7 @@ export const alerts: Translation<typeof english> = {
   justOpened: 'เพิ่งเกิดขึ้น',
   openFor: 'ผ่านมา {{duration}}',
   since: 'ตั้งแต่ {{time}} น.',
-  currentValue: 'ตอนนี้\u00A0{{value}}',
+  currentValue: 'ล่าสุด\u00A0{{value}}',
   resolvedAfter: 'กลับเป็นปกติ {{time}} น. · เป็นอยู่ {{duration}}',
   ongoing: 'ยังผิดปกติ',
   repeats: 'เกิด {{count}} ครั้ง ตั้งแต่ {{time}} น.',
@@ -62,7 +62,7 @@ export const alerts: Translation<typeof english> = {
       message: 'เมื่อกลับเป็นปกติแล้ว การแจ้งเตือนจะย้ายมาที่นี่เอง',
     },
     filtered: {
-      title: 'ไม่พบการแจ้งเตือนตามที่เลือก',
+      title: 'ไม่พบรายการที่เลือก',
       message: 'อาจยังมีการแจ้งเตือนของโรงเรือนอื่นหรือประเภทอื่น',
     },
   },

@@ -1,4 +1,12 @@
-import { disconnectNetwork, pressButton } from '../steps';
+import { buildInviteSummary } from '@/test/builders/teams';
+
+import {
+  disconnectNetwork,
+  pressButton,
+  pressControl,
+  pressControlContaining,
+  scrollToHeading,
+} from '../steps';
 import type { Scene } from '../types';
 
 export const SETTINGS_SCENES: Scene[] = [
@@ -48,5 +56,47 @@ export const SETTINGS_SCENES: Scene[] = [
     account: 'viewer',
     steps: [pressButton('settings.deleteAccount.action')],
     expectedText: 'settings.deleteAccount.message',
+  },
+  {
+    name: 'settings-delete-account-invalid',
+    path: '/settings',
+    account: 'viewer',
+    steps: [pressButton('settings.deleteAccount.action'), pressButton('common.delete')],
+    expectedText: 'errors.passwordRequired',
+  },
+  {
+    name: 'settings-rename-organisation-refused',
+    path: '/settings',
+    callRefusals: { renameOrganisation: 'permissionDenied' },
+    steps: [
+      pressControlContaining('button', 'settings.organisation.rename'),
+      pressButton('common.save'),
+    ],
+    expectedText: 'errors.permissionDenied',
+  },
+  {
+    name: 'settings-pending-invite',
+    path: '/settings',
+    callResults: {
+      listPendingInvites: { state: 'emailVerified', invites: [buildInviteSummary()] },
+    },
+    steps: [scrollToHeading('settings.organisation.title')],
+    expectedText: 'settings.organisation.invite',
+  },
+  {
+    name: 'settings-notifications-off',
+    path: '/settings',
+    farm: 'noGreenhouses',
+    changesFarm: true,
+    steps: [pressControl('switch', 'settings.notifications.toggle')],
+    expectedText: 'settings.notifications.disabled',
+  },
+  {
+    name: 'settings-push-test-sent',
+    path: '/settings',
+    pushPermission: 'unsupported',
+    callResults: { sendTestPush: { sentCount: 2, failedCount: 0 } },
+    steps: [pressButton('settings.pushTest.action')],
+    expectedText: 'settings.notifications.unsupported.title',
   },
 ];

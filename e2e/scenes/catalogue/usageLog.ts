@@ -1,4 +1,4 @@
-import { pressControlContaining } from '../steps';
+import { disconnectNetwork, pressControlContaining } from '../steps';
 import type { Scene } from '../types';
 
 export const USAGE_LOG_SCENES: Scene[] = [
@@ -27,5 +27,22 @@ export const USAGE_LOG_SCENES: Scene[] = [
     path: '/usage-log',
     steps: [pressControlContaining('button', 'usageLog.filters.allTypes')],
     expectedText: 'usageLog.filters.manualSwitch',
+  },
+  {
+    name: 'usage-log-user-dialog',
+    path: '/usage-log',
+    steps: [pressControlContaining('button', 'usageLog.filters.allActors')],
+    expectedText: 'usageLog.filters.automaticDescription',
+  },
+  {
+    name: 'usage-log-no-matches',
+    path: '/usage-log?actor=automatic&type=member',
+    expectedText: 'usageLog.noMatches.title',
+  },
+  {
+    name: 'usage-log-offline',
+    path: '/usage-log?type=manualSwitch',
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
   },
 ];
