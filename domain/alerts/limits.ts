@@ -49,14 +49,14 @@ export function getViolatedLimit(value: number, { min, max }: Limits): BoundLimi
   return null;
 }
 
-/** The times inside `range` at which day turns to night or night to day. */
+/** The times inside `range` at which the day hours start or end. */
 function listDayBoundaries(greenhouse: GreenhouseClock, range: TimeRange): EpochMs[] {
   return mergePeriods(listDailyWindows(getDaytimeHours(greenhouse), greenhouse.timezone, range))
     .flatMap(({ startTime, endTime }) => [startTime, endTime])
     .filter((time) => time > range.startTime && time < range.endTime);
 }
 
-/** Splits `range` into consecutive periods, in each of which the limits in force are constant. */
+/** Splits `range` into consecutive periods, in each of which the effective limits are constant. */
 export function getLimitPeriods(
   threshold: ThresholdSettings | undefined,
   greenhouse: GreenhouseClock,

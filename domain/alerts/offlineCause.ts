@@ -9,7 +9,7 @@ export function hasWrongClock({ clockWarning }: Device): boolean {
 
 export function getOfflineCause(device: Device): OfflineCause {
   const lastReadingAt = device.lastSeenAt ?? device.createdAt;
-  // A fresh reading in the last interval would have moved `offlineAt`, so that one was old.
+  // A fresh reading postpones `offlineAt`, so one received just before it had an old `ts`.
   const isSendingOldReadings =
     device.offlineAt !== null && lastReadingAt >= device.offlineAt - READING_INTERVAL_MS;
   return {

@@ -49,7 +49,7 @@ function countBounds({ min, max, nightLimits }: ThresholdSettings): number {
     .length;
 }
 
-/** True for a minimum that darkness would cross every night. */
+/** True for a `lightLux` minimum that also applies at night, when 0 lux is normal. */
 export function hasAllDayLightMinimum({ metric, min, nightLimits }: ThresholdSettings): boolean {
   return metric === 'lightLux' && min !== null && min > 0 && nightLimits === null;
 }

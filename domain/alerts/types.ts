@@ -30,14 +30,14 @@ export function getThresholdId(greenhouseId: string, metric: MetricKey): string 
 export const ALERT_KINDS = ['threshold', 'offline', 'sensorFault', 'equipmentFault'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
-export type AlertStatus = 'open' | 'acknowledged' | 'resolved';
+type AlertStatus = 'open' | 'acknowledged' | 'resolved';
 export const UNRESOLVED_ALERT_STATUSES: AlertStatus[] = ['open', 'acknowledged'];
 
 export interface ThresholdCause {
   kind: 'threshold';
   bound: LimitBound;
   metric: MetricKey;
-  /** The value that opened the alert, and the limit that was in force then. */
+  /** The value that opened the alert, and the effective limit at that time. */
   value: number;
   limit: number;
 }

@@ -11,18 +11,21 @@ export function getCommandProgress(
   { latestCommand: command }: Equipment,
   now: EpochMs,
 ): CommandProgress {
-  if (command === null || command.status === 'done' || command.isCancelled)
+  if (command === null || command.status === 'done' || command.isCancelled) {
     return { status: 'idle' };
+  }
 
   const { action, status, createdAt } = command;
   if (status === 'failed') return { status, action, since: command.ackAt ?? createdAt };
 
   const expiresAt = getCommandExpiryTime(command);
-  if (status === 'expired' || now >= expiresAt)
+  if (status === 'expired' || now >= expiresAt) {
     return { status: 'noResponse', action, since: expiresAt };
+  }
   // This "off" follows an unanswered "on" at once, and would otherwise hide that outcome.
-  if (command.cause.kind === 'unconfirmedStart')
+  if (command.cause.kind === 'unconfirmedStart') {
     return { status: 'noResponse', action: 'on', since: createdAt };
+  }
   return { status, action, since: command.sentAt ?? createdAt };
 }
 

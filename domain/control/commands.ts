@@ -73,8 +73,9 @@ function getUnansweredSince(command: Command): EpochMs {
 }
 
 /**
- * Ends the pending command, if any. Before the timeout, that counts as a cancellation. The timeout
- * includes the commands that it replaced, or those of a short cycle would never reach it.
+ * Marks the pending command, if any, as expired, with `isCancelled` unless it has timed out. The
+ * timeout counts from `unansweredSince`: a short cycle replaces each command in under 6 minutes, and
+ * would otherwise hide a controller that does not respond.
  */
 export function expirePendingCommand(equipment: Equipment, now: EpochMs): EquipmentUpdate {
   const command = getPendingCommand(equipment);

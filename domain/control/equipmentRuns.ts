@@ -1,7 +1,7 @@
+import { clipPeriods, mergePeriods, sumDurationsMs } from '../periods';
 import { assertFormatVersion, FORMAT_VERSION } from '../readings/formatVersion';
 import { getMonthDocumentId, getMonthStart } from '../readings/monthDocument';
 import { DAY_MS, HOUR_MS, SECOND_MS, type EpochMs, type TimeRange } from '../time';
-import { clipPeriods, mergePeriods, sumDurationsMs } from '../periods';
 import type { Equipment, EquipmentRunsDocument } from './types';
 
 /** Above the 22,320 runs of a 1-minute cycle, and at most about 400 KB of `rows`. */
@@ -54,7 +54,7 @@ export function appendRun(
   const durationSeconds = Math.round((run.endTime - monthStart) / SECOND_MS) - offsetSeconds;
   const rows = document === null ? [] : decodeRows(document);
   const lastRow = rows.at(-1);
-  // At the limit the last run absorbs the new one, which keeps the month's total right.
+  // At the limit, the duration is added to the last row, so the month's total stays correct.
   if (lastRow && rows.length >= MAX_RUNS_PER_MONTH) lastRow[1] += durationSeconds;
   else rows.push([offsetSeconds, durationSeconds]);
 

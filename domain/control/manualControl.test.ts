@@ -194,7 +194,7 @@ describe('a return to auto mode', () => {
     expect(scenario.pollCommand()?.durationSeconds).toBe(300);
   });
 
-  it('sends the offline timeout to a running pump that a rule takes over', () => {
+  it('sends the offline timeout to a running pump that a rule now holds on', () => {
     const scenario = new ControlScenario('pump', [buildMoistureRule()]);
     scenario.switchEquipment('on');
     scenario.replayReadings('soilMoisturePct', [20]);

@@ -8,13 +8,13 @@ import type { Equipment, SwitchRequest } from './types';
 
 function hasRelayMismatch({ equipment, relayReport }: EvaluationInput): boolean {
   if (relayReport === undefined || relayReport.state === equipment.state) return false;
-  // A relay that was sampled before a command completed says nothing about the state after it.
+  // A report that was sampled before the confirmed command completed is out of date.
   const confirmedAt = equipment.confirmedCommand?.ackAt ?? -Infinity;
   return equipment.pendingCommandId === null && relayReport.sampledAt >= confirmedAt;
 }
 
-/** The "on" that is still in force, if the latest command was an "on". */
-function findStartInForce(
+/** The "on" request that still applies. Null unless the latest command was an "on". */
+function findActiveStartRequest(
   equipment: Equipment,
   target: SwitchRequest | null,
 ): SwitchRequest | null {
@@ -22,20 +22,21 @@ function findStartInForce(
   if (latestCommand?.action !== 'on') return null;
   if (target !== null) return target.action === 'on' ? target : null;
   // An unsuccessful "on" has not extended the confirmed run.
-  if (equipment.state === 'on')
+  if (equipment.state === 'on') {
     return confirmedCommand && { ...confirmedCommand, endsAt: runEndsAt };
+  }
   const isManualStart = getOriginalCause(latestCommand.cause).kind === 'user';
   return equipment.mode === 'manual' && isManualStart ? latestCommand : null;
 }
 
-/** The switch that settles a difference between the reported relay state and the stored state. */
+/** The switch that resolves a mismatch between the reported relay state and the stored state. */
 export function getReconcilingSwitch(
   input: EvaluationInput,
   target: SwitchRequest | null,
 ): SwitchRequest | null {
   if (!hasRelayMismatch(input)) return null;
 
-  const start = findStartInForce(input.equipment, target);
+  const start = findActiveStartRequest(input.equipment, target);
   if (start === null || !hasRunTimeLeft(start, input.now)) {
     return createStopRequest({ kind: 'relayMismatch' });
   }

@@ -5,7 +5,7 @@ import { getInactiveRuleCause, getSafetyCause } from './stopCauses';
 import { createStopRequest, getRuleCause, hasRunTimeLeft } from './switchRequests';
 import type { Equipment, SwitchRequest, SwitchState } from './types';
 
-/** The pending command's action or else the state, unless a timer or lost result puts it in doubt. */
+/** The pending command's action, or else `state`. Unknown after a timer's end or a lost result. */
 function getExpectedRelayState(equipment: Equipment, now: EpochMs): SwitchState | 'unknown' {
   const command = getPendingCommand(equipment);
   if (command !== null) return hasCommandRunEnded(command, now) ? 'unknown' : command.action;

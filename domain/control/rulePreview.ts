@@ -108,7 +108,7 @@ function simulateRuns(input: RulePreviewInput): TimeRange[] {
   for (const { time, sample } of listSamples(readings, settings.metric, range)) {
     evaluateDeadlines(time);
     const evaluationInput = createInput(time, { [rule.id]: sample });
-    // Most readings leave the rule's state as it is, and with no command to retry change nothing.
+    // No command fails here, so a sample that leaves the rule's state unchanged has no effect.
     if (getNextSensorRuleState(rule, evaluationInput) !== getRuleState(equipment, rule.id)) {
       applyEvaluation(evaluationInput);
     }

@@ -53,8 +53,9 @@ export function getSourceSamples(
   const samples: Record<string, SourceSample> = {};
   for (const rule of rules) {
     const device = devices.find(({ id }) => id === getSourceDeviceId(rule));
-    if (rule.kind === 'sensor' && device)
+    if (rule.kind === 'sensor' && device) {
       samples[rule.id] = getSourceSample(device, rule.metric, now);
+    }
   }
   return samples;
 }

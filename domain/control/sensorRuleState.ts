@@ -25,8 +25,9 @@ function applyTimer(
 
   const cooldownEndsAt = getCooldownEnd(rule, state, state.endsAt);
   // Releasing an "off" rule starts equipment, which its timer may do only if the rule stopped it.
-  if (rule.action === 'off' && !state.hasStoppedEquipment)
+  if (rule.action === 'off' && !state.hasStoppedEquipment) {
     return { ...IDLE_RULE_STATE, cooldownEndsAt };
+  }
   return { status: 'released', since: state.endsAt, cooldownEndsAt, isByTimer: true };
 }
 

@@ -29,7 +29,7 @@ describe('a failed source', () => {
   it.each([
     [7, ['on ruleTriggered']],
     [8, ['on ruleTriggered', 'off sourceOffline']],
-  ])('that is silent for %i more minutes gives a pump %j', (minuteCount, expected) => {
+  ])('that sends nothing for %i more minutes gives a pump %j', (minuteCount, expected) => {
     const scenario = startByRule('pump');
 
     scenario.advanceMinutes(minuteCount);

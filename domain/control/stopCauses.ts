@@ -6,7 +6,7 @@ import { getRuleState } from './ruleStates';
 import { getRuleCause } from './switchRequests';
 import type { Equipment, RuleCause, SafetyCause } from './types';
 
-/** The rule by which the equipment is on or about to be, if there is one. */
+/** The rule that issued the pending "on" or, with no pending command, caused the current run. */
 export function getStartingRuleCause(equipment: Equipment): RuleCause | null {
   const command = getPendingCommand(equipment);
   if (command !== null) return command.action === 'on' ? getRuleCause(command.cause) : null;

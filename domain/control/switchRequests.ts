@@ -16,7 +16,7 @@ export function getOriginalCause(cause: SwitchCause): OriginalCause {
   return cause.kind === 'restore' ? cause.originalCause : cause;
 }
 
-/** The rule or schedule behind `cause`, if there is one. */
+/** The rule or schedule that `cause` refers to, directly or through a restore. */
 export function getRuleCause(cause: SwitchCause | null): RuleCause | null {
   const originalCause = cause && getOriginalCause(cause);
   return originalCause !== null && 'ruleId' in originalCause ? originalCause : null;

@@ -100,7 +100,7 @@ describe('a heat "on" rule and a humidity "off" rule', () => {
       { airTempC: 29, airHumidityPct: 70 },
       'off',
     ],
-  ])('settle the state when %s', (_description, firstValues, secondValues, expected) => {
+  ])('determine the action when %s', (_description, firstValues, secondValues, expected) => {
     const scenario = new ControlScenario('fan', [heatRule, humidityOffRule]);
     scenario.sendReading(firstValues);
     scenario.confirmCommand();
@@ -217,7 +217,7 @@ describe('a schedule', () => {
     expect(scenario.listSwitches()).toEqual(expected);
   });
 
-  it('yields to an "off" rule that triggers during its run', () => {
+  it('is overridden by an "off" rule that triggers during its run', () => {
     const scenario = startSchedule();
     scenario.saveRule(buildMoistureRule({ operator: 'gt', value: 80, action: 'off' }));
     scenario.advanceMinutes(1);

@@ -53,8 +53,14 @@ export interface Schedule extends RuleMetadata, ScheduleSettings {}
 
 export type Rule = SensorRule | Schedule;
 
+/** Why a sensor rule has no usable reading. */
 export type SourceFault = 'sensorFault' | 'sourceOffline';
 
+/**
+ * - `sourceFault`: why the rule stopped holding a pump on.
+ * - `hasStoppedEquipment`: an "off" rule found the equipment running, so its timer may restart it.
+ * - `isByTimer`: `durationMin` elapsed before a reading passed the release value.
+ */
 export type RuleState =
   | { status: 'idle'; cooldownEndsAt: EpochMs | null; sourceFault: SourceFault | null }
   | { status: 'triggered'; since: EpochMs; endsAt: EpochMs | null; hasStoppedEquipment: boolean }
@@ -85,7 +91,7 @@ export interface UserCause {
  * - `timerEnded`: a timed run reached its end.
  * - `unconfirmedStart`: a delivered "on" got no result, so it may have run.
  * - `noActiveRule`: no rule or schedule holds on a pump that is in auto mode.
- * - `relayMismatch`: the reported relay state differed, and no "on" was in force.
+ * - `relayMismatch`: the reported relay state differed, and no "on" request still applied.
  */
 export interface SafetyCause {
   kind: 'timerEnded' | 'unconfirmedStart' | 'noActiveRule' | 'relayMismatch';
@@ -157,7 +163,7 @@ interface EquipmentControlState {
   state: SwitchState;
   /** Null until the first command is done. */
   stateCause: SwitchCause | null;
-  /** When the confirmed run must end. It is past until "off" is done. */
+  /** When the confirmed run must end. It stays set, in the past, until "off" is done. */
   runEndsAt: EpochMs | null;
   /** The ID of `latestCommand` while that is queued or sent. */
   pendingCommandId: string | null;
@@ -204,7 +210,7 @@ export const INITIAL_DEVICE_CONTROL_STATE: DeviceControlState = {
 
 /** One equipment's finished on-periods of one UTC month, for the run bars under a chart. */
 export interface EquipmentRunsDocument extends GreenhouseDocument {
-  formatVersion: 1;
+  formatVersion: number;
   equipmentId: string;
   monthStart: EpochMs;
   rows: string;

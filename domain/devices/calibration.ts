@@ -1,3 +1,4 @@
+import { isBetween } from '../isBetween';
 import { roundToStoredPrecision, type SensorMetricKey } from '../metrics';
 import type { Calibration, Device } from './types';
 
@@ -36,8 +37,10 @@ interface CalibrationErrors {
 export function validateCalibration({ scale, offset }: Calibration): CalibrationErrors {
   const errors: CalibrationErrors = {};
   if (scale === 0) errors.scale = 'scaleIsZero';
-  if (!(Math.abs(scale) <= MAX_CALIBRATION_SCALE)) errors.scale = 'scaleOutOfRange';
-  if (!(Math.abs(offset) <= MAX_CALIBRATION_OFFSET)) errors.offset = 'offsetOutOfRange';
+  if (!isBetween(scale, { min: -MAX_CALIBRATION_SCALE, max: MAX_CALIBRATION_SCALE }))
+    errors.scale = 'scaleOutOfRange';
+  if (!isBetween(offset, { min: -MAX_CALIBRATION_OFFSET, max: MAX_CALIBRATION_OFFSET }))
+    errors.offset = 'offsetOutOfRange';
   return errors;
 }
 

@@ -12,7 +12,7 @@ export function getDeviceStatus(device: Device, now: EpochMs): DeviceStatus {
   return device.status === 'online' && isOverdue ? 'offline' : device.status;
 }
 
-/** An offline phone receives no readings, so their absence says nothing about the device. */
+/** An offline phone receives no updates, so a past `offlineAt` gives `unknown`, not `offline`. */
 export function getObservedDeviceStatus(
   device: Device,
   now: EpochMs,

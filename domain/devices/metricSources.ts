@@ -40,8 +40,9 @@ export function findDefaultSourceDevice(
 function findInputFault(device: Device, metric: MetricKey): TileFault | null {
   for (const inputMetric of METRICS[metric].inputMetrics) {
     const fault = device.metricFaults[inputMetric];
-    if (fault)
+    if (fault) {
       return { metric: inputMetric, reason: fault.reason, receivedValue: fault.receivedValue };
+    }
   }
   return null;
 }

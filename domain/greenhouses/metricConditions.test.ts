@@ -31,7 +31,7 @@ describe('getMetricCondition', () => {
     ).toMatchObject({ kind: 'stale', value: null });
   });
 
-  it('uses the limits in force at the time of the reading', () => {
+  it('uses the effective limits at the time of the reading', () => {
     const input = {
       greenhouse: buildGreenhouse({ dayHours: { from: '06:00', to: '12:01' } }),
       devices: [buildDevice()],

@@ -5,7 +5,7 @@ import { DAY_MS } from '../time';
 import { downsampleSeries } from './downsample';
 import { buildSeries, listGaps } from './series';
 
-function buildTemperatureSeries(dayCount, getValue) {
+function buildTemperatureSeries(dayCount: number, getValue: (index: number) => number | null) {
   const readings = buildReadings({ startTime: NOW, count: dayCount * 480 }, (index) => ({
     airTempC: getValue(index),
   }));
@@ -49,7 +49,7 @@ describe('downsampleSeries', () => {
   it('keeps in the envelope of 30 days a spike whose hour has no extreme average', () => {
     const hourValues = [20, 30, 35];
     const series = buildTemperatureSeries(30, (index) =>
-      index === 6025 ? 45 : hourValues[Math.floor(index / 20) % 3],
+      index === 6025 ? 45 : (hourValues[Math.floor(index / 20) % 3] ?? null),
     );
 
     const maxima = downsampleSeries(series, 100)

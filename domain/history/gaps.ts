@@ -13,7 +13,7 @@ function isGap(intervalsMs: number[], index: number, maxContinuousMs: number): b
   const intervalMs = intervalsMs[index] ?? 0;
   if (intervalMs <= maxContinuousMs) return false;
 
-  // Each side is judged by itself, so a change of reporting interval is not a gap.
+  // Each side has its own median, so a change of reporting interval is not a gap.
   const sides = [
     intervalsMs.slice(Math.max(0, index - NEIGHBOUR_COUNT), index),
     intervalsMs.slice(index + 1, index + 1 + NEIGHBOUR_COUNT),

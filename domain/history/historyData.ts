@@ -18,7 +18,7 @@ export type HistoryData =
   | { resolution: 'raw'; range: TimeRange; readings: Reading[] }
   | { resolution: 'hourly'; range: TimeRange; hours: HourlyAggregate[] };
 
-/** A raw day takes the place of its stored aggregates, which can be stale or exceed the range. */
+/** A raw day replaces its stored aggregates, which can be stale or exceed the range. */
 export function decodeHistory(
   { range, resolution }: HistoryPlan,
   { days, months }: HistoryDocuments,

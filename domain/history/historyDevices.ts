@@ -31,7 +31,7 @@ export function findHistoryDevice(
   );
 }
 
-/** The charted device of every metric. Reading all of them makes a change of metric free. */
+/** The charted device of every metric. With all of them loaded, a change of metric needs no read. */
 export function listHistoryScopes(
   devices: readonly Device[],
   preferredDeviceIds: readonly string[],

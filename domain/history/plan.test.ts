@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { NOW } from '@/test/builders/organisation';
 
 import { DAY_MS, HOUR_MS } from '../time';
-import { planHistory } from './plan';
+import { planHistory, type DocumentSpan, type HistoryPlan } from './plan';
 import { resolveRange } from './ranges';
 
 /** At most yesterday is marked in ordinary use, and a query without results is billed as one read. */
-function countReads(plan) {
-  const countPeriods = ({ firstStart, lastStart }, periodMs) =>
+function countReads(plan: HistoryPlan) {
+  const countPeriods = ({ firstStart, lastStart }: DocumentSpan, periodMs: number) =>
     Math.round((lastStart - firstStart) / periodMs) + 1;
   return plan.resolution === 'raw'
     ? countPeriods(plan.daySpan, DAY_MS)
@@ -40,7 +40,8 @@ describe('planHistory', () => {
   });
 
   it('keeps the documents of a preset while time passes within a UTC day', () => {
-    const getPlanAt = (now) => planHistory(resolveRange({ kind: '30d' }, 'Asia/Bangkok', now), now);
+    const getPlanAt = (now: number) =>
+      planHistory(resolveRange({ kind: '30d' }, 'Asia/Bangkok', now), now);
 
     const { range, ...expected } = getPlanAt(NOW);
 

@@ -10,7 +10,7 @@ describe('resolveRange', () => {
     ['24h', '2027-01-10T05:00:00Z'],
     ['7d', '2027-01-04T05:00:00Z'],
     ['30d', '2026-12-12T05:00:00Z'],
-  ])(
+  ] as const)(
     'starts the preset %s at %s and ends it after the allowed clock skew',
     (kind, expectedStart) => {
       expect(resolveRange({ kind }, 'Asia/Bangkok', NOW + 59_000)).toEqual({
@@ -57,8 +57,10 @@ describe('validateDateRange', () => {
 });
 
 describe('getLocalDate', () => {
+  const { defaultOutputCalendar } = Settings;
+
   afterEach(() => {
-    Settings.defaultOutputCalendar = null;
+    Settings.defaultOutputCalendar = defaultOutputCalendar;
   });
 
   it('returns the date in the given zone', () => {

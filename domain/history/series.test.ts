@@ -7,6 +7,7 @@ import {
   buildReadings,
 } from '@/test/builders/readings';
 
+import type { Reading } from '../readings/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { decodeHistory } from './historyData';
 import { planHistory } from './plan';
@@ -15,11 +16,11 @@ import { buildSeries, findNearestPoint, listGaps } from './series';
 const RAW_RANGE = { startTime: NOW, endTime: NOW + DAY_MS };
 const HOURLY_RANGE = { startTime: NOW - 15 * DAY_MS, endTime: NOW + 15 * DAY_MS };
 
-function buildTemperatureSeries(readings, range = RAW_RANGE, options = {}) {
+function buildTemperatureSeries(readings: Reading[], range = RAW_RANGE, options = {}) {
   return buildSeries(buildHistoryData(readings, range, options), 'airTempC');
 }
 
-function buildReadingsAtMinutes(minutes) {
+function buildReadingsAtMinutes(minutes: number[]) {
   return minutes.map((minute) => buildReading({ ts: NOW + minute * MINUTE_MS }));
 }
 

@@ -89,11 +89,11 @@ export function listGaps({ segments }: Series): TimeRange[] {
 }
 
 /** The point closest to `time`, or null if none is within `maxDistanceMs`. */
-export function findNearestPoint(
-  points: readonly SeriesPoint[],
+export function findNearestPoint<Point extends { time: EpochMs }>(
+  points: readonly Point[],
   time: EpochMs,
   maxDistanceMs = Infinity,
-): SeriesPoint | null {
+): Point | null {
   const getDistanceMs = (index: number): number =>
     Math.abs((points[index]?.time ?? Infinity) - time);
   let lowIndex = 0;

@@ -7,7 +7,9 @@ import { buildHistoryData, buildReadings } from '@/test/builders/readings';
 
 import { getLimitPeriods } from '../alerts/limits';
 import { getMetricValue } from '../metrics';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import type { Reading } from '../readings/types';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '../time';
+import type { HistoryData } from './historyData';
 import { resolveRange } from './ranges';
 import { buildSeries } from './series';
 import { calculateStatistics, calculateTimeInRange } from './statistics';
@@ -16,7 +18,7 @@ const RAW_RANGE = { startTime: NOW, endTime: NOW + DAY_MS };
 const THIRTY_DAYS = { startTime: NOW - 15 * DAY_MS, endTime: NOW + 15 * DAY_MS };
 const SPIKE_HOUR = [...Array(19).fill(30), 45];
 
-function buildTemperatures(values, intervalMs = 3 * MINUTE_MS) {
+function buildTemperatures(values: (number | null)[], intervalMs = 3 * MINUTE_MS) {
   return buildReadings({ startTime: NOW, count: values.length, intervalMs }, (index) => ({
     airTempC: values[index],
   }));
@@ -48,12 +50,12 @@ describe('calculateStatistics', () => {
 describe('statistics from hourly data equal those from raw readings', () => {
   const timezones = ['Asia/Bangkok', 'Asia/Kathmandu', 'America/St_Johns', 'Australia/Lord_Howe'];
 
-  function generateValue(min, max) {
+  function createValueArbitrary(min: number, max: number) {
     return fc.option(fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000));
   }
 
   /** Readings cluster at the ends of the range, a month's end and two daylight-saving changes. */
-  function generateReadings({ startTime, endTime }) {
+  function createReadingsArbitrary({ startTime, endTime }: TimeRange) {
     const boundaries = ['2026-10-03T15:30Z', '2026-11-01T00:00Z', '2026-11-01T04:30Z'].map(
       Date.parse,
     );
@@ -62,9 +64,9 @@ describe('statistics from hourly data equal those from raw readings', () => {
       .map(([time, offsetMin]) => time + offsetMin * MINUTE_MS);
     const fields = {
       ts,
-      airTempC: generateValue(-20, 70),
-      airHumidityPct: generateValue(0, 100),
-      lightLux: generateValue(0, 200_000),
+      airTempC: createValueArbitrary(-20, 70),
+      airHumidityPct: createValueArbitrary(0, 100),
+      lightLux: createValueArbitrary(0, 200_000),
     };
     return fc.uniqueArray(fc.record(fields).map(buildReading), {
       selector: (reading) => reading.ts,
@@ -72,9 +74,9 @@ describe('statistics from hourly data equal those from raw readings', () => {
     });
   }
 
-  function expectRawStatistics(data, readings) {
+  function expectRawStatistics(data: HistoryData, readings: Reading[]) {
     const { startTime, endTime } = data.range;
-    for (const metric of ['airTempC', 'lightLux', 'vpdKpa']) {
+    for (const metric of ['airTempC', 'lightLux', 'vpdKpa'] as const) {
       const values = readings
         .filter(({ ts }) => ts >= startTime && ts < endTime)
         .flatMap((reading) => getMetricValue(reading, metric) ?? []);
@@ -96,7 +98,7 @@ describe('statistics from hourly data equal those from raw readings', () => {
         startTime: fc.integer({ min: Date.parse('2026-09-29'), max: Date.parse('2026-10-05') }),
         endTime: fc.integer({ min: Date.parse('2026-10-30'), max: Date.parse('2026-11-05') }),
       })
-      .chain((range) => fc.tuple(fc.constant(range), generateReadings(range)));
+      .chain((range) => fc.tuple(fc.constant(range), createReadingsArbitrary(range)));
 
     fc.assert(
       fc.property(scenario, ([range, readings]) => {
@@ -115,7 +117,7 @@ describe('statistics from hourly data equal those from raw readings', () => {
     );
 
     fc.assert(
-      fc.property(generateReadings(range), (readings) => {
+      fc.property(createReadingsArbitrary(range), (readings) => {
         expectRawStatistics(buildHistoryData(readings, range, { timezone, now }), readings);
       }),
       { seed: 1, numRuns: 30 },
@@ -124,7 +126,11 @@ describe('statistics from hourly data equal those from raw readings', () => {
 });
 
 describe('calculateTimeInRange', () => {
-  function getTimeInRange(readings, range, threshold = buildThreshold({ min: 18, max: 34 })) {
+  function getTimeInRange(
+    readings: Reading[],
+    range: TimeRange,
+    threshold = buildThreshold({ min: 18, max: 34 }),
+  ) {
     const series = buildSeries(buildHistoryData(readings, range), 'airTempC');
     return calculateTimeInRange(series, getLimitPeriods(threshold, buildGreenhouse(), range));
   }

@@ -16,7 +16,7 @@ describe('getValueAxis', () => {
     ['lightLux', 0, 0, [0, 1]],
     ['airHumidityPct', 100, 100, [99, 100]],
     ['airHumidityPct', 70.2, 70.4, [70, 71]],
-  ])('for %s from %d to %d has the ticks %j', (metric, min, max, expected) => {
+  ] as const)('for %s from %d to %d has the ticks %j', (metric, min, max, expected) => {
     expect(getValueAxis({ min, max }, metric, 5).ticks).toEqual(expected);
   });
 
@@ -50,7 +50,11 @@ describe('getValueAxis', () => {
 });
 
 describe('getTimeTicks', () => {
-  const daylightSavingDay = { kind: 'custom', startDate: '2026-10-25', endDate: '2026-10-25' };
+  const daylightSavingDay = {
+    kind: 'custom',
+    startDate: '2026-10-25',
+    endDate: '2026-10-25',
+  } as const;
 
   it.each([
     [{ kind: '24h' }, 'Asia/Bangkok', ['12:00', '18:00', '00:00', '06:00', '12:00']],
@@ -62,7 +66,7 @@ describe('getTimeTicks', () => {
       'Asia/Bangkok',
       ['12-13 00:00', '12-20 00:00', '12-27 00:00', '01-03 00:00', '01-10 00:00'],
     ],
-  ])('for %j in %s returns %j', (selection, zone, expected) => {
+  ] as const)('for %j in %s returns %j', (selection, zone, expected) => {
     const { unit, times } = getTimeTicks(resolveRange(selection, zone, NOW), zone, 5);
 
     const format = unit === 'hour' ? 'HH:mm' : 'MM-dd HH:mm';

@@ -39,7 +39,7 @@ export function getValueAxis(
       const padding = extent.min === extent.max ? step : 0;
       const low = extent.min - padding < definition.min ? extent.min : extent.min - padding;
       const high = extent.max + padding > definition.max ? extent.max : extent.max + padding;
-      // The tolerance absorbs binary rounding: 0.3 / 0.1 is 2.9999999999999996.
+      // The tolerance allows for floating-point error: 0.3 / 0.1 is 2.9999999999999996.
       const firstIndex = Math.floor(low / step + 1e-9);
       const lastIndex = Math.ceil(high / step - 1e-9);
       const tickCount = lastIndex - firstIndex + 1;

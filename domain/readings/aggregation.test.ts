@@ -14,7 +14,7 @@ describe('aggregateReadings', () => {
 
     const [hour] = aggregateReadings(readings, 'Asia/Bangkok');
 
-    expect(hour.metrics.airTempC).toEqual(expected);
+    expect(hour?.metrics.airTempC).toEqual(expected);
   });
 
   it('derives vpdKpa from each reading and not from the averages', () => {
@@ -25,7 +25,7 @@ describe('aggregateReadings', () => {
 
     const [hour] = aggregateReadings(readings, 'Asia/Bangkok');
 
-    expect(hour.metrics.vpdKpa).toEqual({ count: 2, sum: 1.273, min: 0, max: 1.273 });
+    expect(hour?.metrics.vpdKpa).toEqual({ count: 2, sum: 1.273, min: 0, max: 1.273 });
   });
 
   it.each([
@@ -36,7 +36,7 @@ describe('aggregateReadings', () => {
   ])('starts an hour on the clock of %s', (timezone, expected) => {
     const [hour] = aggregateReadings([buildReading()], timezone);
 
-    expect(hour.hourStart).toBe(Date.parse(expected));
+    expect(hour?.hourStart).toBe(Date.parse(expected));
   });
 
   it('separates the two 02:00 hours at the end of daylight saving', () => {

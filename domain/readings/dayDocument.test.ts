@@ -5,6 +5,7 @@ import { NOW } from '@/test/builders/organisation';
 import {
   buildDayDocument,
   buildDayDocuments,
+  buildDayDocumentWithReadings,
   buildReadings,
   DEVICE_SCOPE,
 } from '@/test/builders/readings';
@@ -33,7 +34,7 @@ function buildFullDay() {
       lightLux: 199_999.9876543211,
     }),
   );
-  return buildDayDocuments(readings)[0];
+  return buildDayDocumentWithReadings(readings);
 }
 
 describe('mergeReadings', () => {
@@ -140,8 +141,8 @@ describe('decodeDayAsText', () => {
       ['airTempC', 'lightLux'],
       ['-0.001,', ',199999.999'],
     ],
-  ])('returns the cells of %j', (metrics, expectedCells) => {
-    const [document] = buildDayDocuments([
+  ] as const)('returns the cells of %j', (metrics, expectedCells) => {
+    const document = buildDayDocumentWithReadings([
       buildReading({ airTempC: -0.001, lightLux: null }),
       buildReading({ ts: NOW + 1, airTempC: null, soilPh: null, lightLux: 199_999.999 }),
     ]);

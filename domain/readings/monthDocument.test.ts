@@ -2,7 +2,7 @@ import { buildReading } from '@/test/builders/devices';
 import { NOW } from '@/test/builders/organisation';
 import {
   buildDayDocument,
-  buildDayDocuments,
+  buildDayDocumentWithReadings,
   buildMonthDocument,
   buildReadings,
 } from '@/test/builders/readings';
@@ -13,9 +13,11 @@ import { decodeMonthDocument, mergeDaysIntoMonth } from './monthDocument';
 
 describe('mergeDaysIntoMonth', () => {
   it('encodes a first day in format version 1', () => {
-    const days = buildDayDocuments([buildReading({ airTempC: 30, soilPh: null, lightLux: 0 })]);
+    const day = buildDayDocumentWithReadings([
+      buildReading({ airTempC: 30, soilPh: null, lightLux: 0 }),
+    ]);
 
-    expect(mergeDaysIntoMonth(null, days, 'Asia/Bangkok')).toMatchObject({
+    expect(mergeDaysIntoMonth(null, [day], 'Asia/Bangkok')).toMatchObject({
       id: 'K7M4X9PA_2027-01',
       monthStart: Date.parse('2027-01-01T00:00:00Z'),
       formatVersion: 1,
@@ -30,16 +32,17 @@ describe('mergeDaysIntoMonth', () => {
   });
 
   it('inserts an earlier day before the stored days', () => {
-    const days = buildDayDocuments([buildReading({ ts: NOW - DAY_MS })]);
+    const day = buildDayDocumentWithReadings([buildReading({ ts: NOW - DAY_MS })]);
 
-    const month = mergeDaysIntoMonth(buildMonthDocument(), days, 'Asia/Bangkok');
+    const month = mergeDaysIntoMonth(buildMonthDocument(), [day], 'Asia/Bangkok');
 
     expect(decodeMonthDocument(month).map((hour) => hour.hourStart)).toEqual([NOW - DAY_MS, NOW]);
   });
 
   it("keeps the other day's part of an hour that spans UTC midnight", () => {
     const readings = buildReadings({ startTime: Date.parse('2027-01-10T23:30:00Z'), count: 20 });
-    const [firstDay, secondDay] = buildDayDocuments(readings);
+    const firstDay = buildDayDocumentWithReadings(readings.slice(0, 10));
+    const secondDay = buildDayDocumentWithReadings(readings.slice(10));
     const storedMonth = mergeDaysIntoMonth(null, [firstDay], 'Asia/Kolkata');
 
     const month = mergeDaysIntoMonth(storedMonth, [secondDay], 'Asia/Kolkata');

@@ -34,7 +34,7 @@ export interface HourlyAggregate {
 
 /** One device's readings of one UTC day. */
 export interface DayDocument extends GreenhouseDocument {
-  formatVersion: 1;
+  formatVersion: number;
   deviceId: string;
   dayStart: EpochMs;
   rowCount: number;
@@ -44,7 +44,7 @@ export interface DayDocument extends GreenhouseDocument {
 
 /** One device's hourly aggregates of one UTC month. */
 export interface MonthDocument extends GreenhouseDocument {
-  formatVersion: 1;
+  formatVersion: number;
   deviceId: string;
   monthStart: EpochMs;
   rows: string;

@@ -41,7 +41,7 @@ export interface Membership extends OrganisationDocument, MemberAccess {
   createdAt: EpochMs;
 }
 
-export type InviteStatus = 'pending' | 'accepted' | 'declined' | 'revoked';
+type InviteStatus = 'pending' | 'accepted' | 'declined' | 'revoked';
 
 /** `expired` is derived from `expiresAt` and never stored. */
 export type InviteState = InviteStatus | 'expired';

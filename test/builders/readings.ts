@@ -2,7 +2,7 @@ import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { decodeHistory } from '@/domain/history/historyData';
 import { planHistory } from '@/domain/history/plan';
 import { createDayDocuments } from '@/domain/readings/dayDocument';
-import { createMonthDocuments } from '@/domain/readings/monthDocument';
+import { createMonthDocuments, mergeDaysIntoMonth } from '@/domain/readings/monthDocument';
 import { getOldestRetainedDayStart } from '@/domain/readings/retention';
 import type { DayDocument, DeviceScope, MonthDocument, Reading } from '@/domain/readings/types';
 import type { TimeRange } from '@/domain/time';
@@ -31,12 +31,19 @@ export function buildDayDocuments(readings: Reading[], scope: Partial<DeviceScop
   return createDayDocuments({ ...DEVICE_SCOPE, ...scope }, readings);
 }
 
+/** `readings` belong to one UTC day. */
+export function buildDayDocumentWithReadings(readings: Reading[]): DayDocument {
+  const [document] = buildDayDocuments(readings);
+  if (document === undefined) throw new Error('readings is empty');
+  return document;
+}
+
 export function buildDayDocument(overrides: Partial<DayDocument> = {}): DayDocument {
-  return { ...buildDayDocuments([buildReading()])[0], ...overrides };
+  return { ...buildDayDocumentWithReadings([buildReading()]), ...overrides };
 }
 
 export function buildMonthDocument(overrides: Partial<MonthDocument> = {}): MonthDocument {
-  return { ...createMonthDocuments([buildDayDocument()], 'Asia/Bangkok')[0], ...overrides };
+  return { ...mergeDaysIntoMonth(null, [buildDayDocument()], 'Asia/Bangkok'), ...overrides };
 }
 
 /** Stores and aggregates `readings` in memory, and decodes the documents that the plan selects. */
@@ -47,8 +54,9 @@ export function buildHistoryData(
 ) {
   const plan = planHistory(range, now);
   const allDays = buildDayDocuments(readings);
-  if (plan.resolution === 'raw')
+  if (plan.resolution === 'raw') {
     return decodeHistory(plan, { days: allDays, months: [] }, timezone);
+  }
 
   const { edgeDayStarts, monthSpan } = plan;
   const days = allDays.filter(

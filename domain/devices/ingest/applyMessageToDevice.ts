@@ -12,8 +12,8 @@ export interface DeviceUpdate {
 }
 
 /**
- * A latest reading from a clock that ran ahead also gives way to an earlier `ts` that is nearer to
- * server time. Otherwise the readings that follow the clock's correction would drive no alerts.
+ * If `latestReading.ts` is in the future, an earlier `ts` that is nearer to `now` also counts as
+ * newest. Otherwise the readings that follow a clock correction would not be evaluated.
  */
 function isNewestTimestamp(ts: EpochMs, { latestReading }: Device, now: EpochMs): boolean {
   return (

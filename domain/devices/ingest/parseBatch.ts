@@ -2,6 +2,7 @@ import type { EpochMs } from '../../time';
 import { normaliseDeviceCode } from '../deviceCodes';
 import { isFreshTimestamp } from '../deviceStatus';
 import type { ClockWarning } from '../types';
+import { isJsonObject } from './isJsonObject';
 import { parseControllerStatus } from './parseControllerStatus';
 import { findUnknownFields, parseRow, SHARED_FIELD_NAMES } from './parseRow';
 import { getClockWarning, parseTimestamp } from './parseTimestamp';
@@ -28,24 +29,21 @@ function parseBatchItem(
     clockWarning: null,
     warnings: [createWarning(field, value, `${problem}; reading skipped`)],
   });
-  if (typeof item !== 'object' || item === null || Array.isArray(item)) {
-    return skipItem(path, item, 'is not an object');
-  }
+  if (!isJsonObject(item)) return skipItem(path, item, 'is not an object');
 
-  const fields = item as Fields;
-  const deviceId = fields.deviceId ?? device.id;
+  const deviceId = item.deviceId ?? device.id;
   if (typeof deviceId !== 'string' || normaliseDeviceCode(deviceId) !== device.id) {
     return skipItem(`${path}.deviceId`, deviceId, `is not ${device.id}`);
   }
 
-  const timestamp = parseTimestamp(fields.ts, timezone, now);
+  const timestamp = parseTimestamp(item.ts, timezone, now);
   const clockWarning = getClockWarning(timestamp, now);
   if (timestamp.kind !== 'valid') {
     const problem = timestamp.kind === 'unset' ? 'is absent or before 2020' : timestamp.problem;
-    return { ...skipItem(`${path}.ts`, fields.ts ?? null, problem), clockWarning };
+    return { ...skipItem(`${path}.ts`, item.ts ?? null, problem), clockWarning };
   }
 
-  const { row, warnings } = parseRow(fields, timestamp.ts, device);
+  const { row, warnings } = parseRow(item, timestamp.ts, device);
   const prefixWarning = ({ field, message }: FieldWarning): FieldWarning => ({
     field: `${path}.${field}`,
     message: `${path}.${message}`,
@@ -65,7 +63,7 @@ export function parseBatch(
   const rowsByTime = new Map<EpochMs, ParsedRow>();
   for (const { row } of items) {
     if (row === null) continue;
-    // The batch's own status is that of the moment of sending, so it is newer than any row's.
+    // The batch's own status is sampled when it is sent, so it is newer than any row's.
     const { ssid, rssi, relayStates } = row.status;
     rowsByTime.set(row.reading.ts, {
       ...row,

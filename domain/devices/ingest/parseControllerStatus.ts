@@ -1,6 +1,7 @@
 import type { SwitchState } from '../../control/types';
 import { RELAY_CHANNELS } from '../../control/validation';
 import { isBetween } from '../../isBetween';
+import { isJsonObject } from './isJsonObject';
 import { parseNumber } from './parseNumber';
 import { createWarning, truncateText, type FieldWarning } from './warnings';
 
@@ -39,14 +40,15 @@ function parseSsid(value: unknown): ParsedField<string> {
 function parseRssi(value: unknown): ParsedField<number> {
   const { min, max } = RSSI_RANGE_DBM;
   const rssi = parseNumber(value);
-  if (rssi !== null && isBetween(rssi, RSSI_RANGE_DBM))
+  if (rssi !== null && isBetween(rssi, RSSI_RANGE_DBM)) {
     return { value: Math.round(rssi), warnings: [] };
+  }
   return ignoreField('rssi', value, `is not a number from ${min} to ${max}`);
 }
 
 /** Numbers and booleans are not accepted, because many relay boards are on at logic level 0. */
 function parseRelayStates(value: unknown): ParsedField<Record<string, SwitchState>> {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) {
+  if (!isJsonObject(value)) {
     return ignoreField('relayStates', value, 'is not an object such as {"1":"on"}');
   }
   const relayStates: Record<string, SwitchState> = {};

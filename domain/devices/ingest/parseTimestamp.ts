@@ -21,8 +21,9 @@ export type ParsedTimestamp =
 
 function convertToEpochMs(value: unknown, timezone: string): EpochMs | null {
   const number = parseNumber(value);
-  if (number !== null)
+  if (number !== null) {
     return Math.round(Math.abs(number) < MAX_EPOCH_SECONDS ? number * SECOND_MS : number);
+  }
   if (typeof value !== 'string') return null;
 
   // Python and SQL put a space between the date and the time.
@@ -34,8 +35,9 @@ function convertToEpochMs(value: unknown, timezone: string): EpochMs | null {
 
 /** `timezone` applies to an ISO 8601 value without an offset. */
 export function parseTimestamp(value: unknown, timezone: string, now: EpochMs): ParsedTimestamp {
-  if (value === undefined || value === null || value === '')
+  if (value === undefined || value === null || value === '') {
     return { kind: 'unset', clockTime: null };
+  }
 
   const ts = convertToEpochMs(value, timezone);
   const serverTime = new Date(now).toISOString();
