@@ -6,14 +6,14 @@ import { Button, type ButtonProps } from '@/components/Button';
 
 import { useReturnPath } from './useReturnPath';
 
-export function BackToSignInButton({
-  variant = 'text',
-}: Pick<ButtonProps, 'variant'>): ReactElement {
+export function BackToSignInButton(
+  buttonProps: Omit<ButtonProps, 'label' | 'onPress'>,
+): ReactElement {
   const { t } = useTranslation();
   const returnTo = useReturnPath();
   return (
     <Button
-      variant={variant}
+      {...buttonProps}
       label={t('auth.backToSignIn')}
       onPress={() => router.dismissTo({ pathname: '/sign-in', params: { returnTo } })}
     />

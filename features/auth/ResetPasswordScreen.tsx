@@ -6,14 +6,15 @@ import { EmptyState } from '@/components/EmptyState';
 import { useAppForm } from '@/components/form/useAppForm';
 import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
-import { normaliseEmail, validateEmail } from '@/domain/teams/emails';
+import { normaliseEmail } from '@/domain/teams/emails';
 import { getFailureReason } from '@/firebase/backendError';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 
 import { AttemptButton } from './AttemptButton';
 import { BackToSignInButton } from './BackToSignInButton';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { EmailField } from './EmailField';
+import { FOOTER_LINK_PROPS } from './footerLinkProps';
 import { useAuthAttempt } from './useAuthAttempt';
 
 export function ResetPasswordScreen(): ReactElement {
@@ -44,16 +45,9 @@ export function ResetPasswordScreen(): ReactElement {
       {recipient === null ? (
         <form.AppForm>
           <EntryCard heading={{ title: t('auth.reset.title'), message: t('auth.reset.message') }}>
-            <form.AppField
-              name="email"
-              validators={{ onChange: ({ value }) => validateEmail(value) }}
-            >
-              {(field) => (
-                <field.TextField {...EMAIL_INPUT_PROPS} label={t('auth.email')} submitOnReturn />
-              )}
-            </form.AppField>
+            <EmailField form={form} fields={{ email: 'email' }} />
             <AttemptButton label={t('auth.reset.submit')} state={state} />
-            <BackToSignInButton />
+            <BackToSignInButton {...FOOTER_LINK_PROPS} />
           </EntryCard>
         </form.AppForm>
       ) : (
@@ -62,7 +56,7 @@ export function ResetPasswordScreen(): ReactElement {
           title={t('auth.reset.sentTitle')}
           message={t('auth.reset.sentMessage', { email: recipient })}
         >
-          <BackToSignInButton variant="primary" />
+          <BackToSignInButton />
         </EmptyState>
       )}
     </EntryScreen>

@@ -8,12 +8,12 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
 import { SPACING } from '@/constants/theme';
-import { normaliseEmail, validateEmail } from '@/domain/teams/emails';
+import { normaliseEmail } from '@/domain/teams/emails';
 import { HostedSignInButton } from '@/features/hostedSignIn/HostedSignInButton';
 import { useServices } from '@/hooks/useServices';
 
 import { AttemptButton } from './AttemptButton';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { EmailField } from './EmailField';
 import { validateCurrentPassword } from './passwords';
 import { SignedOutGuard } from './SignedOutGuard';
 import { useAuthAttempt } from './useAuthAttempt';
@@ -41,18 +41,7 @@ export function SignInScreen(): ReactElement {
       <EntryScreen title={t('auth.signIn')} largeLogo>
         <form.AppForm>
           <EntryCard>
-            <form.AppField
-              name="email"
-              validators={{ onChange: ({ value }) => validateEmail(value) }}
-            >
-              {(field) => (
-                <field.TextField
-                  {...EMAIL_INPUT_PROPS}
-                  label={t('auth.email')}
-                  nextInputRef={passwordRef}
-                />
-              )}
-            </form.AppField>
+            <EmailField form={form} fields={{ email: 'email' }} nextInputRef={passwordRef} />
             <form.AppField
               name="password"
               validators={{ onChange: ({ value }) => validateCurrentPassword(value) }}

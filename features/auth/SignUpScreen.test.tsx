@@ -60,6 +60,12 @@ it('opens /welcome when the organisation could not be created', async () => {
   expect(app.getPathname()).toBe('/welcome');
 });
 
+it('opens /welcome when the organisation name is empty', async () => {
+  const app = await renderSignUp();
+  await submitForm({ 'Farm or school name': ' ' });
+  expect(app.getPathname()).toBe('/welcome');
+});
+
 describe('when the address has a pending invite', () => {
   async function signUpWithInvite() {
     const app = await renderSignUp();

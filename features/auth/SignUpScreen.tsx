@@ -3,28 +3,33 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import type { FieldError } from '@/components/form/fieldError';
 import { useAppForm } from '@/components/form/useAppForm';
 import { EntryCard } from '@/components/navigation/EntryCard';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
-import { validateName } from '@/domain/names';
-import { validateEmail } from '@/domain/teams/emails';
+import { normaliseName, validateName } from '@/domain/names';
 import { isInvitePath } from '@/features/invites/invitePaths';
 import { useSession } from '@/hooks/useSession';
 
 import { AttemptButton } from './AttemptButton';
 import { BackToSignInButton } from './BackToSignInButton';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { EmailField } from './EmailField';
+import { FOOTER_LINK_PROPS } from './footerLinkProps';
 import { validateNewPassword } from './passwords';
 import { SignedOutGuard } from './SignedOutGuard';
 import { useReturnPath } from './useReturnPath';
 import { useSignUp } from './useSignUp';
+
+function validateOptionalName(name: string): FieldError | null {
+  return normaliseName(name) === '' ? null : validateName(name);
+}
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const returnPath = useReturnPath();
   const isFromInviteLink = returnPath !== undefined && isInvitePath(returnPath);
-  const { state, isAwaitingMembership, signUp } = useSignUp(isFromInviteLink);
+  const { state, isAwaitingMembership, signUp } = useSignUp();
   const organisationRef = useRef<TextInput>(null);
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
@@ -60,31 +65,25 @@ export function SignUpScreen(): ReactElement {
             {!isFromInviteLink && (
               <form.AppField
                 name="organisationName"
-                validators={{ onChange: ({ value }) => validateName(value) }}
+                validators={{ onChange: ({ value }) => validateOptionalName(value) }}
               >
                 {(field) => (
                   <field.TextField
                     ref={organisationRef}
                     label={t('auth.organisationName')}
+                    hint={t('auth.organisationNameHint')}
                     autoCapitalize="words"
                     nextInputRef={emailRef}
                   />
                 )}
               </form.AppField>
             )}
-            <form.AppField
-              name="email"
-              validators={{ onChange: ({ value }) => validateEmail(value) }}
-            >
-              {(field) => (
-                <field.TextField
-                  {...EMAIL_INPUT_PROPS}
-                  ref={emailRef}
-                  label={t('auth.email')}
-                  nextInputRef={passwordRef}
-                />
-              )}
-            </form.AppField>
+            <EmailField
+              form={form}
+              fields={{ email: 'email' }}
+              inputRef={emailRef}
+              nextInputRef={passwordRef}
+            />
             <form.AppField
               name="password"
               validators={{ onChange: ({ value }) => validateNewPassword(value) }}
@@ -100,7 +99,7 @@ export function SignUpScreen(): ReactElement {
               )}
             </form.AppField>
             <AttemptButton label={t('auth.createAccount')} state={state} />
-            <BackToSignInButton />
+            <BackToSignInButton {...FOOTER_LINK_PROPS} />
           </EntryCard>
         </form.AppForm>
       </EntryScreen>

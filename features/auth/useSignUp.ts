@@ -18,7 +18,7 @@ interface SignUpValues {
   password: string;
 }
 
-function isUnanswered(state: AttemptState): boolean {
+function hasUnknownOutcome(state: AttemptState): boolean {
   return state.status === 'timedOut' || (state.status === 'failed' && state.reason === 'offline');
 }
 
@@ -29,14 +29,14 @@ interface SignUp {
   signUp: (values: SignUpValues) => void;
 }
 
-/** Creates no organisation if `isFromInviteLink` is set, or if the address has a pending invite. */
-export function useSignUp(isFromInviteLink: boolean): SignUp {
+/** Creates no organisation if `organisationName` is empty or the address has a pending invite. */
+export function useSignUp(): SignUp {
   const { backend } = useServices();
   const { locale } = usePreferences();
   const { state, startAttempt } = useAuthAttempt();
   // A late first attempt and its retry share this ID, so together they create one organisation.
   const [requestId] = useState(randomUUID);
-  const [isInvited, setIsInvited] = useState(false);
+  const [isOrganisationSkipped, setIsOrganisationSkipped] = useState(false);
 
   async function createAccountAndOrganisation(values: SignUpValues): Promise<void> {
     const email = normaliseEmail(values.email);
@@ -44,8 +44,8 @@ export function useSignUp(isFromInviteLink: boolean): SignUp {
     try {
       await backend.auth.signUp(email, values.password, displayName);
     } catch (error) {
-      if (getFailureReason(error) !== 'emailInUse' || !isUnanswered(state)) throw error;
-      // The unanswered attempt may have created the account.
+      if (getFailureReason(error) !== 'emailInUse' || !hasUnknownOutcome(state)) throw error;
+      // The previous attempt may have created the account.
       const { userId } = await backend.auth.signIn(email, values.password).catch(() => {
         throw error;
       });
@@ -53,19 +53,17 @@ export function useSignUp(isFromInviteLink: boolean): SignUp {
       if (memberships.length > 0) return;
     }
 
-    if (
-      isFromInviteLink ||
-      hasPendingInvites(await backend.callFunction('listPendingInvites', {}))
-    ) {
-      return setIsInvited(true);
-    }
     const name = normaliseName(values.organisationName);
+    if (name === '' || hasPendingInvites(await backend.callFunction('listPendingInvites', {}))) {
+      return setIsOrganisationSkipped(true);
+    }
     await backend.callFunction('createOrganisation', { name, displayName, locale, requestId });
   }
 
   return {
     state,
-    isAwaitingMembership: state.status !== 'idle' && state.status !== 'failed' && !isInvited,
+    isAwaitingMembership:
+      state.status !== 'idle' && state.status !== 'failed' && !isOrganisationSkipped,
     signUp: (values) => startAttempt(() => createAccountAndOrganisation(values)),
   };
 }

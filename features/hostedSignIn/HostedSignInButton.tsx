@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { SPACING } from '@/constants/theme';
 import { AttemptNotice } from '@/features/auth/AttemptNotice';
+import { FOOTER_LINK_PROPS } from '@/features/auth/footerLinkProps';
 import { useAuthAttempt } from '@/features/auth/useAuthAttempt';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
@@ -44,19 +43,12 @@ export function HostedSignInButton(): ReactElement {
         <Notice kind="error" message={t(`hostedSignIn.failures.${browserFailure}`)} />
       )}
       <Button
-        variant="text"
-        compact
+        {...FOOTER_LINK_PROPS}
         label={t('hostedSignIn.open')}
         disabled={!isOnline}
         loading={state.status === 'pending' || state.status === 'succeeded'}
         onPress={signInWithBrowser}
-        style={styles.link}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The link's touch target overlaps the gap above it and the card's padding.
-  link: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
-});

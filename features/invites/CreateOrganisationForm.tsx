@@ -28,7 +28,10 @@ export function CreateOrganisationForm({ initialName }: { initialName: string })
   return (
     <form.AppForm>
       <EntryCard
-        heading={{ title: t('invites.welcome.createTitle'), message: t('auth.signUpMessage') }}
+        heading={{
+          title: t('invites.welcome.createTitle'),
+          message: t('invites.welcome.createMessage'),
+        }}
       >
         <form.AppField name="name" validators={{ onChange: ({ value }) => validateName(value) }}>
           {(field) => (

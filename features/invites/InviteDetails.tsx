@@ -23,7 +23,7 @@ export function InviteDetails({ invite }: { invite: InviteSummary }): ReactEleme
 
   return (
     <>
-      <View>
+      <View style={styles.heading}>
         <Avatar name={invite.organisationName} size={64} style={styles.avatar} />
         <Text role="heading" aria-level={2} variant="title" align="center">
           {t('invites.offer.title', { organisation: invite.organisationName })}
@@ -50,6 +50,7 @@ export function InviteDetails({ invite }: { invite: InviteSummary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignSelf: 'center', marginBottom: SPACING.sm },
+  heading: { gap: SPACING.xs },
+  avatar: { alignSelf: 'center', marginBottom: SPACING.xs },
   access: { borderWidth: 1, borderRadius: RADIUS.row, marginVertical: SPACING.xs },
 });

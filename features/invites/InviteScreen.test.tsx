@@ -43,12 +43,21 @@ describe('signed out', () => {
     expect(getHeading('Join Test School')).toBeOnTheScreen();
   });
 
-  it('returns to the invite after a sign-up without a farm name', async () => {
+  async function signUpFromInvite() {
     const app = await renderInvite({ state: 'emailNotVerified' }, { isSignedIn: false });
     await pressButton('Create account');
     fillFields({ 'Your name': 'Student', Email: 'student@example.com', Password: '12345678' });
     await pressButton('Create account');
+    return app;
+  }
+
+  it('returns to the invite after sign-up', async () => {
+    const app = await signUpFromInvite();
     expect(app.getPathname()).toBe(INVITE_PATH);
+  });
+
+  it('creates no organisation at sign-up', async () => {
+    const app = await signUpFromInvite();
     expect(app.backend.listCallInputs('createOrganisation')).toEqual([]);
   });
 });
@@ -109,6 +118,16 @@ it.each<[string, InviteLookup]>([
 ])('shows "%s"', async (expected, lookup) => {
   await renderInvite(lookup);
   expect(getHeading(expected)).toBeOnTheScreen();
+});
+
+it('does not report an invite as used before the memberships load', async () => {
+  await renderShell(INVITE_PATH, {
+    setUp: ({ backend }) => {
+      backend.setCallResult('getInvite', { state: 'accepted', invite: buildInviteSummary() });
+      backend.setReadState('memberships', 'pending');
+    },
+  });
+  expect(screen.queryByText('This invite has been used')).not.toBeOnTheScreen();
 });
 
 it('keeps the link when the wrong account signs out', async () => {

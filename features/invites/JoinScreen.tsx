@@ -27,13 +27,18 @@ export function JoinScreen({
   const [targetOrgId, setTargetOrgId] = useState<string | null>(null);
   const { account } = session;
 
-  // The Dashboard's route shows a session error, with Retry.
-  const isTargetSettled =
+  // `children` depend on the memberships. Only the first load hides them: a later one would discard
+  // typed text.
+  const [hasSessionLoaded, setHasSessionLoaded] = useState(false);
+  if (session.status !== 'loading' && !hasSessionLoaded) setHasSessionLoaded(true);
+
+  // A session error also opens the Dashboard's route, which shows that error with Retry.
+  const shouldOpenDashboard =
     (session.status === 'member' && session.membership.orgId === targetOrgId) ||
     (session.status === 'error' && targetOrgId !== null);
   useEffect(() => {
-    if (isTargetSettled) router.dismissTo('/');
-  }, [isTargetSettled]);
+    if (shouldOpenDashboard) router.dismissTo('/');
+  }, [shouldOpenDashboard]);
 
   function openOrganisation(orgId: string): void {
     switchOrganisation(orgId);
@@ -42,7 +47,7 @@ export function JoinScreen({
 
   function renderContent(): ReactElement {
     if (session.status === 'signedOut') return <InviteIntro />;
-    if (account === null || targetOrgId !== null) return <InviteSkeleton />;
+    if (account === null || !hasSessionLoaded || targetOrgId !== null) return <InviteSkeleton />;
     return (
       <JoinContext key={account.userId} value={{ account, openOrganisation }}>
         {children}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
+import { FOOTER_LINK_PROPS } from '@/features/auth/footerLinkProps';
 import { useSession } from '@/hooks/useSession';
 
 import { useExitActions } from './useExitActions';
@@ -14,6 +15,11 @@ export function NoPendingInvites({ onCheckAgain }: { onCheckAgain: () => void })
   const { email } = useJoinContext().account;
   const { continueAction, switchAccountAction } = useExitActions();
   const checkAgainAction = { label: t('invites.none.checkAgain'), onPress: onCheckAgain };
+  const createOrganisationAction = {
+    ...FOOTER_LINK_PROPS,
+    ...continueAction,
+    label: t('invites.welcome.createInstead'),
+  };
   // A member has usually opened the same link again after joining.
   const isMember = session.status === 'member';
   const message = isMember
@@ -22,6 +28,9 @@ export function NoPendingInvites({ onCheckAgain }: { onCheckAgain: () => void })
         organisations: session.organisations.map(({ name }) => name).join(', '),
       })
     : t('invites.none.message', { email });
+  const actions = isMember
+    ? [continueAction, checkAgainAction]
+    : [checkAgainAction, switchAccountAction, createOrganisationAction];
 
   return (
     <EmptyState
@@ -30,11 +39,7 @@ export function NoPendingInvites({ onCheckAgain }: { onCheckAgain: () => void })
       title={t('invites.none.title')}
       message={message}
     >
-      <ButtonStack
-        actions={
-          isMember ? [continueAction, checkAgainAction] : [checkAgainAction, switchAccountAction]
-        }
-      />
+      <ButtonStack actions={actions} />
     </EmptyState>
   );
 }

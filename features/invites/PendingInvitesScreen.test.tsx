@@ -9,6 +9,12 @@ it('names the address that has no invite', async () => {
   expect(screen.getByText(/no open invite for owner@example\.com/)).toBeOnTheScreen();
 });
 
+it('lets a user with no invite create an organisation', async () => {
+  const app = await renderShell('/invite', { documents: { memberships: [] } });
+  await pressButton('Create my own organisation');
+  expect(app.getPathname()).toBe('/welcome');
+});
+
 it('tells a member who opens the link again that they have joined', async () => {
   await renderShell('/invite');
   expect(screen.getByText(/already a member of Test Farm/)).toBeOnTheScreen();

@@ -55,7 +55,7 @@ it('offers a pending invite in place of the form', async () => {
 
 it('lets an invited user create an organisation instead', async () => {
   await renderWelcome(addPendingInvite);
-  await pressButton('Create my own organisation');
+  await pressButton(/Create my own organisation/);
   expect(screen.getByLabelText('Farm or school name')).toBeOnTheScreen();
 });
 

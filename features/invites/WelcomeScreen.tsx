@@ -2,7 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconBadge } from '@/components/IconBadge';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { hasPendingInvites } from '@/domain/teams/invites';
 import { useInviteQuery } from '@/hooks/useInviteQuery';
@@ -28,12 +30,13 @@ function WelcomeContent(): ReactElement {
     <>
       {hasInvites && <InviteOffers pendingInvites={state.data} onStale={refreshData} />}
       {hasInvites && !isFormRequested ? (
-        <Button
-          variant="outline"
-          icon="add"
-          label={t('invites.welcome.createInstead')}
-          onPress={() => setIsFormRequested(true)}
-        />
+        <Card padded={false}>
+          <ListRow
+            leading={<IconBadge icon="add" />}
+            title={t('invites.welcome.createInstead')}
+            onPress={() => setIsFormRequested(true)}
+          />
+        </Card>
       ) : (
         <CreateOrganisationForm initialName={String(organisationName)} />
       )}

@@ -14,13 +14,13 @@ export const invites = {
     decline: 'Decline',
     confirmDecline: 'Decline invite',
     declineTitle: 'Decline this invite?',
-    declineMessage: 'To join {{organisation}} later, you will need an Owner to renew it.',
+    declineMessage: 'To join {{organisation}} later, you will need an Owner to renew the invite.',
     joined: 'Welcome to {{organisation}}',
   },
   verification: {
     title: 'Verify your email',
     message:
-      'An invite is waiting for you. To see it, open the link that we email to {{email}}, then come back here.',
+      'An invite is waiting for you. To see it, open the link in our email to {{email}}, then come back here.',
     sending: 'Sending the email…',
     sent: 'Email sent. Look in the spam folder too.',
     sendFailed: 'The email was not sent',
@@ -70,6 +70,7 @@ export const invites = {
     title: 'Welcome',
     formerMember: 'You are no longer a member of any organisation.',
     createTitle: 'Set up your farm or school',
+    createMessage: 'You become the Owner, and can invite others later.',
     create: 'Create organisation',
     createInstead: 'Create my own organisation',
     noInviteTitle: 'Joining a team or a class?',

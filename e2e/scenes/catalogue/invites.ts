@@ -1,7 +1,7 @@
 import { buildInviteSummary } from '@/test/builders/teams';
 
 import { getLongThaiName } from '../farms/names';
-import { pressButton } from '../steps';
+import { disconnectNetwork, fillField, pressButton } from '../steps';
 import type { Scene } from '../types';
 
 const invite = buildInviteSummary({
@@ -18,12 +18,35 @@ export const INVITE_SCENES: Scene[] = [
     expectedText: 'invites.intro.title',
   },
   {
+    name: 'invites-loading',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    pendingCollection: 'memberships',
+    expectedText: 'common.appName',
+  },
+  {
     name: 'invites-offer',
     path: '/invite/1',
     account: 'noOrganisation',
     callResults: { getInvite: { state: 'pending', invite } },
     expectedText: 'invites.offer.accept',
     isAudited: true,
+  },
+  {
+    name: 'invites-offer-saving',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    callResults: { getInvite: { state: 'pending', invite: buildInviteSummary() } },
+    steps: [pressButton('invites.offer.accept')],
+    expectedText: 'invites.offer.accept',
+  },
+  {
+    name: 'invites-offer-offline',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    callResults: { getInvite: { state: 'pending', invite: buildInviteSummary() } },
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
   },
   {
     name: 'invites-decline-dialog',
@@ -39,6 +62,33 @@ export const INVITE_SCENES: Scene[] = [
     account: 'noOrganisation',
     callResults: { getInvite: { state: 'expired', invite } },
     expectedText: 'invites.unavailable.expired.title',
+  },
+  {
+    name: 'invites-revoked',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    callResults: { getInvite: { state: 'revoked', invite: buildInviteSummary() } },
+    expectedText: 'invites.unavailable.revoked.title',
+  },
+  {
+    name: 'invites-declined',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    callResults: { getInvite: { state: 'declined', invite: buildInviteSummary() } },
+    expectedText: 'invites.unavailable.declined.title',
+  },
+  {
+    name: 'invites-not-found',
+    path: '/invite/1',
+    account: 'noOrganisation',
+    callResults: { getInvite: { state: 'notFound' } },
+    expectedText: 'invites.unavailable.notFound.title',
+  },
+  {
+    name: 'invites-already-member',
+    path: '/invite/1',
+    callResults: { getInvite: { state: 'accepted', invite: { ...invite, orgId: '[orgId]' } } },
+    expectedText: 'invites.alreadyMember.title',
   },
   {
     name: 'invites-wrong-account',
@@ -72,5 +122,25 @@ export const INVITE_SCENES: Scene[] = [
     account: 'noOrganisation',
     expectedText: 'invites.welcome.createTitle',
     isAudited: true,
+  },
+  {
+    name: 'invites-welcome-offer',
+    path: '/welcome',
+    account: 'noOrganisation',
+    callResults: {
+      listPendingInvites: { state: 'emailVerified', invites: [buildInviteSummary()] },
+    },
+    expectedText: 'invites.welcome.createInstead',
+  },
+  {
+    name: 'invites-welcome-refused',
+    path: '/welcome',
+    account: 'noOrganisation',
+    callRefusals: {
+      listPendingInvites: 'serverUnavailable',
+      createOrganisation: 'serverUnavailable',
+    },
+    steps: [fillField('auth.organisationName', 'Demo Farm'), pressButton('invites.welcome.create')],
+    expectedText: 'invites.welcome.lookupFailed',
   },
 ];
