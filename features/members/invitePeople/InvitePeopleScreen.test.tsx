@@ -118,6 +118,13 @@ describe('after a partial failure', () => {
     await editFailedEntries();
     expect(screen.getByRole('checkbox', { name: 'Orchid House' })).toBeChecked();
   });
+
+  it('offers one message for the invites of both attempts', async () => {
+    await editFailedEntries();
+    fillFields({ 'Email addresses': 'c@example.com' });
+    await submitForm();
+    expect(screen.getByRole('heading', { name: '2 invites are ready' })).toBeOnTheScreen();
+  });
 });
 
 it('asks before discarding typed addresses', async () => {

@@ -15,6 +15,7 @@ import { useMemberSession } from '@/hooks/useSession';
 import { InviteForm } from './InviteForm';
 import { InviteProgress } from './InviteProgress';
 import { InviteResultList } from './InviteResultList';
+import { listFailedEntries } from './inviteResults';
 import { useInviteBatch } from './useInviteBatch';
 
 const DEFAULT_ACCESS: MemberAccess = { role: 'viewer', greenhouseIds: [] };
@@ -24,25 +25,19 @@ function InvitePeopleContent(): ReactElement {
   const goBack = useGoBack();
   const { organisation } = useMemberSession();
   const greenhouses = useGreenhouses();
-  const { state, createInvites, resetBatch } = useInviteBatch();
+  const { state, results, createInvites, resumeEditing } = useInviteBatch();
   const [initialAccess, setInitialAccess] = useState(DEFAULT_ACCESS);
-  const [initialEmailText, setInitialEmailText] = useState('');
 
   function submitInvites(emailList: EmailList, access: MemberAccess): void {
     setInitialAccess(access);
     void createInvites(emailList, access);
   }
 
-  function editEntries(entries: string[]): void {
-    setInitialEmailText(entries.join('\n'));
-    resetBatch();
-  }
-
   function renderForm(): ReactElement {
     if (greenhouses.status !== 'ready') return <QueryFallback state={greenhouses} />;
     return (
       <InviteForm
-        initialEmailText={initialEmailText}
+        initialEmailText={listFailedEntries(results).join('\n')}
         initialAccess={initialAccess}
         greenhouses={greenhouses.data}
         onSubmit={submitInvites}
@@ -67,7 +62,7 @@ function InvitePeopleContent(): ReactElement {
       }
     >
       {state.status === 'done' ? (
-        <InviteResultList results={state.results} onEditEntries={editEntries} />
+        <InviteResultList results={results} onEditFailedEntries={resumeEditing} />
       ) : (
         <ScreenScrollView width="form">
           {state.status === 'sending' ? <InviteProgress {...state} /> : renderForm()}

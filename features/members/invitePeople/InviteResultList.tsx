@@ -41,10 +41,13 @@ function InviteResultRow({ result }: { result: InviteResult }): ReactElement {
 
 interface InviteResultListProps {
   results: InviteResult[];
-  onEditEntries: (entries: string[]) => void;
+  onEditFailedEntries: () => void;
 }
 
-export function InviteResultList({ results, onEditEntries }: InviteResultListProps): ReactElement {
+export function InviteResultList({
+  results,
+  onEditFailedEntries,
+}: InviteResultListProps): ReactElement {
   const { t } = useTranslation();
   const pendingResults = results.filter(hasPendingInvite);
   const failedEntries = listFailedEntries(results);
@@ -58,10 +61,7 @@ export function InviteResultList({ results, onEditEntries }: InviteResultListPro
             <Notice
               kind="error"
               message={t('members.results.failedCount', { count: failedEntries.length })}
-              action={{
-                label: t('members.results.editFailed'),
-                onPress: () => onEditEntries(failedEntries),
-              }}
+              action={{ label: t('members.results.editFailed'), onPress: onEditFailedEntries }}
             />
           )}
           {pendingResults.length > 0 && <ShareInvitesCard results={pendingResults} />}

@@ -21,7 +21,7 @@ export function createRefusedResult(entry: string, reason: FailureReason): Invit
   return { entry, status: 'failed', reason };
 }
 
-export function sortResults(results: InviteResult[]): InviteResult[] {
+function sortResults(results: InviteResult[]): InviteResult[] {
   return STATUS_ORDER.flatMap((status) => results.filter((result) => result.status === status));
 }
 
@@ -29,8 +29,21 @@ export function hasPendingInvite({ status }: InviteResult): boolean {
   return status === 'invited' || status === 'alreadyInvited';
 }
 
+function hasFailed({ status }: InviteResult): boolean {
+  return status === 'emailInvalid' || status === 'failed';
+}
+
 export function listFailedEntries(results: InviteResult[]): string[] {
-  return results
-    .filter(({ status }) => status === 'emailInvalid' || status === 'failed')
-    .map(({ entry }) => entry);
+  return results.filter(hasFailed).map(({ entry }) => entry);
+}
+
+/** Replaces the failures in `previousResults`, so that one message covers both attempts. */
+export function mergeResults(
+  previousResults: InviteResult[],
+  newResults: InviteResult[],
+): InviteResult[] {
+  const retainedResults = previousResults.filter(
+    (result) => !hasFailed(result) && !newResults.some(({ entry }) => entry === result.entry),
+  );
+  return sortResults([...retainedResults, ...newResults]);
 }

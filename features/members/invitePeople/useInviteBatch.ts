@@ -6,23 +6,25 @@ import { useCallable } from '@/hooks/useCallable';
 import { useMembership } from '@/hooks/useSession';
 
 import { mapWithConcurrencyLimit } from '../mapWithConcurrencyLimit';
-import { createRefusedResult, sortResults, type InviteResult } from './inviteResults';
+import { createRefusedResult, mergeResults, type InviteResult } from './inviteResults';
 
 type BatchState =
-  | { status: 'idle' }
-  | { status: 'sending'; completedCount: number; totalCount: number }
-  | { status: 'done'; results: InviteResult[] };
+  | { status: 'editing' | 'done' }
+  | { status: 'sending'; completedCount: number; totalCount: number };
 
 interface InviteBatch {
   state: BatchState;
+  /** Includes the invites of earlier attempts. */
+  results: InviteResult[];
   createInvites: (emailList: EmailList, access: MemberAccess) => Promise<void>;
-  resetBatch: () => void;
+  resumeEditing: () => void;
 }
 
 export function useInviteBatch(): InviteBatch {
   const { orgId } = useMembership();
   const createInvite = useCallable('createInvite', { showsErrorToast: false });
-  const [state, setState] = useState<BatchState>({ status: 'idle' });
+  const [state, setState] = useState<BatchState>({ status: 'editing' });
+  const [results, setResults] = useState<InviteResult[]>([]);
 
   async function inviteAddress(email: string, access: MemberAccess): Promise<InviteResult> {
     const result = await createInvite.call({ orgId, email, ...access });
@@ -47,8 +49,9 @@ export function useInviteBatch(): InviteBatch {
       entry,
       status: 'emailInvalid',
     }));
-    setState({ status: 'done', results: sortResults([...invalidResults, ...sentResults]) });
+    setResults(mergeResults(results, [...invalidResults, ...sentResults]));
+    setState({ status: 'done' });
   }
 
-  return { state, createInvites, resetBatch: () => setState({ status: 'idle' }) };
+  return { state, results, createInvites, resumeEditing: () => setState({ status: 'editing' }) };
 }
