@@ -66,7 +66,11 @@ test('removes a member', async ({ page, organisation, signIn }) => {
   await expect(page.getByRole('heading', { name: 'Only you so far' })).toBeVisible();
 });
 
-test('an Owner who steps down loses the Users screen', async ({ page, organisation, signIn }) => {
+test('an Owner who lowers their own role loses the Users screen', async ({
+  page,
+  organisation,
+  signIn,
+}) => {
   await organisation.addMember('owner');
   await signIn({ path: '/users' });
   await getButton(page, /\(you\)/).click();

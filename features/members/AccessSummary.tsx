@@ -18,7 +18,7 @@ export const ROLE_STYLES: Record<Role, { icon: IconName; tone: Tone }> = {
   viewer: { icon: 'eye', tone: 'neutral' },
 };
 
-interface AccessSummaryProps {
+export interface AccessSummaryProps {
   access: MemberAccess;
   greenhouses: Greenhouse[];
 }
@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
-    marginTop: SPACING.xs,
   },
   greenhouses: { flexShrink: 1 },
 });

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { IconBadge } from '@/components/IconBadge';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import type { Greenhouse } from '@/domain/greenhouses/types';
@@ -19,7 +18,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { SYSTEM_TIMEZONE } from '@/i18n/dateFormat';
 
-import { AccessSummary } from './AccessSummary';
+import { TeamRow } from './TeamRow';
 import { useInviteSharing } from './useInviteSharing';
 import { useRenewInvites } from './useRenewInvites';
 
@@ -69,10 +68,11 @@ export const InviteRow = memo(function InviteRow({
 
   return (
     <AccentCard tone={STATE_STYLES[state].tone} padded={false}>
-      <ListRow
+      <TeamRow
         leading={<IconBadge {...STATE_STYLES[state]} />}
         title={invite.email}
-        subtitle={<AccessSummary access={invite} greenhouses={greenhouses} />}
+        access={invite}
+        greenhouses={greenhouses}
       />
       <Divider inset />
       <View style={styles.footer}>

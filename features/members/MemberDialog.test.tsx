@@ -5,7 +5,7 @@ import { buildMember, renderUsers } from '@/test/app/renderUsers';
 import { ORG_ID } from '@/test/builders/organisation';
 import { buildInvite } from '@/test/builders/teams';
 
-async function openStudent(greenhouseIds: string[] = []) {
+async function openMemberDialog(greenhouseIds: string[] = []) {
   const app = await renderUsers({
     memberships: [buildMember('student', 'viewer', { greenhouseIds })],
   });
@@ -16,7 +16,7 @@ async function openStudent(greenhouseIds: string[] = []) {
 it.each([[[]], [['melon-house']], [['deleted-house']]])(
   'changes the role and keeps greenhouseIds %j',
   async (greenhouseIds) => {
-    const app = await openStudent(greenhouseIds);
+    const app = await openMemberDialog(greenhouseIds);
     await pressControl('radio', /Operator/);
     await pressButton('Save');
     expect(app.backend.listCallInputs('updateMember')).toEqual([
@@ -25,8 +25,8 @@ it.each([[[]], [['melon-house']], [['deleted-house']]])(
   },
 );
 
-it('restricts a member to the ticked greenhouses', async () => {
-  const app = await openStudent();
+it('restricts a member to the selected greenhouses', async () => {
+  const app = await openMemberDialog();
   await pressControl('radio', 'Only some');
   await pressControl('checkbox', 'Orchid House');
   await pressButton('Save');
@@ -35,8 +35,8 @@ it('restricts a member to the ticked greenhouses', async () => {
   ]);
 });
 
-it('refuses to save with every greenhouse unticked', async () => {
-  const app = await openStudent(['melon-house']);
+it('refuses to save with no greenhouse selected', async () => {
+  const app = await openMemberDialog(['melon-house']);
   await pressControl('checkbox', 'Melon House');
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one greenhouse.');
@@ -44,7 +44,7 @@ it('refuses to save with every greenhouse unticked', async () => {
 });
 
 it('shows the reason when the save fails', async () => {
-  const app = await openStudent();
+  const app = await openMemberDialog();
   app.backend.setCallFailure('updateMember', 'serverUnavailable');
   await pressControl('radio', /Manager/);
   await pressButton('Save');
@@ -52,7 +52,7 @@ it('shows the reason when the save fails', async () => {
 });
 
 it('keeps the edit when the save fails', async () => {
-  const app = await openStudent();
+  const app = await openMemberDialog();
   app.backend.setCallFailure('updateMember', 'serverUnavailable');
   await pressControl('radio', /Manager/);
   await pressButton('Save');
@@ -60,13 +60,13 @@ it('keeps the edit when the save fails', async () => {
 });
 
 it('disables Save while offline', async () => {
-  const app = await openStudent();
+  const app = await openMemberDialog();
   await app.setIsConnected(false);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 it('removes a member after a confirmation', async () => {
-  const app = await openStudent();
+  const app = await openMemberDialog();
   await pressButton('Remove member');
   await pressButton('Remove');
   expect(app.backend.listCallInputs('removeMember')).toEqual([
@@ -75,7 +75,7 @@ it('removes a member after a confirmation', async () => {
 });
 
 it('closes when the member leaves', async () => {
-  const app = await openStudent();
+  const app = await openMemberDialog();
   await app.deleteDocument('memberships', `${ORG_ID}_student`);
   expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
 });

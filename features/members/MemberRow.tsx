@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AccentCard } from '@/components/AccentCard';
 import { Avatar } from '@/components/Avatar';
-import { ListRow } from '@/components/ListRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
-import { Text } from '@/components/Text';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { Membership } from '@/domain/teams/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMembership } from '@/hooks/useSession';
 
-import { AccessSummary, ROLE_STYLES } from './AccessSummary';
+import { ROLE_STYLES } from './AccessSummary';
 import type { MemberDialogStep } from './MemberDialog';
+import { TeamRow } from './TeamRow';
 
 export interface MemberSelection {
   membershipId: string;
@@ -46,17 +45,12 @@ export const MemberRow = memo(function MemberRow({
       }}
     >
       <AccentCard tone={ROLE_STYLES[member.role].tone} padded={false}>
-        <ListRow
+        <TeamRow
           leading={<Avatar name={name} />}
           title={isCurrentUser ? t('members.ownName', { name }) : name}
-          subtitle={
-            <>
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {member.email}
-              </Text>
-              <AccessSummary access={member} greenhouses={greenhouses} />
-            </>
-          }
+          subtitle={member.email}
+          access={member}
+          greenhouses={greenhouses}
           onPress={() => onSelect({ membershipId, step: 'edit' })}
         />
       </AccentCard>

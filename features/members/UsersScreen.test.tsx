@@ -5,7 +5,7 @@ import { renderShell } from '@/test/app/renderShell';
 import { buildMember, renderUsers } from '@/test/app/renderUsers';
 import { buildInvite } from '@/test/builders/teams';
 
-function renderClass() {
+function renderLargeTeam() {
   return renderUsers({
     memberships: Array.from({ length: 40 }, (_, index) => buildMember(`student${index}`, 'viewer')),
     invites: [buildInvite({ email: 'guest@example.com' })],
@@ -49,26 +49,26 @@ it('leads a sole member to the invite form', async () => {
   expect(app.getPathname()).toBe('/users/invite');
 });
 
-describe('with a class of 40', () => {
+describe('with 40 Viewers', () => {
   it('mounts only the first rows', async () => {
-    await renderClass();
+    await renderLargeTeam();
     expect(listVisibleEmails()).toHaveLength(10);
   });
 
   it('finds a member by part of the name', async () => {
-    await renderClass();
+    await renderLargeTeam();
     fillFields({ 'Search by name or email': ' STUDENT37 ' });
     expect(listVisibleEmails()).toEqual(['student37@example.com']);
   });
 
-  it('filters for those who have not joined', async () => {
-    await renderClass();
+  it('lists only invites under the Invites filter', async () => {
+    await renderLargeTeam();
     await pressControl('radio', 'Invites 1');
     expect(listVisibleEmails()).toEqual(['guest@example.com']);
   });
 
   it('says when a search finds nobody', async () => {
-    await renderClass();
+    await renderLargeTeam();
     fillFields({ 'Search by name or email': 'teacher' });
     expect(screen.getByRole('heading', { name: 'Nobody found' })).toBeOnTheScreen();
   });

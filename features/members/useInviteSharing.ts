@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
-import { getInvitePath, PENDING_INVITES_PATH } from '@/features/invites/invitePaths';
 import type { Invite } from '@/domain/teams/types';
+import { getInvitePath, PENDING_INVITES_PATH } from '@/features/invites/invitePaths';
 import { useServices } from '@/hooks/useServices';
 import { useMemberSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';

@@ -1,8 +1,8 @@
 export const members = {
   invite: 'Invite',
   invitePeople: 'Invite people',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
+  memberCount_one: '{{count}}\u00A0member',
+  memberCount_other: '{{count}}\u00A0members',
   ownName: '{{name}} (you)',
   filter: {
     label: 'Show',
@@ -97,9 +97,9 @@ export const members = {
     progress: '{{completedCount}} of {{totalCount}}',
     readyTitle_one: 'The invite is ready',
     readyTitle_other: '{{count}} invites are ready',
-    readyMessage_one: 'No email has been sent. Send them this message.',
+    readyMessage_one: 'Now send them this message yourself, by chat or email.',
     readyMessage_other:
-      'No email has been sent. Send everyone this one message. Only the invited addresses can join.',
+      'Now send everyone this message yourself. Only the invited addresses can join.',
     failedCount_one: '{{count}} address could not be invited.',
     failedCount_other: '{{count}} addresses could not be invited.',
     editFailed: 'Edit and try again',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const members: Translation<typeof english> = {
   invite: 'เชิญ',
   invitePeople: 'เชิญสมาชิก',
-  memberCount_other: 'สมาชิก {{count}} คน',
+  memberCount_other: 'สมาชิก\u00A0{{count}}\u00A0คน',
   ownName: '{{name}} (คุณ)',
   filter: {
     label: 'แสดง',
@@ -92,7 +92,7 @@ export const members: Translation<typeof english> = {
     sending: 'กำลังสร้างคำเชิญ',
     progress: '{{completedCount}} จาก {{totalCount}}',
     readyTitle_other: 'คำเชิญ {{count}} รายการพร้อมส่ง',
-    readyMessage_other: 'ระบบไม่ได้ส่งอีเมลให้ โปรดส่งข้อความนี้ให้ผู้ที่คุณเชิญ เฉพาะอีเมลที่ได้รับเชิญเท่านั้นที่เข้าร่วมได้',
+    readyMessage_other: 'โปรดส่งข้อความนี้ทางแชตหรืออีเมลด้วยตัวเอง เฉพาะอีเมลที่ได้รับเชิญเท่านั้นที่เข้าร่วมได้',
     failedCount_other: 'เชิญไม่สำเร็จ {{count}} รายการ',
     editFailed: 'แก้ไขแล้วลองอีกครั้ง',
     title: 'ผลการเชิญ',
