@@ -68,7 +68,7 @@ export function DateRangeDialog({
         value={dates.endDate}
         maxDate={today}
         error={isEndInvalid ? errorMessage : undefined}
-        hint={t('history.range.hint', { dayCount: maxDayCount })}
+        hint={error ? undefined : t('history.range.hint', { dayCount: maxDayCount })}
         onChange={(endDate) => setDates({ ...dates, endDate })}
       />
       <Pill

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/Card';
-import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
+import { ChartScreenSkeleton } from '@/components/charts/ChartScreenSkeleton';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryErrorState } from '@/components/navigation/QueryErrorState';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
@@ -40,13 +39,7 @@ function TooFewGreenhouses({ onlyGreenhouse }: { onlyGreenhouse?: Greenhouse }):
 function CompareContent(): ReactElement {
   const state = useGreenhouses();
   if (state.status === 'error') return <QueryErrorState reason={state.reason} />;
-  if (state.status === 'loading') {
-    return (
-      <Card>
-        <ChartSkeleton />
-      </Card>
-    );
-  }
+  if (state.status === 'loading') return <ChartScreenSkeleton />;
   if (state.data.length < MIN_COMPARED_GREENHOUSES) {
     return <TooFewGreenhouses onlyGreenhouse={state.data[0]} />;
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { ChartFootnote } from '@/components/charts/ChartFootnote';
+import { ChartScreenSkeleton } from '@/components/charts/ChartScreenSkeleton';
 import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
 import { DevicePicker } from '@/components/charts/DevicePicker';
 import { MetricPicker } from '@/components/charts/MetricPicker';
@@ -99,13 +100,8 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const skeleton = (
-    <Card>
-      <ChartSkeleton />
-    </Card>
-  );
   return (
-    <GreenhouseGuard title={t('history.title')} skeleton={skeleton} width="page">
+    <GreenhouseGuard title={t('history.title')} skeleton={<ChartScreenSkeleton />} width="page">
       {(greenhouse) => (
         <PushedScreen title={t('history.title')} subtitle={greenhouse.name}>
           <Stack.Screen options={SCREEN_OPTIONS} />

@@ -12,7 +12,7 @@ import { formatMetricValue } from '@/i18n/numberFormat';
 import { LabelledQuantity } from './LabelledQuantity';
 
 /** Four values of `n` characters at the medium size need a window of about `n` times this. */
-const WINDOW_WIDTH_PER_CHARACTER = 52;
+const WINDOW_WIDTH_PER_CHARACTER = 54;
 
 /** Rounds down, so that only a perfect record reads 100. The tolerance absorbs binary rounding. */
 function formatTimeInRange({ fraction, isEstimate }: TimeInRange): string {

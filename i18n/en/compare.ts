@@ -1,7 +1,7 @@
 export const compare = {
   addOrChangeGreenhouses: 'Add or change greenhouses',
   changeGreenhouses: 'Change greenhouses',
-  chooseGreenhouses: 'Choose {{min}} to {{max}} greenhouses',
+  chooseGreenhouses: 'Choose {{min}}–{{max}} greenhouses',
   statistics: 'Statistics',
   measuredBy: 'Measured by',
   noReadings: 'No readings',

@@ -39,7 +39,7 @@ export const history = {
   runs: {
     duration: 'Ran {{duration}}',
     none: 'Did not run',
-    loadFailed: 'Could not load when the equipment ran.',
+    loadFailed: 'Equipment run times did not load.',
   },
   notes: {
     timezone: 'Times are in {{city}} time',

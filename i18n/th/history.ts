@@ -42,7 +42,7 @@ export const history: Translation<typeof english> = {
   runs: {
     duration: 'ทำงาน {{duration}}',
     none: 'ไม่ได้ทำงาน',
-    loadFailed: 'โหลดเวลาทำงานของอุปกรณ์ไม่สำเร็จ',
+    loadFailed: 'โหลดเวลาทำงานไม่สำเร็จ',
   },
   notes: {
     timezone: 'เขตเวลา: {{city}}',
@@ -60,7 +60,7 @@ export const history: Translation<typeof english> = {
   climate: {
     dewPoint: 'จุดน้ำค้าง',
     lightToday: 'แสงวันนี้',
-    vpdExplanation: 'อากาศดึงน้ำจากใบแรงแค่ไหน พืชส่วนใหญ่ชอบ 0.4–1.6 kPa',
+    vpdExplanation: 'อากาศดึงน้ำจากใบแรงแค่ไหน พืชส่วนใหญ่ชอบ 0.4–\u20601.6\u00a0kPa',
     dewPointExplanation: 'ใบที่เย็นกว่านี้จะมีหยดน้ำเกาะ เสี่ยงต่อเชื้อรา',
     lightExplanation: 'แสงสะสมตั้งแต่เที่ยงคืน (DLI) ประมาณจากค่า lux',
     openVpdHistory: 'ดู VPD ย้อนหลัง',
