@@ -1,5 +1,9 @@
-import { pressButton } from '../steps';
-import type { Scene } from '../types';
+import { disconnectNetwork, fillField, pressButton, pressControl } from '../steps';
+import type { Scene, SceneContext } from '../types';
+
+async function uncheckAllMetrics({ page }: SceneContext) {
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.uncheck();
+}
 
 export const EXPORT_SCENES: Scene[] = [
   { name: 'export', path: '/export', expectedText: 'export.submit', isAudited: true },
@@ -9,6 +13,12 @@ export const EXPORT_SCENES: Scene[] = [
     farm: 'extreme',
     steps: [pressButton('export.submit')],
     expectedText: 'export.progress',
+  },
+  {
+    name: 'export-cancelled',
+    path: '/export',
+    steps: [pressButton('export.submit'), pressButton('common.cancel')],
+    expectedText: 'export.cancelled',
   },
   {
     name: 'export-complete',
@@ -34,6 +44,30 @@ export const EXPORT_SCENES: Scene[] = [
     callRefusals: { exportReadings: 'rateLimited' },
     steps: [pressButton('export.submit')],
     expectedText: 'export.failed',
+  },
+  {
+    name: 'export-invalid',
+    path: '/export',
+    steps: [
+      pressControl('radio', 'history.range.custom'),
+      fillField('history.range.startDate', '2025-12-01'),
+      fillField('history.range.endDate', '2026-03-31'),
+      pressButton('history.range.apply'),
+      uncheckAllMetrics,
+    ],
+    expectedText: 'export.metricRequired',
+  },
+  {
+    name: 'export-offline',
+    path: '/export',
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
+  },
+  {
+    name: 'export-loading',
+    path: '/export',
+    pendingCollection: 'greenhouses',
+    expectedText: 'export.subtitle',
   },
   {
     name: 'export-empty',
