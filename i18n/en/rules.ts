@@ -99,7 +99,7 @@ export const rules = {
     manualMode: 'Paused: in manual mode',
     noSource: 'No device sends this reading',
     sensorFault: 'The sensor is not working',
-    sourceOffline: 'The sensor is offline',
+    sourceOffline: 'No recent reading from the sensor',
     outsideHours: 'Outside its hours',
     triggered: 'Triggered at {{time}}',
     cooldown: 'Waiting until {{time}}',

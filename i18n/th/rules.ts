@@ -102,7 +102,7 @@ export const rules: Translation<typeof english> = {
     manualMode: 'พักอยู่: สั่งเอง',
     noSource: 'ยังไม่มีกล่องควบคุมที่ส่งค่านี้',
     sensorFault: 'เซนเซอร์ขัดข้อง',
-    sourceOffline: 'เซนเซอร์ขาดการเชื่อมต่อ',
+    sourceOffline: 'ไม่มีค่าใหม่จากเซนเซอร์',
     outsideHours: 'อยู่นอกช่วงเวลาทำงาน',
     triggered: 'เข้าเงื่อนไขเมื่อ {{time}}',
     cooldown: 'เว้นช่วงถึง {{time}}',
