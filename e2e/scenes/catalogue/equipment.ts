@@ -1,5 +1,21 @@
-import { deleteDocument, pressButton, pressControl, scrollToHeading } from '../steps';
-import type { Scene } from '../types';
+import type { Equipment, EquipmentKind } from '@/domain/control/types';
+import { buildCommand } from '@/test/builders/control';
+import { NOW } from '@/test/builders/organisation';
+
+import { adminServices } from '../../support/adminServices';
+import {
+  deleteDocument,
+  disconnectNetwork,
+  pressButton,
+  pressControl,
+  scrollToHeading,
+} from '../steps';
+import type { Scene, Step } from '../types';
+
+function updateEquipment(kind: EquipmentKind, fields: Partial<Equipment>): Step {
+  return ({ farm }) =>
+    adminServices.firestore.doc(`equipment/${farm.ids.greenhouseId}-${kind}`).update(fields);
+}
 
 export const EQUIPMENT_SCENES: Scene[] = [
   {
@@ -15,6 +31,36 @@ export const EQUIPMENT_SCENES: Scene[] = [
     steps: [scrollToHeading('equipment.title')],
     expectedText: 'equipment.progress.failed.off',
     isAudited: true,
+  },
+  {
+    name: 'equipment-warnings',
+    path: '/greenhouses/[greenhouseId]',
+    changesFarm: true,
+    steps: [
+      updateEquipment('fan', {
+        mode: 'manual',
+        state: 'off',
+        latestCommand: buildCommand({ status: 'expired' }),
+        unconfirmedActions: ['on'],
+      }),
+      updateEquipment('pump', { mode: 'manual', state: 'on', stateCause: null }),
+      updateEquipment('led', { state: 'on', runEndsAt: NOW }),
+      scrollToHeading('equipment.title'),
+    ],
+    expectedText: 'equipment.timedRun.ended',
+  },
+  {
+    name: 'equipment-viewer',
+    path: '/greenhouses/[greenhouseId]',
+    account: 'viewer',
+    steps: [scrollToHeading('equipment.title')],
+    expectedText: 'equipment.stateSince.on',
+  },
+  {
+    name: 'equipment-offline',
+    path: '/greenhouses/[greenhouseId]',
+    steps: [disconnectNetwork(), scrollToHeading('equipment.title')],
+    expectedText: 'errors.offline',
   },
   {
     name: 'equipment-switch-refused',
@@ -43,6 +89,12 @@ export const EQUIPMENT_SCENES: Scene[] = [
     isAudited: true,
   },
   {
+    name: 'equipment-add-invalid',
+    path: '/greenhouses/[greenhouseId]/equipment/new',
+    steps: [pressButton('equipment.form.save')],
+    expectedText: 'errors.nameRequired',
+  },
+  {
     name: 'equipment-add-no-device',
     path: '/greenhouses/[greenhouseId]/equipment/new',
     farm: 'noDevices',
@@ -56,10 +108,29 @@ export const EQUIPMENT_SCENES: Scene[] = [
     isAudited: true,
   },
   {
+    name: 'equipment-edit-running',
+    path: '/greenhouses/[greenhouseId]/equipment/[equipmentId]',
+    steps: [pressControl('radio', 'common.equipmentKinds.pump')],
+    expectedText: 'equipment.form.mustStop',
+  },
+  {
     name: 'equipment-remove-dialog',
     path: '/greenhouses/[greenhouseId]/equipment/[equipmentId]',
     steps: [pressButton('equipment.removal.action')],
     expectedText: 'equipment.removal.message',
+  },
+  {
+    name: 'equipment-remove-stopping-dialog',
+    path: '/greenhouses/[greenhouseId]/equipment/[equipmentId]',
+    steps: [pressButton('equipment.removal.action'), pressButton('common.remove')],
+    expectedText: 'equipment.removal.stopping',
+  },
+  {
+    name: 'equipment-remove-unconfirmed-dialog',
+    path: '/greenhouses/[greenhouseId]/equipment/[equipmentId]',
+    callRefusals: { switchEquipment: 'rateLimited' },
+    steps: [pressButton('equipment.removal.action'), pressButton('common.remove')],
+    expectedText: 'equipment.removal.removeAnyway',
   },
   {
     name: 'equipment-deleted',

@@ -5,6 +5,7 @@ import {
   pressButton,
   pressControl,
   pressControlContaining,
+  waitForText,
 } from '../steps';
 import type { Scene } from '../types';
 
@@ -46,6 +47,18 @@ export const RULE_SCENES: Scene[] = [
     expectedText: 'rules.noEquipment.title',
   },
   {
+    name: 'rules-no-access',
+    path: '/greenhouses/[greenhouseId]/rules',
+    account: 'viewer',
+    expectedText: 'navigation.noAccess.title',
+  },
+  {
+    name: 'rules-offline',
+    path: '/greenhouses/[hydroponicGreenhouseId]/rules',
+    steps: [disconnectNetwork()],
+    expectedText: 'errors.offline',
+  },
+  {
     name: 'rules-pump-warning-dialog',
     path: '/greenhouses/[hydroponicGreenhouseId]/rules',
     steps: [pressControlContaining('switch', 'rules.summary.cycle')],
@@ -60,6 +73,29 @@ export const RULE_SCENES: Scene[] = [
     ],
     expectedText: 'rules.preview.runs_other',
     isAudited: true,
+  },
+  {
+    name: 'rules-new-conflict',
+    path: '/greenhouses/[greenhouseId]/rules/new',
+    callRefusals: { saveRule: 'ruleLimitReached' },
+    steps: [
+      pressControl('radio', 'rules.editor.actions.off'),
+      waitForText('rules.notes.conflictTitle'),
+      pressButton('rules.sensor.save'),
+    ],
+    expectedText: 'errors.ruleLimitReached',
+  },
+  {
+    name: 'rules-metric-dialog',
+    path: '/greenhouses/[greenhouseId]/rules/new',
+    steps: [pressControlContaining('button', 'rules.editor.metric')],
+    expectedText: 'common.cancel',
+  },
+  {
+    name: 'rules-equipment-dialog',
+    path: '/greenhouses/[greenhouseId]/rules/new',
+    steps: [pressControlContaining('button', 'rules.editor.equipment')],
+    expectedText: 'common.equipmentKinds.led',
   },
   {
     name: 'rules-edit',
@@ -104,6 +140,13 @@ export const RULE_SCENES: Scene[] = [
     path: '/greenhouses/[greenhouseId]/rules/new-schedule',
     expectedText: 'rules.editor.hasCycle',
     isAudited: true,
+  },
+  {
+    name: 'rules-new-schedule-saving',
+    path: '/greenhouses/[greenhouseId]/rules/new-schedule',
+    farm: 'extreme',
+    steps: [pressButton('rules.schedule.save')],
+    expectedText: 'rules.notes.setAutoOnSave',
   },
   {
     name: 'rules-edit-cycle',
