@@ -9,7 +9,7 @@ export function getAlertKey(cause: AlertCause): AlertKey {
     case 'sensorFault':
       return `sensorFault_${cause.metric}`;
     case 'equipmentFault':
-      return `equipmentFault_${cause.equipmentId}`;
+      return `equipmentFault_${cause.equipmentId}_${cause.failedAction}`;
   }
 }
 

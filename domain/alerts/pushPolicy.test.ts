@@ -20,7 +20,8 @@ describe('getPushRateLimitKey', () => {
     ['melon-house_airTempC', buildAlert({ deviceId: 'other', bound: 'low' })],
     ['melon-house_soilMoisturePct', buildSensorFaultAlert()],
     ['K7M4X9PA_offline', buildOfflineAlert()],
-    ['drip-pump_equipmentFault', buildEquipmentFaultAlert()],
+    ['drip-pump_on', buildEquipmentFaultAlert({ failedAction: 'on' })],
+    ['drip-pump_off', buildEquipmentFaultAlert({ failedAction: 'off' })],
   ])('returns %s', (expected, alert) => {
     expect(getPushRateLimitKey(alert)).toBe(expected);
   });

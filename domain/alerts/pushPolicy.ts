@@ -32,7 +32,7 @@ export function getPushRateLimitKey(alert: Alert): string {
     case 'offline':
       return `${alert.deviceId}_offline`;
     case 'equipmentFault':
-      return `${alert.equipmentId}_equipmentFault`;
+      return `${alert.equipmentId}_${alert.failedAction}`;
   }
 }
 

@@ -1,11 +1,11 @@
 import type { SwitchState } from '@/domain/control/types';
 import { buildEquipmentFaultAlert } from '@/test/builders/alerts';
 import { buildDevice } from '@/test/builders/devices';
-import { listAlerts } from '@/test/server/alerts';
+import { acknowledgeAllAlerts, listAlerts, listPushTitles } from '@/test/server/alerts';
 import { createTestContext, type TestContext } from '@/test/server/testContext';
 
 import { runTransaction } from '../core/transaction';
-import { openEquipmentFaultAlert, resolveEquipmentFaultAlert } from './equipmentFaultAlerts';
+import { openEquipmentFaultAlert, resolveEquipmentFaultAlerts } from './equipmentFaultAlerts';
 
 const pump = { id: 'drip-pump', name: 'Drip pump' };
 
@@ -26,17 +26,30 @@ describe('openEquipmentFaultAlert', () => {
     ]);
   });
 
-  it('keeps one alert, with the latest failed action', async () => {
+  it('keeps one alert when the same action fails again', async () => {
     const context = await createTestContext();
-    await reportPumpFault(context, 'on');
+    await reportPumpFault(context, 'off');
 
     await reportPumpFault(context, 'off');
 
     expect(await listAlerts(context)).toMatchObject([{ status: 'open', failedAction: 'off' }]);
   });
+
+  it('pushes a failed "off" at once after an acknowledged failed "on"', async () => {
+    const context = await createTestContext();
+    await reportPumpFault(context, 'on');
+    await acknowledgeAllAlerts(context);
+
+    await reportPumpFault(context, 'off');
+
+    expect(listPushTitles(context)).toEqual([
+      'Drip pump did not turn on',
+      'Drip pump did not turn off',
+    ]);
+  });
 });
 
-describe('resolveEquipmentFaultAlert', () => {
+describe('resolveEquipmentFaultAlerts', () => {
   it.each([
     [{ status: 'open' }, 'resolved'],
     [{ status: 'acknowledged' }, 'resolved'],
@@ -46,7 +59,7 @@ describe('resolveEquipmentFaultAlert', () => {
     await context.setDocument('alerts', buildEquipmentFaultAlert(overrides));
 
     await runTransaction(context.getRequestContext(), (transaction) =>
-      resolveEquipmentFaultAlert(transaction, pump),
+      resolveEquipmentFaultAlerts(transaction, pump),
     );
 
     expect(await listAlerts(context)).toMatchObject([{ status }]);

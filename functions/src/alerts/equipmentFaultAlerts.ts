@@ -5,20 +5,18 @@ import type { Transaction } from '../core/transaction';
 import { openAlert, resolveAlert } from './alertWrites';
 import { listUnresolvedAlerts } from './queries';
 
-/** If the equipment already has an unresolved alert, only its `failedAction` is updated. */
+/** Each `failedAction` has its own alert, so an acknowledged failed "on" cannot hide a failed "off". */
 export async function openEquipmentFaultAlert(
   transaction: Transaction,
   device: Device,
   equipment: Pick<Equipment, 'id' | 'name'>,
   failedAction: SwitchState,
 ): Promise<void> {
-  const [unresolvedAlert] = await listUnresolvedAlerts(transaction, 'equipmentId', equipment.id);
-  if (unresolvedAlert?.kind === 'equipmentFault') {
-    if (unresolvedAlert.failedAction !== failedAction) {
-      transaction.updateDocument('alerts', unresolvedAlert.id, { failedAction });
-    }
-    return;
-  }
+  const alerts = await listUnresolvedAlerts(transaction, 'equipmentId', equipment.id);
+  const isReported = alerts.some(
+    (alert) => alert.kind === 'equipmentFault' && alert.failedAction === failedAction,
+  );
+  if (isReported) return;
 
   const greenhouse = await transaction.getDocument('greenhouses', device.greenhouseId);
   if (greenhouse === null) return;
@@ -33,7 +31,7 @@ export async function openEquipmentFaultAlert(
   });
 }
 
-export async function resolveEquipmentFaultAlert(
+export async function resolveEquipmentFaultAlerts(
   transaction: Transaction,
   equipment: Pick<Equipment, 'id'>,
 ): Promise<void> {

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { applyCommandResult, completeCommand, isNewResult } from '@/domain/control/commandResults';
 import type { Command, CommandResult } from '@/domain/control/types';
 
-import { resolveEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';
+import { resolveEquipmentFaultAlerts } from '../alerts/equipmentFaultAlerts';
 import { readDocument } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runQueuedTransaction } from '../core/queuedTransaction';
@@ -44,7 +44,7 @@ async function storeCommandResult(
   if (isConfirmed) await storeFinishedRun(transaction, storedEquipment, equipment.stateSince);
   // A superseded command's result says nothing about whether the relay follows its latest command.
   if (equipment.latestCommand?.id === id) {
-    if (isConfirmed) await resolveEquipmentFaultAlert(transaction, equipment);
+    if (isConfirmed) await resolveEquipmentFaultAlerts(transaction, equipment);
     else await reportEquipmentFault(transaction, equipment, completedCommand);
   }
   await evaluateWithoutReading(transaction, storedEquipment, equipment);

@@ -1,14 +1,14 @@
 import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
 import type { Equipment } from '@/domain/control/types';
 
-import { resolveEquipmentFaultAlert } from '../../alerts/equipmentFaultAlerts';
+import { resolveEquipmentFaultAlerts } from '../../alerts/equipmentFaultAlerts';
 import type { GreenhouseAccess } from '../../core/access';
 import { writeLogEntry } from '../../core/logEntries';
 import type { Transaction } from '../../core/transaction';
 import { getEquipmentLogTarget } from '../equipmentAccess';
 import { listRules } from '../queries';
 
-/** Deletes the equipment with its rules and schedules, and resolves its alert. */
+/** Deletes the equipment with its rules and schedules, and resolves its alerts. */
 export async function deleteEquipment(
   transaction: Transaction,
   logScope: GreenhouseAccess | Pick<GreenhouseAccess, 'greenhouse'>,
@@ -18,7 +18,7 @@ export async function deleteEquipment(
   for (const rule of await listRules(transaction, 'equipmentId', equipment.id)) {
     transaction.deleteDocument('rules', rule.id);
   }
-  await resolveEquipmentFaultAlert(transaction, equipment);
+  await resolveEquipmentFaultAlerts(transaction, equipment);
   writeLogEntry(transaction, logScope, {
     ...getEquipmentLogTarget(equipment),
     action: 'removeEquipment',
