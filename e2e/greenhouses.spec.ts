@@ -2,6 +2,7 @@ import { adminServices } from './support/adminServices';
 import { addEquippedGreenhouse } from './support/controlSetup';
 import { expect, test } from './support/fixtures';
 import { fillFields, getButton } from './support/locators';
+import type { TestDevice } from './support/TestDevice';
 
 test('acceptance check 3: a rejected pH shows "—" and the other metrics update', async ({
   page,
@@ -44,21 +45,32 @@ test('an Owner changes the name, growing type and time zone', async ({
   });
 });
 
-test('deleting a greenhouse turns its fan off first and ends on the Dashboard', async ({
-  page,
-  organisation,
-  signIn,
-}) => {
-  const { greenhouseId, device, equipmentId } = await addEquippedGreenhouse(organisation);
-  await organisation.owner.callFunction('switchEquipment', { equipmentId, action: 'on' });
-  await device.executeCommands();
-  await signIn({ path: `/greenhouses/${greenhouseId}` });
-  await getButton(page, 'Edit greenhouse').click();
-  await getButton(page, 'Delete greenhouse').click();
-  await page.getByText('Still on: Exhaust fan').waitFor();
+test.describe('deleting a greenhouse with a running fan', () => {
+  let device: TestDevice;
 
-  await getButton(page, 'Delete').click();
+  test.beforeEach(async ({ page, organisation, signIn }) => {
+    const setup = await addEquippedGreenhouse(organisation);
+    const { greenhouseId, equipmentId } = setup;
+    device = setup.device;
+    await organisation.owner.callFunction('switchEquipment', { equipmentId, action: 'on' });
+    await device.executeCommands();
+    await signIn({ path: `/greenhouses/${greenhouseId}` });
+    await getButton(page, 'Edit greenhouse').click();
+    await getButton(page, 'Delete greenhouse').click();
+    await page.getByText('Still on: Exhaust fan').waitFor();
+  });
 
-  await expect.poll(() => device.executeCommands()).toMatchObject([{ action: 'off' }]);
-  await expect(page.getByRole('heading', { name: 'Add your first greenhouse' })).toBeVisible();
+  test('turns the fan off first', async ({ page }) => {
+    await getButton(page, 'Delete').click();
+
+    await expect.poll(() => device.executeCommands()).toMatchObject([{ action: 'off' }]);
+  });
+
+  test('ends on the Dashboard once the fan is off', async ({ page }) => {
+    await getButton(page, 'Delete').click();
+
+    await expect.poll(() => device.executeCommands()).toHaveLength(1);
+
+    await expect(page.getByRole('heading', { name: 'Add your first greenhouse' })).toBeVisible();
+  });
 });
