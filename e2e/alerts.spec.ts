@@ -104,8 +104,9 @@ test('an Operator acknowledges an alert with a swipe', async ({ page, organisati
 
 test('repeats of an alert are one row', async ({ page, organisation, signIn }) => {
   const { device } = await addMonitoredGreenhouse(organisation);
-  for (const airHumidityPct of [85.1, 84.9, 85.1, 84.9])
+  for (const airHumidityPct of [85.1, 84.9, 85.1, 84.9]) {
     await device.sendReading({ airHumidityPct });
+  }
 
   await signIn({ path: '/alerts?status=resolved' });
 
@@ -113,31 +114,33 @@ test('repeats of an alert are one row', async ({ page, organisation, signIn }) =
   await expect(getAlertRows(page, /^Air too humid: 85.1/)).toHaveCount(1);
 });
 
-test('a restricted member filters alerts by status, greenhouse and kind', async ({
-  page,
-  organisation,
-  signIn,
-}) => {
-  const greenhouseIds = [];
-  for (const name of ['Melon House', 'Orchid House']) {
-    const { greenhouseId, device } = await addMonitoredGreenhouse(organisation, name);
-    await device.sendReading({ airHumidityPct: 90 });
-    await device.sendReading({ airHumidityPct: 80 });
-    greenhouseIds.push(greenhouseId);
-  }
-  await signIn({ user: await organisation.addMember('viewer', greenhouseIds), path: '/alerts' });
-  const rows = getAlertRows(page, /^Air too humid/);
+test.describe('a restricted member', () => {
+  test.beforeEach(async ({ page, organisation, signIn }) => {
+    const greenhouseIds = [];
+    for (const name of ['Melon House', 'Orchid House']) {
+      const { greenhouseId, device } = await addMonitoredGreenhouse(organisation, name);
+      await device.sendReading({ airHumidityPct: 90 });
+      await device.sendReading({ airHumidityPct: 80 });
+      greenhouseIds.push(greenhouseId);
+    }
+    await signIn({ user: await organisation.addMember('viewer', greenhouseIds), path: '/alerts' });
+    await page.getByRole('radio', { name: 'Resolved' }).click();
+    await expect(getAlertRows(page, /^Air too humid/)).toHaveText([/Orchid House/, /Melon House/]);
+  });
 
-  await page.getByRole('radio', { name: 'Resolved' }).click();
-  await expect(rows).toHaveText([/Orchid House/, /Melon House/]);
+  test('filters resolved alerts by greenhouse', async ({ page }) => {
+    await page.getByRole('button', { name: 'Greenhouse: All greenhouses' }).click();
+    await page.getByRole('radio', { name: 'Melon House' }).click();
 
-  await page.getByRole('button', { name: 'Greenhouse: All greenhouses' }).click();
-  await page.getByRole('radio', { name: 'Melon House' }).click();
-  await expect(rows).toHaveText([/Melon House/]);
+    await expect(getAlertRows(page, /^Air too humid/)).toHaveText([/Melon House/]);
+  });
 
-  await page.getByRole('button', { name: 'Type: All types' }).click();
-  await page.getByRole('radio', { name: 'Sensor fault' }).click();
-  await expect(page.getByText('No alerts match')).toBeVisible();
+  test('filters resolved alerts by kind', async ({ page }) => {
+    await page.getByRole('button', { name: 'Type: All types' }).click();
+    await page.getByRole('radio', { name: 'Sensor fault' }).click();
+
+    await expect(page.getByText('No alerts match')).toBeVisible();
+  });
 });
 
 test('scrolling loads resolved alerts beyond the first page', async ({

@@ -125,17 +125,24 @@ test('lets a Viewer leave the organisation', async ({ page, signIn }) => {
   await expect(page.getByRole('alert')).toContainText('You have left Test Farm');
 });
 
-test('deletes an account after a wrong password is corrected', async ({
+test('refuses to delete an account with a wrong password', async ({
   page,
   signIn,
   allowConsoleMessage,
 }) => {
   allowConsoleMessage(/status of 400.*signInWithPassword/);
-  const viewer = await signIn({ role: 'viewer', path: '/settings' });
+  await signIn({ role: 'viewer', path: '/settings' });
   await getButton(page, 'Delete account').click();
+
   await fillFields(page, { 'Your password': 'wrong-password' });
   await getButton(page, 'Delete').click();
+
   await expect(page.getByText('Wrong password.')).toBeVisible();
+});
+
+test('deletes an account', async ({ page, signIn }) => {
+  const viewer = await signIn({ role: 'viewer', path: '/settings' });
+  await getButton(page, 'Delete account').click();
 
   await fillFields(page, { 'Your password': viewer.password });
   await getButton(page, 'Delete').click();
