@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import {
   deleteDocument,
   disconnectNetwork,
@@ -7,7 +9,11 @@ import {
   pressControlContaining,
   scrollToHeading,
 } from '../steps';
-import type { Scene } from '../types';
+import type { Scene, SceneContext } from '../types';
+
+function waitForSparklines({ page }: SceneContext) {
+  return expect(page.getByTestId('sparkline-line')).toHaveCount(6);
+}
 
 export const GREENHOUSE_SCENES: Scene[] = [
   {
@@ -57,7 +63,7 @@ export const GREENHOUSE_SCENES: Scene[] = [
   {
     name: 'greenhouse-offline',
     path: '/greenhouses/[greenhouseId]',
-    steps: [disconnectNetwork()],
+    steps: [waitForSparklines, disconnectNetwork()],
     expectedText: 'errors.offline',
   },
   {
