@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -18,6 +18,7 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useOverflowDividers } from './useOverflowDividers';
 
 export const DIALOG_PADDING = SPACING.xl;
 
@@ -50,26 +51,6 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** Has a divider above and below it while `children` overflow, to show that they scroll. */
-function DialogScrollView({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const borderColor = contentHeight > viewportHeight ? colors.divider : colors.surface;
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      persistentScrollbar
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      onContentSizeChange={(_width, height) => setContentHeight(height)}
-      style={[styles.scrollView, { borderColor }]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 function DialogCard({
   title,
   onDismiss,
@@ -79,6 +60,7 @@ function DialogCard({
   children,
 }: DialogProps): ReactElement {
   const { shadows } = useTheme();
+  const dividerProps = useOverflowDividers();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isPinned = !scrollable || height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
@@ -114,11 +96,15 @@ function DialogCard({
     >
       {isPinned && heading}
       {scrollable ? (
-        <DialogScrollView>
+        <ScrollView
+          {...dividerProps}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {!isPinned && heading}
           <View style={styles.content}>{children}</View>
           {!isPinned && footer}
-        </DialogScrollView>
+        </ScrollView>
       ) : (
         children
       )}
@@ -177,7 +163,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: DIALOG_PADDING,
   },
-  scrollView: { borderTopWidth: 1, borderBottomWidth: 1 },
   heading: { outlineStyle: 'solid', outlineWidth: 0 },
   section: { marginHorizontal: DIALOG_PADDING },
   content: { gap: SPACING.md, paddingHorizontal: DIALOG_PADDING, paddingVertical: SPACING.xs },

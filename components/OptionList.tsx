@@ -9,6 +9,7 @@ import { DIALOG_PADDING } from './Dialog';
 import { TextField } from './form/TextField';
 import { filterOptions, type Option, type OptionValue } from './options';
 import { Text } from './Text';
+import { useOverflowDividers } from './useOverflowDividers';
 
 /** A list with at least this many options gets a search field. */
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
@@ -29,6 +30,7 @@ export function OptionList<Value extends OptionValue>({
   multiple = false,
 }: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
+  const dividerProps = useOverflowDividers();
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   // A searchable list is long, so it starts with the values that were selected when it opened.
@@ -55,6 +57,7 @@ export function OptionList<Value extends OptionValue>({
         />
       )}
       <FlatList
+        {...dividerProps}
         data={orderedMatches}
         keyExtractor={({ value }) => String(value)}
         // On the web, a list in a Modal counts as nested in the list that opened the Modal. It would
