@@ -92,7 +92,7 @@ export const members: Translation<typeof english> = {
     sending: 'กำลังสร้างคำเชิญ',
     progress: '{{completedCount}} จาก {{totalCount}}',
     readyTitle_other: 'คำเชิญ {{count}} รายการพร้อมส่ง',
-    readyMessage_other: 'โปรดส่งข้อความนี้ทางแชตหรืออีเมลด้วยตัวเอง เฉพาะอีเมลที่ได้รับเชิญเท่านั้นที่เข้าร่วมได้',
+    readyMessage_other: 'โปรดส่งข้อความนี้เองทางแชตหรืออีเมล เฉพาะอีเมลที่ได้รับเชิญเท่านั้นที่เข้าร่วมได้',
     failedCount_other: 'เชิญไม่สำเร็จ {{count}} รายการ',
     editFailed: 'แก้ไขแล้วลองอีกครั้ง',
     title: 'ผลการเชิญ',
