@@ -13,21 +13,25 @@ interface UnavailableScreenProps {
   icon: IconName;
   title: string;
   message: string;
+  /** Where the button leads. Defaults to the Dashboard. */
+  destination?: { label: string; path: string };
 }
 
 /** Replaces a screen that the member may not open or whose subject no longer exists. */
 export function UnavailableScreen({
   screenTitle,
+  destination,
   ...content
 }: UnavailableScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { label, path } = destination ?? { label: t('navigation.goToDashboard'), path: '/' };
   return (
     <PushedScreen title={screenTitle}>
       <ScreenScrollView width="form">
         <EmptyState
           {...content}
           tone="neutral"
-          action={{ label: t('navigation.goToDashboard'), onPress: () => router.dismissTo('/') }}
+          action={{ label, onPress: () => router.dismissTo(path) }}
         />
       </ScreenScrollView>
     </PushedScreen>

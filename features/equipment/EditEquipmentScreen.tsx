@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { getGreenhousePath } from '@/constants/paths';
 
 import { ControlsGuard } from './ControlsGuard';
 import { EquipmentForm } from './EquipmentForm';
@@ -27,6 +28,10 @@ export function EditEquipmentScreen(): ReactElement {
         icon="power-outline"
         title={t('equipment.missing.title')}
         message={t('equipment.missing.message')}
+        destination={{
+          label: t('navigation.goToGreenhouse'),
+          path: getGreenhousePath(controls.greenhouse.id),
+        }}
       />
     );
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { getGreenhousePath } from '@/constants/paths';
 import { ControlsGuard } from '@/features/equipment/ControlsGuard';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
@@ -22,6 +23,10 @@ export function EditRuleScreen(): ReactElement {
           icon="flash-outline"
           title={t('rules.missing.title')}
           message={t('rules.missing.message')}
+          destination={{
+            label: t('navigation.goToRules'),
+            path: getGreenhousePath(controls.greenhouse.id, 'rules'),
+          }}
         />
       );
     }

@@ -16,6 +16,8 @@ export const navigation = {
   switchOrganisation: 'Switch organisation',
   membershipEnded: 'You are no longer a member of {{previous}}. Now showing {{current}}.',
   goToDashboard: 'Go to Dashboard',
+  goToGreenhouse: 'Go to the greenhouse',
+  goToRules: 'Go to Rules',
   downloadFailed: 'This screen did not download. Check the connection.',
   notificationChannel: 'Greenhouse alerts',
   greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data' },

@@ -19,6 +19,8 @@ export const navigation: Translation<typeof english> = {
   switchOrganisation: 'สลับองค์กร',
   membershipEnded: 'คุณไม่ได้เป็นสมาชิกของ {{previous}} แล้ว ขณะนี้กำลังแสดง {{current}}',
   goToDashboard: 'ไปที่หน้าหลัก',
+  goToGreenhouse: 'ไปที่หน้าโรงเรือน',
+  goToRules: 'ไปที่กฎอัตโนมัติ',
   downloadFailed: 'ดาวน์โหลดหน้านี้ไม่สำเร็จ โปรดตรวจสอบการเชื่อมต่อ',
   notificationChannel: 'การแจ้งเตือนจากโรงเรือน',
   greenhouseStatus: { normal: 'ปกติ', alert: 'ผิดปกติ', noData: 'ไม่มีข้อมูล' },

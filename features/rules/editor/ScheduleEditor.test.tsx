@@ -107,3 +107,12 @@ it('says when someone else has deleted the schedule', async () => {
 
   expect(screen.getByText('This rule is no longer here')).toBeVisible();
 });
+
+it('leads from a deleted schedule to Rules', async () => {
+  const app = await renderEditor(buildSchedule());
+  await app.deleteDocument('rules', 'day-schedule');
+
+  await pressButton('Go to Rules');
+
+  expect(app.getPathname()).toBe('/greenhouses/melon-house/rules');
+});
