@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { TONES, type Tone } from '@/constants/theme';
-import type { EquipmentKind } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FanIcon } from './FanIcon';

@@ -1,5 +1,7 @@
 import type { Alert, Threshold } from './alerts/types';
-import type { Command, Equipment, EquipmentRunsDocument, Rule } from './control/types';
+import type { Command } from './control/commands/types';
+import type { Equipment, EquipmentRunsDocument } from './control/equipment/types';
+import type { Rule } from './control/rules/types';
 import type { Device } from './devices/types';
 import type { Greenhouse } from './greenhouses/types';
 import type { DayDocument, MonthDocument } from './readings/types';

@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import type { Alert, Threshold } from '@/domain/alerts/types';
 import type { CollectionDocuments } from '@/domain/collections';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import { listActiveDevices } from '@/domain/devices/metricSources';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';

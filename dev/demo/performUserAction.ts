@@ -1,4 +1,4 @@
-import type { EquipmentKind } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import { DAY_MS } from '@/domain/time';
 import { getCollection } from '@/functions/src/core/collections';

@@ -1,5 +1,5 @@
 import type { ThresholdSettings } from '@/domain/alerts/types';
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs } from '@/domain/time';
 

@@ -1,4 +1,4 @@
-import { getLimitsInForce, getViolatedLimit } from '@/domain/alerts/limits';
+import { getEffectiveLimits, getViolatedLimit } from '@/domain/alerts/limits';
 import type { ThresholdSettings } from '@/domain/alerts/types';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { DEFAULT_DAY_HOURS } from '@/domain/greenhouses/types';
@@ -12,7 +12,11 @@ function isViolated(
   { reading }: HistorySample,
   timezone: string,
 ): boolean {
-  const limits = getLimitsInForce(threshold, { timezone, dayHours: DEFAULT_DAY_HOURS }, reading.ts);
+  const limits = getEffectiveLimits(
+    threshold,
+    { timezone, dayHours: DEFAULT_DAY_HOURS },
+    reading.ts,
+  );
   const value = getMetricValue(reading, threshold.metric);
   return value !== null && getViolatedLimit(value, limits) !== null;
 }

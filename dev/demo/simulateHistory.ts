@@ -1,6 +1,6 @@
-import { isPastLimit, isPastReleaseValue } from '@/domain/control/ruleSettings';
-import { listSchedulePeriods } from '@/domain/control/schedules';
-import type { EquipmentKind } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
+import { isPastLimit, isPastReleaseValue } from '@/domain/control/rules/ruleSettings';
+import { listSchedulePeriods } from '@/domain/control/rules/schedules';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { getMetricValue } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';

@@ -1,7 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { appendRun, getRunsDocumentId, splitRunByMonth } from '@/domain/control/equipmentRuns';
-import type { Equipment, EquipmentRunsDocument } from '@/domain/control/types';
+import {
+  appendRun,
+  getRunsDocumentId,
+  splitRunByMonth,
+} from '@/domain/control/equipment/equipmentRuns';
+import type { Equipment, EquipmentRunsDocument } from '@/domain/control/equipment/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';
 import { getCollection } from '@/functions/src/core/collections';

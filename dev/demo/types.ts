@@ -1,5 +1,6 @@
 import type { ThresholdSettings } from '@/domain/alerts/types';
-import type { EquipmentKind, ScheduleSettings, SensorRuleSettings } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
+import type { ScheduleSettings, SensorRuleSettings } from '@/domain/control/rules/types';
 import type { GreenhouseSettings } from '@/domain/greenhouses/types';
 import type { SensorMetricKey } from '@/domain/metrics';
 import type { Reading } from '@/domain/readings/types';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { EQUIPMENT_KINDS, type EquipmentKind } from '@/domain/control/types';
+import { EQUIPMENT_KINDS, type EquipmentKind } from '@/domain/control/equipment/types';
 import { METRICS, SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 

@@ -1,5 +1,5 @@
 import { calculateVpdKpa } from '@/domain/agronomy';
-import type { EquipmentKind } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
 import type { SensorMetricKey } from '@/domain/metrics';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs } from '@/domain/time';
 

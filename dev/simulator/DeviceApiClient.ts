@@ -1,4 +1,4 @@
-import type { CommandPollReply, CommandResult } from '@/domain/control/types';
+import type { CommandPollReply, CommandResult } from '@/domain/control/commands/types';
 
 import type { DeviceTransport, TransportRequest } from './deviceTransport';
 

@@ -1,5 +1,6 @@
-import type { DeviceCommand, SwitchState } from '@/domain/control/types';
-import { RELAY_CHANNELS } from '@/domain/control/validation';
+import type { DeviceCommand } from '@/domain/control/commands/types';
+import { RELAY_CHANNELS } from '@/domain/control/limits';
+import type { SwitchState } from '@/domain/control/types';
 import { SECOND_MS, type EpochMs } from '@/domain/time';
 
 /** Keyed by channel. */

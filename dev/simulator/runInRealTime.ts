@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { EquipmentKind } from '@/domain/control/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
 
 import type { ClimateModel } from './ClimateModel';
 import type { RelayStates } from './RelayBank';

@@ -4,7 +4,7 @@ import { getMetricValue, METRIC_KEYS, SENSOR_METRIC_KEYS, type MetricKey } from 
 import type { Reading } from '../readings/types';
 import { MINUTE_MS } from '../time';
 import { getAlertKey } from './alertCause';
-import { getLimitsInForce, getViolatedLimit, type GreenhouseClock } from './limits';
+import { getEffectiveLimits, getViolatedLimit, type GreenhouseClock } from './limits';
 import type {
   AlertCause,
   AlertKey,
@@ -61,7 +61,7 @@ function evaluateMetric(
     };
   }
 
-  const limits = getLimitsInForce(threshold, greenhouse, reading.ts);
+  const limits = getEffectiveLimits(threshold, greenhouse, reading.ts);
   const violatedLimit = getViolatedLimit(value, limits);
   if (violatedLimit === null) return { clearedBounds: LIMIT_BOUNDS };
 

@@ -4,7 +4,7 @@ import { buildThreshold } from '@/test/builders/alerts';
 import { buildGreenhouse, NOW } from '@/test/builders/organisation';
 
 import { DAY_MS } from '../time';
-import { getLimitPeriods, getLimitsInForce, getViolatedLimit } from './limits';
+import { getLimitPeriods, getEffectiveLimits, getViolatedLimit } from './limits';
 
 const greenhouse = buildGreenhouse();
 const threshold = buildThreshold({ min: 18, max: 34, nightLimits: { min: 15, max: 28 } });
@@ -13,7 +13,7 @@ function parseRange(start: string, end: string) {
   return { startTime: Date.parse(start), endTime: Date.parse(end) };
 }
 
-describe('getLimitsInForce', () => {
+describe('getEffectiveLimits', () => {
   it.each([
     ['05:59:59', { min: 15, max: 28 }],
     ['06:00:00', { min: 18, max: 34 }],
@@ -22,23 +22,29 @@ describe('getLimitsInForce', () => {
   ])('at %s in the time zone of the greenhouse returns %j', (localTime, expected) => {
     const time = Date.parse(`2027-01-11T${localTime}+07:00`);
 
-    expect(getLimitsInForce(threshold, greenhouse, time)).toEqual(expected);
+    expect(getEffectiveLimits(threshold, greenhouse, time)).toEqual(expected);
   });
 
   const midnight = Date.parse('2027-01-11T00:00:00+07:00');
 
   it('applies the day limits at night when nightLimits is null', () => {
-    expect(getLimitsInForce(buildThreshold(), greenhouse, midnight)).toEqual({ min: 18, max: 34 });
+    expect(getEffectiveLimits(buildThreshold(), greenhouse, midnight)).toEqual({
+      min: 18,
+      max: 34,
+    });
   });
 
   it('supports day hours that span midnight', () => {
     const nightLitGreenhouse = buildGreenhouse({ dayHours: { from: '22:00', to: '10:00' } });
 
-    expect(getLimitsInForce(threshold, nightLitGreenhouse, midnight)).toEqual({ min: 18, max: 34 });
+    expect(getEffectiveLimits(threshold, nightLitGreenhouse, midnight)).toEqual({
+      min: 18,
+      max: 34,
+    });
   });
 
   it('returns no limits without a threshold', () => {
-    expect(getLimitsInForce(undefined, greenhouse, NOW)).toEqual({ min: null, max: null });
+    expect(getEffectiveLimits(undefined, greenhouse, NOW)).toEqual({ min: null, max: null });
   });
 });
 
@@ -90,7 +96,7 @@ describe('getLimitPeriods', () => {
     );
   });
 
-  it('agrees with getLimitsInForce at every time, also around an offset change', () => {
+  it('agrees with getEffectiveLimits at every time, also around an offset change', () => {
     const scenarios = fc.constantFrom(
       { timezone: 'Europe/Berlin', centreTime: Date.parse('2027-03-28T01:00Z') },
       { timezone: 'Europe/Berlin', centreTime: Date.parse('2027-10-31T01:00Z') },
@@ -113,7 +119,7 @@ describe('getLimitPeriods', () => {
 
         expect(
           periods.filter(({ startTime, endTime }) => startTime <= time && time < endTime),
-        ).toMatchObject([getLimitsInForce(threshold, { timezone, dayHours }, time)]);
+        ).toMatchObject([getEffectiveLimits(threshold, { timezone, dayHours }, time)]);
       }),
       { seed: 1, numRuns: 300 },
     );

@@ -25,7 +25,7 @@ export function areLimitsEqual(first: Limits | null, second: Limits | null): boo
 }
 
 /** For a reading, `time` is its `ts`. `threshold` is undefined for a metric that has none. */
-export function getLimitsInForce(
+export function getEffectiveLimits(
   threshold: ThresholdSettings | undefined,
   greenhouse: GreenhouseClock,
   time: EpochMs,
@@ -68,6 +68,6 @@ export function getLimitPeriods(
   return [range.startTime, ...boundaries].map((startTime, index) => ({
     startTime,
     endTime: boundaries[index] ?? range.endTime,
-    ...getLimitsInForce(threshold, greenhouse, startTime),
+    ...getEffectiveLimits(threshold, greenhouse, startTime),
   }));
 }

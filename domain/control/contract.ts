@@ -1,13 +1,8 @@
 import type { Callable, IdempotentInput } from '../callableTypes';
-import type {
-  EquipmentMode,
-  EquipmentSettings,
-  RuleSettings,
-  ScheduleSettings,
-  SensorRuleSettings,
-  SwitchCause,
-  SwitchState,
-} from './types';
+import type { SwitchCause } from './commands/types';
+import type { EquipmentMode, EquipmentSettings } from './equipment/types';
+import type { RuleSettings, ScheduleSettings, SensorRuleSettings } from './rules/types';
+import type { SwitchState } from './types';
 
 type RuleTarget = IdempotentInput & { ruleId?: string; greenhouseId: string };
 type OptionalRuleField = 'cooldownMin' | 'sourceDeviceId';

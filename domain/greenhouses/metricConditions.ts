@@ -1,4 +1,4 @@
-import { getLimitsInForce, type GreenhouseClock } from '../alerts/limits';
+import { getEffectiveLimits, type GreenhouseClock } from '../alerts/limits';
 import { getMetricStatus, type MetricStatus } from '../alerts/metricStatus';
 import type { Limits, ThresholdSettings } from '../alerts/types';
 import { getMetricTileState, type TileFault } from '../devices/metricSources';
@@ -39,7 +39,7 @@ export function getMetricCondition(
   if (tile.kind === 'fault') return { ...source, kind: 'fault', value: null, fault: tile.fault };
 
   const threshold = thresholds.find((candidate) => candidate.metric === metric);
-  const limits = getLimitsInForce(threshold, greenhouse, tile.ts);
+  const limits = getEffectiveLimits(threshold, greenhouse, tile.ts);
   const status = getMetricStatus(metric, tile.value, limits);
   return { ...source, kind: 'live', value: tile.value, limits, status };
 }

@@ -2,7 +2,7 @@ import { callDevFunction } from '@/dev/emulators/callableClient';
 import { getFunctionUrl } from '@/dev/emulators/environments';
 import { DeviceApiClient } from '@/dev/simulator/DeviceApiClient';
 import { createHttpTransport, type DeviceTransport } from '@/dev/simulator/deviceTransport';
-import type { CommandResult } from '@/domain/control/types';
+import type { CommandResult } from '@/domain/control/commands/types';
 import type { EpochMs } from '@/domain/time';
 
 import { ENVIRONMENT } from './settings';

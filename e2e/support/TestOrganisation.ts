@@ -1,5 +1,5 @@
 import { storeHistory } from '@/dev/emulators/storeHistory';
-import type { EquipmentSettings } from '@/domain/control/types';
+import type { EquipmentSettings } from '@/domain/control/equipment/types';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import type { GreenhouseSettings } from '@/domain/greenhouses/types';
 import type { SensorValues } from '@/domain/metrics';

@@ -7,8 +7,8 @@ import { FieldMessage } from '@/components/form/FieldMessage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACING, type ColorName } from '@/constants/theme';
-import type { Equipment } from '@/domain/control/types';
-import { RELAY_CHANNELS } from '@/domain/control/validation';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { RELAY_CHANNELS } from '@/domain/control/limits';
 import { useTheme } from '@/hooks/useTheme';
 
 const CELL_COLORS = {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import { MINUTE_MS } from '@/domain/time';
 import { createDeferred } from '@/test/app/createDeferred';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';

@@ -7,7 +7,7 @@ import { EquipmentIcon } from '@/components/EquipmentIcon';
 import { RowText } from '@/components/RowText';
 import { Toggle } from '@/components/Toggle';
 import { SPACING } from '@/constants/theme';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { usePermission } from '@/hooks/useSession';

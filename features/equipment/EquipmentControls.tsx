@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { StatusLine } from '@/components/StatusLine';
 import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import type { Equipment, EquipmentMode } from '@/domain/control/types';
+import type { Equipment, EquipmentMode } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
 

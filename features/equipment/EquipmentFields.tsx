@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { FieldCard } from '@/components/form/FieldCard';
 import { withForm } from '@/components/form/useAppForm';
 import { buildNameOptions } from '@/components/options';
-import { EQUIPMENT_KINDS, type Equipment } from '@/domain/control/types';
+import { EQUIPMENT_KINDS, type Equipment } from '@/domain/control/equipment/types';
 import type { Device } from '@/domain/devices/types';
 
 import { ChannelPicker } from './ChannelPicker';

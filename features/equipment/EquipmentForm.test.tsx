@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { RELAY_CHANNELS } from '@/domain/control/validation';
+import { RELAY_CHANNELS } from '@/domain/control/limits';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
 import { advanceTime } from '@/test/app/phone';
 import { renderApp } from '@/test/app/renderApp';

@@ -7,8 +7,11 @@ import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { useFormExit } from '@/components/navigation/useFormExit';
 import { Notice } from '@/components/Notice';
-import { getEquipmentSettings, mustStopBeforeEdit } from '@/domain/control/equipmentEdits';
-import type { Equipment, EquipmentSettings } from '@/domain/control/types';
+import {
+  getEquipmentSettings,
+  mustStopBeforeEdit,
+} from '@/domain/control/equipment/equipmentEdits';
+import type { Equipment, EquipmentSettings } from '@/domain/control/equipment/types';
 import { normaliseName } from '@/domain/names';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';

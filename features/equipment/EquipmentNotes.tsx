@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { StatusLine } from '@/components/StatusLine';
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
 import { getObservedDeviceStatus } from '@/domain/devices/deviceStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

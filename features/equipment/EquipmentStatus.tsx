@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { EpochMs } from '@/domain/time';
 import { useRuleText } from '@/features/rules/useRuleText';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useAppForm } from '@/components/form/useAppForm';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import { getNumberInputValue, validateNumberInput } from '@/domain/numberInput';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
-import type { Equipment, EquipmentKind } from '@/domain/control/types';
+import type { Equipment, EquipmentKind } from '@/domain/control/equipment/types';
 import { MINUTE_MS } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -1,4 +1,4 @@
-import { MAX_DURATION_MIN } from '@/domain/control/validation';
+import { MAX_DURATION_MIN } from '@/domain/control/limits';
 import type { NumberInputRules } from '@/domain/numberInput';
 
 export const DURATION_INPUT_RULES: NumberInputRules = {

@@ -1,6 +1,7 @@
 import type { FieldError } from '@/components/form/fieldError';
-import type { Equipment, EquipmentSettings } from '@/domain/control/types';
-import { RELAY_CHANNELS, validateEquipment } from '@/domain/control/validation';
+import type { Equipment, EquipmentSettings } from '@/domain/control/equipment/types';
+import { validateEquipment } from '@/domain/control/equipment/validateEquipment';
+import { RELAY_CHANNELS } from '@/domain/control/limits';
 
 /** The form's `channel` when every channel of the device is in use. */
 const NO_CHANNEL = 0;

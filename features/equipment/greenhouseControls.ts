@@ -1,5 +1,6 @@
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import type { Equipment, Rule } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
+import type { Rule } from '@/domain/control/rules/types';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { EpochMs } from '@/domain/time';

@@ -1,6 +1,7 @@
-import type { CommandProgress } from '@/domain/control/commandProgress';
-import { isPossiblyRunning } from '@/domain/control/commands';
-import type { Equipment, SwitchState } from '@/domain/control/types';
+import type { CommandProgress } from '@/domain/control/commands/commandProgress';
+import { isPossiblyRunning } from '@/domain/control/commands/commands';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { SwitchState } from '@/domain/control/types';
 import type { FailureReason } from '@/firebase/backendError';
 
 import { SWITCH_OFF, type ManualSwitch } from './useSwitchCall';

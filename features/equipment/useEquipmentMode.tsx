@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import { wouldAutoModeStopPump } from '@/domain/control/pumpWarnings';
-import type { Equipment, EquipmentMode } from '@/domain/control/types';
+import type { Equipment, EquipmentMode } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
+import { wouldAutoModeStopPump } from '@/domain/control/rules/pumpWarnings';
 import { useCallable } from '@/hooks/useCallable';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 

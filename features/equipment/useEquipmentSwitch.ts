@@ -1,8 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 
-import { getCommandProgress, getToggleState } from '@/domain/control/commandProgress';
-import type { Equipment, SwitchState } from '@/domain/control/types';
+import { getCommandProgress, getToggleState } from '@/domain/control/commands/commandProgress';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { SwitchState } from '@/domain/control/types';
 import type { EpochMs } from '@/domain/time';
 import type { CallResult } from '@/hooks/useCallable';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
+import { MAX_SUPERSEDED_REQUEST_COUNT } from '@/domain/control/limits';
 import type { SwitchState } from '@/domain/control/types';
-import { MAX_SUPERSEDED_REQUEST_COUNT } from '@/domain/control/validation';
 import { useCallable, type CallResult } from '@/hooks/useCallable';
 
 export interface ManualSwitch {

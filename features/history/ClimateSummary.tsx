@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { getLimitsInForce, getViolatedLimit } from '@/domain/alerts/limits';
+import { getEffectiveLimits, getViolatedLimit } from '@/domain/alerts/limits';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { AirClimate } from '@/domain/history/airClimate';
 import { METRICS } from '@/domain/metrics';
@@ -28,7 +28,7 @@ function useVpdFlag(greenhouse: Greenhouse, air: AirClimate | null): QuantityFla
   if (air === null || air.isStale) return undefined;
 
   const threshold = thresholds?.find(({ metric }) => metric === 'vpdKpa');
-  const violation = getViolatedLimit(air.vpdKpa, getLimitsInForce(threshold, greenhouse, air.ts));
+  const violation = getViolatedLimit(air.vpdKpa, getEffectiveLimits(threshold, greenhouse, air.ts));
   if (violation === null) return undefined;
   return {
     icon: violation.bound === 'high' ? 'arrow-up-circle' : 'arrow-down-circle',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
-import { summariseRuns } from '@/domain/control/equipmentRuns';
+import { summariseRuns } from '@/domain/control/equipment/equipmentRuns';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { TimeRange } from '@/domain/time';
 import { buildEquipmentRunsQuery } from '@/firebase/history';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { appendRun } from '@/domain/control/equipmentRuns';
+import { appendRun } from '@/domain/control/equipment/equipmentRuns';
 import * as downsample from '@/domain/history/downsample';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { adjustCursor, countSubpaths, getCursorText, layOutCharts } from '@/test/app/charts';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Notice } from '@/components/Notice';
-import { listPumpsStoppedBySave } from '@/domain/control/pumpWarnings';
-import { getRuleSettings } from '@/domain/control/ruleSettings';
-import type { Rule } from '@/domain/control/types';
+import { listPumpsStoppedBySave } from '@/domain/control/rules/pumpWarnings';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
+import type { Rule } from '@/domain/control/rules/types';
 import {
   createControlSnapshot,
   joinEquipmentNames,

@@ -13,8 +13,9 @@ import { SwipeableRow } from '@/components/SwipeableRow';
 import { Text } from '@/components/Text';
 import { getGreenhousePath } from '@/constants/paths';
 import { SPACING } from '@/constants/theme';
-import { getRuleStatus } from '@/domain/control/ruleStatus';
-import type { Equipment, Rule } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { getRuleStatus } from '@/domain/control/rules/ruleStatus';
+import type { Rule } from '@/domain/control/rules/types';
 import {
   createControlSnapshot,
   type GreenhouseControls,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RichText } from '@/components/RichText';
 import { Text } from '@/components/Text';
-import type { RuleSettings } from '@/domain/control/types';
+import type { RuleSettings } from '@/domain/control/rules/types';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { useRuleText } from './useRuleText';

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { StatusLine } from '@/components/StatusLine';
 import { TONES, type Tone } from '@/constants/theme';
-import type { RuleStatus } from '@/domain/control/ruleStatus';
+import type { RuleStatus } from '@/domain/control/rules/ruleStatus';
 import { getLocalDate } from '@/domain/history/ranges';
 import type { EpochMs } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { Toggle } from '@/components/Toggle';
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import { listPumpsStoppedBySave } from '@/domain/control/pumpWarnings';
-import { getRuleSettings } from '@/domain/control/ruleSettings';
-import type { Equipment, Rule } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
+import { listPumpsStoppedBySave } from '@/domain/control/rules/pumpWarnings';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
+import type { Rule } from '@/domain/control/rules/types';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOptimisticValue } from '@/hooks/useOptimisticValue';

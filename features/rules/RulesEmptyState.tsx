@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonStack } from '@/components/ButtonStack';
 import { EmptyState } from '@/components/EmptyState';
 import { getGreenhousePath } from '@/constants/paths';
-import type { Rule } from '@/domain/control/types';
+import type { Rule } from '@/domain/control/rules/types';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { listSchedulePeriods } from '@/domain/control/schedules';
-import type { ScheduleSettings } from '@/domain/control/types';
+import { listSchedulePeriods } from '@/domain/control/rules/schedules';
+import type { ScheduleSettings } from '@/domain/control/rules/types';
 import { getLocalDate, resolveRange } from '@/domain/history/ranges';
 import type { EpochMs } from '@/domain/time';
 

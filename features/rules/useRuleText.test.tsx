@@ -1,8 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { createRuleCause } from '@/domain/control/ruleSettings';
-import type { Rule, SwitchCause } from '@/domain/control/types';
+import type { SwitchCause } from '@/domain/control/commands/types';
+import { createRuleCause } from '@/domain/control/rules/ruleSettings';
+import type { Rule } from '@/domain/control/rules/types';
 import type { Locale } from '@/domain/teams/types';
 import { createI18n } from '@/i18n/createI18n';
 import {

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RuleSettings, SensorRuleSettings, SwitchCause } from '@/domain/control/types';
+import type { SwitchCause } from '@/domain/control/commands/types';
+import type { RuleSettings, SensorRuleSettings } from '@/domain/control/rules/types';
 import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { useFormatters } from '@/hooks/useFormatters';
 

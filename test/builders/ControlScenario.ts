@@ -3,27 +3,26 @@ import {
   isCommandDeliverable,
   markCommandSent,
   recordDelivery,
-} from '@/domain/control/commandDelivery';
-import { applyCommandResult, completeCommand, isNewResult } from '@/domain/control/commandResults';
-import { getPendingCommand, type EquipmentUpdate } from '@/domain/control/commands';
+} from '@/domain/control/commands/commandDelivery';
+import {
+  applyCommandResult,
+  completeCommand,
+  isNewResult,
+} from '@/domain/control/commands/commandResults';
+import { getPendingCommand, type EquipmentUpdate } from '@/domain/control/commands/commands';
+import { switchManually } from '@/domain/control/commands/manualControl';
+import type { Command, CommandResult } from '@/domain/control/commands/types';
+import type { Equipment, EquipmentKind, EquipmentMode } from '@/domain/control/equipment/types';
 import {
   applyDeletedRule,
   applyMode,
   applySavedRules,
   createEvaluationInput,
-} from '@/domain/control/controlSnapshot';
-import { evaluateEquipment } from '@/domain/control/evaluateEquipment';
-import { switchManually } from '@/domain/control/manualControl';
-import { applyOfflineTimeout } from '@/domain/control/relayReconciliation';
-import type {
-  Command,
-  CommandResult,
-  Equipment,
-  EquipmentKind,
-  EquipmentMode,
-  Rule,
-  SwitchState,
-} from '@/domain/control/types';
+} from '@/domain/control/evaluation/controlSnapshot';
+import { evaluateEquipment } from '@/domain/control/evaluation/evaluateEquipment';
+import { applyOfflineTimeout } from '@/domain/control/evaluation/relayReconciliation';
+import type { Rule } from '@/domain/control/rules/types';
+import type { SwitchState } from '@/domain/control/types';
 import { getDeviceStatus, OFFLINE_TIMEOUT_MS } from '@/domain/devices/deviceStatus';
 import type { Device } from '@/domain/devices/types';
 import { SENSOR_METRIC_KEYS } from '@/domain/metrics';

@@ -1,11 +1,6 @@
-import {
-  INITIAL_EQUIPMENT_CONTROL_STATE,
-  type Command,
-  type Equipment,
-  type Schedule,
-  type SensorRule,
-  type UserCause,
-} from '@/domain/control/types';
+import type { Command, UserCause } from '@/domain/control/commands/types';
+import { INITIAL_EQUIPMENT_CONTROL_STATE, type Equipment } from '@/domain/control/equipment/types';
+import type { Schedule, SensorRule } from '@/domain/control/rules/types';
 
 import { DEVICE_ID } from './devices';
 import { GREENHOUSE_ID, NOW, ORG_ID } from './organisation';

@@ -1,10 +1,7 @@
 import type { CallableInput } from '@/domain/callables';
-import type {
-  CommandPollReply,
-  CommandResult,
-  EquipmentKind,
-  SwitchState,
-} from '@/domain/control/types';
+import type { CommandPollReply, CommandResult } from '@/domain/control/commands/types';
+import type { EquipmentKind } from '@/domain/control/equipment/types';
+import type { SwitchState } from '@/domain/control/types';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { MINUTE_MS } from '@/domain/time';
 import { GREENHOUSE_ID } from '@/test/builders/organisation';

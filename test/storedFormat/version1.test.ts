@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { summariseRuns } from '@/domain/control/equipmentRuns';
+import { summariseRuns } from '@/domain/control/equipment/equipmentRuns';
 import { MINUTE_MS } from '@/domain/time';
 import { DEVICE_ID } from '@/test/builders/devices';
 import { GREENHOUSE_ID, NOW, ORG_ID } from '@/test/builders/organisation';

@@ -1,5 +1,5 @@
+import { RELAY_CHANNELS } from '../../control/limits';
 import type { SwitchState } from '../../control/types';
-import { RELAY_CHANNELS } from '../../control/validation';
 import { isBetween } from '../../isBetween';
 import { isJsonObject } from './isJsonObject';
 import { parseNumber } from './parseNumber';

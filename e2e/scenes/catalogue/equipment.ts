@@ -1,4 +1,4 @@
-import type { Equipment, EquipmentKind } from '@/domain/control/types';
+import type { Equipment, EquipmentKind } from '@/domain/control/equipment/types';
 import { buildCommand } from '@/test/builders/control';
 import { NOW } from '@/test/builders/organisation';
 

@@ -1,6 +1,6 @@
 import { buildScenarios } from '@/dev/demo/scenarios';
 import type { GreenhouseScenario } from '@/dev/demo/types';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import type { Device } from '@/domain/devices/types';
 import { getMembershipId } from '@/domain/teams/types';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import { findConflictingRules } from '@/domain/control/ruleConflicts';
-import type { RuleSettings } from '@/domain/control/types';
+import { findConflictingRules } from '@/domain/control/rules/ruleConflicts';
+import type { RuleSettings } from '@/domain/control/rules/types';
 import { HOUR_MS } from '@/domain/time';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
 import { useNow } from '@/hooks/useNow';

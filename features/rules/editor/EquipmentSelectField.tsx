@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChoiceBinding } from '@/components/form/fieldBindings';
 import { SelectField } from '@/components/form/SelectField';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 
 /** Belongs in a `form.AppField`. */
 export function EquipmentSelectField({

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Schedule } from '@/domain/control/types';
+import type { Schedule } from '@/domain/control/rules/types';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
 import { advanceTime } from '@/test/app/phone';
 import { renderApp } from '@/test/app/renderApp';

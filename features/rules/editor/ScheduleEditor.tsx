@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Schedule } from '@/domain/control/types';
+import type { Schedule } from '@/domain/control/rules/types';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { RuleEditorFrame } from './RuleEditorFrame';

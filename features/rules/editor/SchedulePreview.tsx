@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusLine } from '@/components/StatusLine';
-import { getScheduleStatus } from '@/domain/control/ruleStatus';
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
-import type { ScheduleSettings } from '@/domain/control/types';
+import { getScheduleStatus } from '@/domain/control/rules/ruleStatus';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
+import type { ScheduleSettings } from '@/domain/control/rules/types';
 import { useNow } from '@/hooks/useNow';
 
 import { RuleStatusLine } from '../RuleStatusLine';

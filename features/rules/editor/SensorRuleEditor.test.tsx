@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRuleSettings } from '@/domain/control/ruleSettings';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
 import { HOUR_MS } from '@/domain/time';
 import { fillFields, pressButton, pressControl } from '@/test/app/interactions';
 import { advanceTime } from '@/test/app/phone';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import type { SensorRule } from '@/domain/control/types';
+import type { SensorRule } from '@/domain/control/rules/types';
 import { findEquipment, type GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { useRuleText } from '../useRuleText';

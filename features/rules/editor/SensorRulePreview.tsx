@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusLine } from '@/components/StatusLine';
 import { Text } from '@/components/Text';
-import { PREVIEW_RANGE_MS } from '@/domain/control/rulePreview';
+import { PREVIEW_RANGE_MS } from '@/domain/control/rules/rulePreview';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { PeriodBar } from '../PeriodBar';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AccentCard } from '@/components/AccentCard';
 import { Divider } from '@/components/Divider';
 import { SPACING } from '@/constants/theme';
-import type { RuleSettings } from '@/domain/control/types';
+import type { RuleSettings } from '@/domain/control/rules/types';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { RuleSentence } from '../RuleSentence';

@@ -8,7 +8,7 @@ import { toggleValue } from '@/components/options';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 

@@ -1,11 +1,12 @@
 import type { FieldError } from '@/components/form/fieldError';
-import type { Equipment, EquipmentKind, RuleSettings } from '@/domain/control/types';
+import type { Equipment, EquipmentKind } from '@/domain/control/equipment/types';
+import type { RuleSettings } from '@/domain/control/rules/types';
 import {
   validateRule,
   validateSchedule,
   type RuleErrors,
   type ScheduleErrors,
-} from '@/domain/control/validation';
+} from '@/domain/control/rules/validation';
 import {
   getNumberInputValue,
   validateNumberInput,

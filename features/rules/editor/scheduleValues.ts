@@ -1,6 +1,6 @@
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
-import type { ScheduleSettings } from '@/domain/control/types';
-import { validateSchedule } from '@/domain/control/validation';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
+import type { ScheduleSettings } from '@/domain/control/rules/types';
+import { validateSchedule } from '@/domain/control/rules/validation';
 import { DURATION_INPUT_RULES } from '@/features/equipment/durationInput';
 
 import {

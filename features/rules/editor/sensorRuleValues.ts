@@ -1,5 +1,5 @@
-import type { SensorRuleSettings } from '@/domain/control/types';
-import { validateRule } from '@/domain/control/validation';
+import type { SensorRuleSettings } from '@/domain/control/rules/types';
+import { validateRule } from '@/domain/control/rules/validation';
 import type { MetricKey } from '@/domain/metrics';
 import {
   formatNumberInput,

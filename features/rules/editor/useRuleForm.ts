@@ -2,7 +2,7 @@ import { useSelector } from '@tanstack/react-form';
 import { useMemo, useState } from 'react';
 
 import { useAppForm } from '@/components/form/useAppForm';
-import type { Rule, RuleSettings } from '@/domain/control/types';
+import type { Rule, RuleSettings } from '@/domain/control/rules/types';
 import type { GreenhouseControls } from '@/features/equipment/greenhouseControls';
 
 import { getDefaultEquipmentId, type RuleFormConfig } from './formValues';

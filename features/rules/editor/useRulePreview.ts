@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 
-import { PREVIEW_RANGE_MS, previewRule, type RulePreview } from '@/domain/control/rulePreview';
-import type { SensorRuleSettings } from '@/domain/control/types';
+import {
+  PREVIEW_RANGE_MS,
+  previewRule,
+  type RulePreview,
+} from '@/domain/control/rules/rulePreview';
+import type { SensorRuleSettings } from '@/domain/control/rules/types';
 import { findDefaultSourceDevice } from '@/domain/devices/metricSources';
 import { planHistory } from '@/domain/history/plan';
 import { HOUR_MS, type TimeRange } from '@/domain/time';

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { listPumpsStoppedBySave } from '@/domain/control/pumpWarnings';
-import type { Equipment, Rule, RuleSettings } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { listPumpsStoppedBySave } from '@/domain/control/rules/pumpWarnings';
+import type { Rule, RuleSettings } from '@/domain/control/rules/types';
 import {
   createControlSnapshot,
   type GreenhouseControls,

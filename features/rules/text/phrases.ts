@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { getReleaseValue } from '@/domain/control/ruleSettings';
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
-import type { ScheduleSettings, SensorRuleSettings } from '@/domain/control/types';
+import { getReleaseValue } from '@/domain/control/rules/ruleSettings';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
+import type { ScheduleSettings, SensorRuleSettings } from '@/domain/control/rules/types';
 import type { GreenhouseType } from '@/domain/greenhouses/types';
 import { MINUTE_MS } from '@/domain/time';
 import type { Formatters } from '@/i18n/formatters';

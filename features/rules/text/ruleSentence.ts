@@ -1,5 +1,9 @@
-import { getReverseAction } from '@/domain/control/ruleSettings';
-import type { RuleSettings, ScheduleSettings, SensorRuleSettings } from '@/domain/control/types';
+import { getReverseAction } from '@/domain/control/rules/ruleSettings';
+import type {
+  RuleSettings,
+  ScheduleSettings,
+  SensorRuleSettings,
+} from '@/domain/control/rules/types';
 import type { TranslationKey } from '@/i18n/createI18n';
 
 import {

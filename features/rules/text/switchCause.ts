@@ -1,4 +1,4 @@
-import type { SwitchCause } from '@/domain/control/types';
+import type { SwitchCause } from '@/domain/control/commands/types';
 
 import { formatCondition, getReleaseCondition, type TextContext } from './phrases';
 

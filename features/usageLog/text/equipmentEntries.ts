@@ -1,5 +1,7 @@
+import type { SwitchCause } from '@/domain/control/commands/types';
 import type { ControlLogDetails } from '@/domain/control/contract';
-import type { EquipmentSettings, RuleSettings, SwitchCause } from '@/domain/control/types';
+import type { EquipmentSettings } from '@/domain/control/equipment/types';
+import type { RuleSettings } from '@/domain/control/rules/types';
 import { formatMinutes } from '@/features/rules/text/phrases';
 import { summariseRule } from '@/features/rules/text/ruleSummary';
 import { describeCause } from '@/features/rules/text/switchCause';

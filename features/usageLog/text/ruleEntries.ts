@@ -1,4 +1,8 @@
-import type { RuleSettings, ScheduleSettings, SensorRuleSettings } from '@/domain/control/types';
+import type {
+  RuleSettings,
+  ScheduleSettings,
+  SensorRuleSettings,
+} from '@/domain/control/rules/types';
 import {
   formatCycle,
   formatMinutes,

@@ -1,4 +1,5 @@
-import type { Equipment, SwitchState } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { SwitchState } from '@/domain/control/types';
 import type { Device } from '@/domain/devices/types';
 
 import type { Transaction } from '../core/transaction';

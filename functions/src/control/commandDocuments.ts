@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import type { Command } from '@/domain/control/types';
+import type { Command } from '@/domain/control/commands/types';
 import { DAY_MS } from '@/domain/time';
 
 import type { Transaction } from '../core/transaction';

@@ -1,8 +1,9 @@
-import { createEvaluationInput } from '@/domain/control/controlSnapshot';
-import { evaluateEquipment } from '@/domain/control/evaluateEquipment';
-import { applyOfflineTimeout } from '@/domain/control/relayReconciliation';
-import { getSourceDeviceId, updateDefaultSource } from '@/domain/control/ruleSources';
-import type { Equipment, Rule } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { createEvaluationInput } from '@/domain/control/evaluation/controlSnapshot';
+import { evaluateEquipment } from '@/domain/control/evaluation/evaluateEquipment';
+import { applyOfflineTimeout } from '@/domain/control/evaluation/relayReconciliation';
+import { getSourceDeviceId, updateDefaultSource } from '@/domain/control/rules/ruleSources';
+import type { Rule } from '@/domain/control/rules/types';
 import type { Device } from '@/domain/devices/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 

@@ -1,4 +1,4 @@
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import type { Permission } from '@/domain/permissions';
 
 import { requireDocument, requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { getCommandProgress } from '@/domain/control/commandProgress';
+import { getCommandProgress } from '@/domain/control/commands/commandProgress';
 import { MINUTE_MS } from '@/domain/time';
 import { buildCommand, buildEquipment } from '@/test/builders/control';
 import { GREENHOUSE_ID, NOW } from '@/test/builders/organisation';

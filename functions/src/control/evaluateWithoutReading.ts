@@ -1,5 +1,5 @@
-import { evaluateEquipment } from '@/domain/control/evaluateEquipment';
-import type { Equipment } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { evaluateEquipment } from '@/domain/control/evaluation/evaluateEquipment';
 
 import type { Transaction } from '../core/transaction';
 import { listRules } from './queries';

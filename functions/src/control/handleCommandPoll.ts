@@ -6,8 +6,8 @@ import {
   isCommandDeliverable,
   markCommandSent,
   recordDelivery,
-} from '@/domain/control/commandDelivery';
-import type { Command, CommandPollReply } from '@/domain/control/types';
+} from '@/domain/control/commands/commandDelivery';
+import type { Command, CommandPollReply } from '@/domain/control/commands/types';
 
 import { getCollection, readDocument, readQueryResults } from '../core/collections';
 import type { RequestContext } from '../core/context';

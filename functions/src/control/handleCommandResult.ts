@@ -1,7 +1,11 @@
 import Joi from 'joi';
 
-import { applyCommandResult, completeCommand, isNewResult } from '@/domain/control/commandResults';
-import type { Command, CommandResult } from '@/domain/control/types';
+import {
+  applyCommandResult,
+  completeCommand,
+  isNewResult,
+} from '@/domain/control/commands/commandResults';
+import type { Command, CommandResult } from '@/domain/control/commands/types';
 
 import { resolveEquipmentFaultAlerts } from '../alerts/equipmentFaultAlerts';
 import { readDocument } from '../core/collections';

@@ -1,8 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { COMMAND_TIMEOUT_MS, PENDING_COMMAND_STATUSES } from '@/domain/control/commands';
-import type { ControlSnapshot } from '@/domain/control/controlSnapshot';
-import type { Command, Equipment, Rule } from '@/domain/control/types';
+import { COMMAND_TIMEOUT_MS, PENDING_COMMAND_STATUSES } from '@/domain/control/commands/commands';
+import type { Command } from '@/domain/control/commands/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import type { ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
+import type { Rule } from '@/domain/control/rules/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { EpochMs } from '@/domain/time';
 

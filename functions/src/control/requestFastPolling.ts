@@ -1,4 +1,4 @@
-import { FAST_POLLING_DURATION_MS } from '@/domain/control/commandDelivery';
+import { FAST_POLLING_DURATION_MS } from '@/domain/control/commands/commandDelivery';
 import { SECOND_MS } from '@/domain/time';
 
 import { requireGreenhouseAccess } from '../core/access';

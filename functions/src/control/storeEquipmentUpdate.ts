@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { isEquipmentFault } from '@/domain/control/commandResults';
-import { isCommandUnsuccessful, type EquipmentUpdate } from '@/domain/control/commands';
-import type { Command, Equipment } from '@/domain/control/types';
+import { isEquipmentFault } from '@/domain/control/commands/commandResults';
+import { isCommandUnsuccessful, type EquipmentUpdate } from '@/domain/control/commands/commands';
+import type { Command } from '@/domain/control/commands/types';
+import type { Equipment } from '@/domain/control/equipment/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import { openEquipmentFaultAlert } from '../alerts/equipmentFaultAlerts';

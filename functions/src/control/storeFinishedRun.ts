@@ -3,8 +3,8 @@ import {
   getCurrentRun,
   getRunsDocumentId,
   splitRunByMonth,
-} from '@/domain/control/equipmentRuns';
-import type { Equipment } from '@/domain/control/types';
+} from '@/domain/control/equipment/equipmentRuns';
+import type { Equipment } from '@/domain/control/equipment/types';
 import type { EpochMs } from '@/domain/time';
 
 import type { Transaction } from '../core/transaction';

@@ -1,8 +1,8 @@
-import { issueCommand } from '@/domain/control/commands';
-import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
-import { createStopRequest } from '@/domain/control/switchRequests';
-import type { Equipment } from '@/domain/control/types';
-import { validateEquipment } from '@/domain/control/validation';
+import { issueCommand } from '@/domain/control/commands/commands';
+import { createStopRequest } from '@/domain/control/commands/switchRequests';
+import { getEquipmentSettings } from '@/domain/control/equipment/equipmentEdits';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { validateEquipment } from '@/domain/control/equipment/validateEquipment';
 
 import { CallableError } from '../../core/errors';
 import { assertNoFieldErrors } from '../../core/fieldErrors';

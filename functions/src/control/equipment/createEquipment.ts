@@ -1,4 +1,4 @@
-import { INITIAL_EQUIPMENT_CONTROL_STATE } from '@/domain/control/types';
+import { INITIAL_EQUIPMENT_CONTROL_STATE } from '@/domain/control/equipment/types';
 
 import { defineCallable } from '../../core/defineCallable';
 import { runIdempotentTransaction } from '../../core/idempotency';

@@ -1,5 +1,5 @@
-import { getEquipmentSettings } from '@/domain/control/equipmentEdits';
-import type { Equipment } from '@/domain/control/types';
+import { getEquipmentSettings } from '@/domain/control/equipment/equipmentEdits';
+import type { Equipment } from '@/domain/control/equipment/types';
 
 import { resolveEquipmentFaultAlerts } from '../../alerts/equipmentFaultAlerts';
 import type { GreenhouseAccess } from '../../core/access';

@@ -1,5 +1,5 @@
-import { isPossiblyRunning } from '@/domain/control/commands';
-import { switchManually } from '@/domain/control/manualControl';
+import { isPossiblyRunning } from '@/domain/control/commands/commands';
+import { switchManually } from '@/domain/control/commands/manualControl';
 
 import { defineCallable } from '../../core/defineCallable';
 import { idSchema } from '../../core/schemas';

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { EQUIPMENT_KINDS } from '@/domain/control/types';
+import { EQUIPMENT_KINDS } from '@/domain/control/equipment/types';
 
 import { idSchema, nameSchema } from '../../core/schemas';
 

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { applyMode } from '@/domain/control/controlSnapshot';
+import { applyMode } from '@/domain/control/evaluation/controlSnapshot';
 
 import { defineCallable } from '../../core/defineCallable';
 import { writeLogEntry } from '../../core/logEntries';

@@ -1,9 +1,9 @@
 import Joi from 'joi';
 
-import { getCommandId } from '@/domain/control/commands';
-import { switchManually } from '@/domain/control/manualControl';
-import type { Equipment } from '@/domain/control/types';
-import { MAX_DURATION_MIN, MAX_SUPERSEDED_REQUEST_COUNT } from '@/domain/control/validation';
+import { getCommandId } from '@/domain/control/commands/commands';
+import { switchManually } from '@/domain/control/commands/manualControl';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { MAX_DURATION_MIN, MAX_SUPERSEDED_REQUEST_COUNT } from '@/domain/control/limits';
 import { MINUTE_MS } from '@/domain/time';
 
 import { defineCallable } from '../../core/defineCallable';

@@ -1,4 +1,4 @@
-import type { EquipmentSettings } from '@/domain/control/types';
+import type { EquipmentSettings } from '@/domain/control/equipment/types';
 import { addSecondDevice, createControlFixture, type ControlFixture } from '@/test/server/control';
 
 function updateFan(

@@ -1,11 +1,11 @@
-import { evaluateUserChange } from '@/domain/control/controlSnapshot';
 import {
   applyEquipmentSettings,
   getEquipmentSettings,
   isRelayChanged,
   mustStopBeforeEdit,
-} from '@/domain/control/equipmentEdits';
-import type { Equipment, EquipmentSettings } from '@/domain/control/types';
+} from '@/domain/control/equipment/equipmentEdits';
+import type { Equipment, EquipmentSettings } from '@/domain/control/equipment/types';
+import { evaluateUserChange } from '@/domain/control/evaluation/controlSnapshot';
 
 import { requireDocument } from '../../core/access';
 import { defineCallable } from '../../core/defineCallable';

@@ -1,5 +1,5 @@
-import { applyDeletedRule } from '@/domain/control/controlSnapshot';
-import { getRuleSettings } from '@/domain/control/ruleSettings';
+import { applyDeletedRule } from '@/domain/control/evaluation/controlSnapshot';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
 
 import { requireDocument } from '../../core/access';
 import { defineCallable } from '../../core/defineCallable';

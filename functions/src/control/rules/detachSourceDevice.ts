@@ -1,7 +1,8 @@
-import { applySavedRules, type ControlSnapshot } from '@/domain/control/controlSnapshot';
-import { getRuleSettings } from '@/domain/control/ruleSettings';
-import { createRule, getSourceDeviceId } from '@/domain/control/ruleSources';
-import type { Equipment, Rule, RuleSettings } from '@/domain/control/types';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { applySavedRules, type ControlSnapshot } from '@/domain/control/evaluation/controlSnapshot';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
+import { createRule, getSourceDeviceId } from '@/domain/control/rules/ruleSources';
+import type { Rule, RuleSettings } from '@/domain/control/rules/types';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 
 import { writeLogEntry } from '../../core/logEntries';

@@ -1,4 +1,4 @@
-import { MAX_RULES_PER_GREENHOUSE } from '@/domain/control/validation';
+import { MAX_RULES_PER_GREENHOUSE } from '@/domain/control/limits';
 import { MINUTE_MS } from '@/domain/time';
 import { buildEquipment, buildSensorRule } from '@/test/builders/control';
 import { buildDevice } from '@/test/builders/devices';

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
-import type { SensorRuleSettings } from '@/domain/control/types';
-import { validateRule } from '@/domain/control/validation';
+import type { SensorRuleSettings } from '@/domain/control/rules/types';
+import { validateRule } from '@/domain/control/rules/validation';
 import { METRIC_KEYS, roundToStoredPrecision } from '@/domain/metrics';
 
 import { defineCallable } from '../../core/defineCallable';

@@ -1,8 +1,8 @@
 import Joi from 'joi';
 
-import { ISO_WEEKDAYS } from '@/domain/control/schedules';
-import type { ScheduleSettings } from '@/domain/control/types';
-import { validateSchedule } from '@/domain/control/validation';
+import { ISO_WEEKDAYS } from '@/domain/control/rules/schedules';
+import type { ScheduleSettings } from '@/domain/control/rules/types';
+import { validateSchedule } from '@/domain/control/rules/validation';
 
 import { defineCallable } from '../../core/defineCallable';
 import { assertNoFieldErrors } from '../../core/fieldErrors';

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { getRuleSettings } from '@/domain/control/ruleSettings';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
 
 import { requireDocument, requireGreenhouseAccess } from '../../core/access';
 import { defineCallable } from '../../core/defineCallable';

@@ -1,8 +1,9 @@
-import { applySavedRules } from '@/domain/control/controlSnapshot';
-import { getRuleSettings } from '@/domain/control/ruleSettings';
-import { createRule } from '@/domain/control/ruleSources';
-import type { Equipment, Rule, RuleSettings } from '@/domain/control/types';
-import { MAX_RULES_PER_GREENHOUSE } from '@/domain/control/validation';
+import type { Equipment } from '@/domain/control/equipment/types';
+import { applySavedRules } from '@/domain/control/evaluation/controlSnapshot';
+import { MAX_RULES_PER_GREENHOUSE } from '@/domain/control/limits';
+import { getRuleSettings } from '@/domain/control/rules/ruleSettings';
+import { createRule } from '@/domain/control/rules/ruleSources';
+import type { Rule, RuleSettings } from '@/domain/control/rules/types';
 
 import { requireGreenhouseAccess } from '../../core/access';
 import type { CallContext } from '../../core/context';
