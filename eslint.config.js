@@ -40,6 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-empty': 'error',
       'no-nested-ternary': 'error',

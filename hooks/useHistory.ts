@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import type { Greenhouse } from '@/domain/greenhouses/types';
-import { decodeDeviceHistory } from '@/domain/history/historyDevices';
 import type { HistoryData, HistoryDocuments } from '@/domain/history/historyData';
+import { decodeDeviceHistory } from '@/domain/history/historyDevices';
 import { planHistory, type HistoryPlan } from '@/domain/history/plan';
 import { resolveRange, type RangeSelection } from '@/domain/history/ranges';
 import type { DeviceScope } from '@/domain/readings/types';

@@ -53,8 +53,9 @@ export class SimulatedController {
       await this.sendReadings();
       if (now >= this.nextPollAt) await this.pollCommands(now);
     } catch (error) {
-      if (error instanceof DeviceResponseError && error.status === UNAUTHENTICATED_STATUS)
+      if (error instanceof DeviceResponseError && error.status === UNAUTHENTICATED_STATUS) {
         throw error;
+      }
       this.nextRetryAt = now + RETRY_DELAY_MS;
       this.options.log?.(`${String(error)}; buffered readings: ${this.bufferedReadings.length}`);
     }

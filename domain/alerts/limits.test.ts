@@ -4,7 +4,7 @@ import { buildThreshold } from '@/test/builders/alerts';
 import { buildGreenhouse, NOW } from '@/test/builders/organisation';
 
 import { DAY_MS } from '../time';
-import { getLimitPeriods, getEffectiveLimits, getViolatedLimit } from './limits';
+import { getEffectiveLimits, getLimitPeriods, getViolatedLimit } from './limits';
 
 const greenhouse = buildGreenhouse();
 const threshold = buildThreshold({ min: 18, max: 34, nightLimits: { min: 15, max: 28 } });

@@ -37,10 +37,12 @@ interface CalibrationErrors {
 export function validateCalibration({ scale, offset }: Calibration): CalibrationErrors {
   const errors: CalibrationErrors = {};
   if (scale === 0) errors.scale = 'scaleIsZero';
-  if (!isBetween(scale, { min: -MAX_CALIBRATION_SCALE, max: MAX_CALIBRATION_SCALE }))
+  if (!isBetween(scale, { min: -MAX_CALIBRATION_SCALE, max: MAX_CALIBRATION_SCALE })) {
     errors.scale = 'scaleOutOfRange';
-  if (!isBetween(offset, { min: -MAX_CALIBRATION_OFFSET, max: MAX_CALIBRATION_OFFSET }))
+  }
+  if (!isBetween(offset, { min: -MAX_CALIBRATION_OFFSET, max: MAX_CALIBRATION_OFFSET })) {
     errors.offset = 'offsetOutOfRange';
+  }
   return errors;
 }
 

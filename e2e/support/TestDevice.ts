@@ -20,8 +20,9 @@ const DEFAULT_NETWORK = { ssid: 'Farm-2.4G', rssi: -58 };
 
 /** With a `now`, the server handles each request as if it had arrived at that time. */
 function createTransport(now?: EpochMs): DeviceTransport {
-  if (now === undefined)
+  if (now === undefined) {
     return createHttpTransport(getFunctionUrl(ENVIRONMENT, 'handleDeviceRequest'));
+  }
   return (request) => callDevFunction(ENVIRONMENT, 'sendDeviceRequestAt', { request, now });
 }
 

@@ -1,8 +1,8 @@
 import type {
   CollectionReference,
   DocumentSnapshot,
-  Query,
   Transaction as FirestoreTransaction,
+  Query,
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 

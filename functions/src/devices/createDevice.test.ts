@@ -1,6 +1,6 @@
 import { GREENHOUSE_ID, ORG_ID } from '@/test/builders/organisation';
-import { storeDocumentCopies } from '@/test/server/documentCopies';
 import { TestDevice } from '@/test/server/devices';
+import { storeDocumentCopies } from '@/test/server/documentCopies';
 import { createTestContext } from '@/test/server/testContext';
 
 const input = { greenhouseId: GREENHOUSE_ID, name: 'Soil probe', requestId: 'request' };

@@ -13,12 +13,12 @@ import { CallableError } from '../../core/errors';
 import { writeLogEntry } from '../../core/logEntries';
 import { idSchema } from '../../core/schemas';
 import { runTransaction, type Transaction } from '../../core/transaction';
+import { storeCommand } from '../commandDocuments';
 import {
   getEquipmentLogTarget,
   requireEquipmentAccess,
   requireGreenhouseDocument,
 } from '../equipmentAccess';
-import { storeCommand } from '../commandDocuments';
 import { loadControlSnapshot } from '../queries';
 import { storeEquipmentUpdate } from '../storeEquipmentUpdate';
 import { storeFinishedRun } from '../storeFinishedRun';
