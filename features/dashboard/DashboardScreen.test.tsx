@@ -6,7 +6,7 @@ import * as bannerModule from '@/features/greenhouses/GreenhouseBanner';
 import { pressButton } from '@/test/app/interactions';
 import { advanceTime } from '@/test/app/phone';
 import { renderApp } from '@/test/app/renderApp';
-import { buildAlert } from '@/test/builders/alerts';
+import { buildAlert, buildThreshold } from '@/test/builders/alerts';
 import { buildDevice, buildReading } from '@/test/builders/devices';
 import { buildGreenhouse, NOW } from '@/test/builders/organisation';
 
@@ -73,6 +73,15 @@ describe('Dashboard', () => {
     await renderApp('/', { documents: { ...buildFarmDocuments(3), alerts } });
 
     expect(screen.getByText('2 of 3 need attention')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Nothing needs attention', [buildThreshold()]],
+    ['1 greenhouse has no limits set', []],
+  ])('summarises a greenhouse without alerts as "%s"', async (expected, thresholds) => {
+    await renderApp('/', { documents: { devices: [buildDevice()], thresholds } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('refreshes after 3 minutes', async () => {

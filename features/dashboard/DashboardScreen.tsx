@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -8,7 +9,7 @@ import { QueryErrorState } from '@/components/navigation/QueryErrorState';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
-import { needsAttention } from '@/domain/greenhouses/greenhouseStatus';
+import { needsAttention, type GreenhouseStatus } from '@/domain/greenhouses/greenhouseStatus';
 import { ScreenPreloader } from '@/features/shell/deferredScreens/ScreenPreloader';
 import { combineQueryStates, getQueryData, type QueryState } from '@/hooks/queries/queryState';
 import { useColumnCount } from '@/hooks/useColumnCount';
@@ -33,6 +34,19 @@ function usePeriodicRefresh(): void {
   );
 }
 
+function describeStatuses(t: TFunction, statuses: GreenhouseStatus[]): string {
+  const attentionCount = statuses.filter(needsAttention).length;
+  if (attentionCount > 0) {
+    return statuses.length === 1
+      ? t('dashboard.singleAttention')
+      : t('dashboard.attention', { count: attentionCount, total: statuses.length });
+  }
+  // Readings without limits are unchecked, so they are not reported as normal.
+  const noLimitsCount = statuses.filter((status) => status === 'noLimits').length;
+  if (noLimitsCount > 0) return t('dashboard.noLimits', { count: noLimitsCount });
+  return t('dashboard.noAttention');
+}
+
 function EmptyListContent({ state }: { state: QueryState<unknown> }): ReactElement {
   if (state.status === 'loading') return <DashboardSkeleton />;
   return state.status === 'error' ? <QueryErrorState reason={state.reason} /> : <NoGreenhouses />;
@@ -54,10 +68,7 @@ export function DashboardScreen(): ReactElement {
     if (state.status === 'loading') return t('common.loading');
     if (state.status === 'error' || greenhouses.length === 0) return undefined;
     if (!isOnline) return t('dashboard.offline');
-    const attentionCount = [...state.data.statuses.values()].filter(needsAttention).length;
-    if (attentionCount === 0) return t('dashboard.noAttention');
-    if (greenhouses.length === 1) return t('dashboard.singleAttention');
-    return t('dashboard.attention', { count: attentionCount, total: greenhouses.length });
+    return describeStatuses(t, [...state.data.statuses.values()]);
   }
 
   return (

@@ -3,6 +3,8 @@ export const dashboard = {
   attention_other: '{{count}} of {{total}} need attention',
   singleAttention: 'Your greenhouse needs attention',
   noAttention: 'Nothing needs attention',
+  noLimits_one: '{{count}} greenhouse has no limits set',
+  noLimits_other: '{{count}} greenhouses have no limits set',
   offline: 'Showing the last loaded values',
   shortcuts: { greenhouse: 'Greenhouse', alerts: 'Alerts', export: 'Export' },
   alertCount_one: '{{count}} alert',

@@ -5,6 +5,7 @@ export const dashboard: Translation<typeof english> = {
   attention_other: 'ต้องดูแล {{count}} จาก {{total}} หลัง',
   singleAttention: 'มีเรื่องที่ต้องดูแล',
   noAttention: 'ไม่พบสิ่งผิดปกติ',
+  noLimits_other: 'ยังไม่ได้ตั้งเกณฑ์ {{count}} หลัง',
   offline: 'แสดงค่าล่าสุดที่โหลดไว้',
   shortcuts: { greenhouse: 'โรงเรือน', alerts: 'แจ้งเตือน', export: 'ส่งออก' },
   alertCount_other: '{{count}} การแจ้งเตือน',
@@ -28,6 +29,6 @@ export const dashboard: Translation<typeof english> = {
   },
   nothingShared: {
     title: 'ยังไม่มีโรงเรือนที่แชร์ให้คุณ',
-    message: 'ขอให้เจ้าของ {{organisation}} แชร์โรงเรือนให้ แล้วโรงเรือนจะแสดงที่นี่เอง',
+    message: 'ขอให้เจ้าของ {{organisation}} แชร์\u2060ให้ แล้วโรงเรือนจะแสดงที่นี่โดยอัตโนมัติ',
   },
 };
