@@ -110,6 +110,6 @@ test('a greenhouse without limits gets them from an adjusted crop preset', async
   await page.getByLabel('Soil pH: Maximum').fill('7.2');
   await saveLimits(page);
 
-  await expect(page.getByRole('main').getByText('In range 5.6–7.2')).toBeVisible();
+  await expect(page.getByRole('main').getByText('In range 5.6–\u20607.2')).toBeVisible();
   await expect(page.getByText('Limit alerts are off for Melon House')).toBeHidden();
 });

@@ -55,7 +55,7 @@ describe('GreenhouseCard', () => {
   });
 
   it.each([
-    ['owner', 'Connect a device to see live readings here.'],
+    ['owner', 'Connect a device to see live readings.'],
     ['viewer', 'Readings appear once an Owner connects a device.'],
   ] as const)('without a device tells a %s "%s"', async (role, expected) => {
     await renderApp('/', { role });

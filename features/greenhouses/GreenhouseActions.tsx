@@ -12,6 +12,8 @@ import { hasPermission, type Permission } from '@/domain/permissions';
 import { useMembership } from '@/hooks/useSession';
 
 const MIN_BUTTON_WIDTH = 66;
+/** In a narrower window each button is sized by its label, because the longest fills an equal share. */
+const MIN_EQUAL_BUTTONS_WINDOW_WIDTH = 340;
 
 interface GreenhouseAction {
   name: 'history' | 'rules' | 'thresholds' | 'export';
@@ -52,7 +54,8 @@ function listActions(greenhouseId: string): GreenhouseAction[] {
 export function GreenhouseActions({ greenhouseId }: { greenhouseId: string }): ReactElement {
   const { t } = useTranslation();
   const { role } = useMembership();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width < MIN_EQUAL_BUTTONS_WINDOW_WIDTH ? 'auto' : MIN_BUTTON_WIDTH * fontScale;
   const actions = listActions(greenhouseId).filter(({ permission }) =>
     hasPermission(role, permission),
   );
@@ -66,11 +69,7 @@ export function GreenhouseActions({ greenhouseId }: { greenhouseId: string }): R
           padded={false}
           aria-label={t(`greenhouses.actions.${name}`)}
           onPress={() => router.navigate(path)}
-          style={[
-            styles.button,
-            { flexBasis: MIN_BUTTON_WIDTH * fontScale },
-            isSingleAction && styles.wideButton,
-          ]}
+          style={[styles.button, { flexBasis }, isSingleAction && styles.wideButton]}
         >
           <Icon name={icon} size={18} color="primary" />
           <Text variant={isSingleAction ? 'label' : 'caption'} weight="semibold">

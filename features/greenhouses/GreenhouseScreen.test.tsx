@@ -70,8 +70,8 @@ describe('Greenhouse detail', () => {
 
 describe('a metric tile', () => {
   it.each([
-    [28.5, { min: 18, max: 34 }, 'Air temp 28.5 °C, In range 18–34'],
-    [28.5, { min: 18, max: 34.5 }, 'Air temp 28.5 °C, In range 18.0–34.5'],
+    [28.5, { min: 18, max: 34 }, 'Air temp 28.5 °C, In range 18–\u206034'],
+    [28.5, { min: 18, max: 34.5 }, 'Air temp 28.5 °C, In range 18.0–\u206034.5'],
     [2, { min: -5, max: 10 }, 'Air temp 2.0 °C, In range −5 to 10'],
     [28.5, { min: null, max: 34 }, 'Air temp 28.5 °C, In range'],
     [28.5, { min: null, max: null }, 'Air temp 28.5 °C, No limits'],

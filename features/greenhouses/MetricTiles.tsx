@@ -53,6 +53,7 @@ function MetricTile({ greenhouse, metricView }: MetricTileProps): ReactElement {
         color={TONES[status.tone].content}
         compact
         weight="semibold"
+        style={styles.status}
       />
     </AccentCard>
   );
@@ -75,4 +76,6 @@ export function MetricTiles(
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   sparkline: { flexGrow: 1, marginBottom: SPACING.xs },
+  // The negative margin keeps a usual pH or EC limit on one line at 320 dp.
+  status: { marginRight: -SPACING.sm },
 });

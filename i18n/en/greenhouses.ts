@@ -5,7 +5,7 @@ export const greenhouses = {
   metricStatus: {
     noLimits: 'No limits',
     inRange: 'In range',
-    inRangeBetween: 'In range {{min}}–{{max}}',
+    inRangeBetween: 'In range {{min}}–\u2060{{max}}',
     inRangeFromNegative: 'In range {{min}} to {{max}}',
     amber: { low: 'Near minimum {{limit}}', high: 'Near maximum {{limit}}' },
     red: { low: 'Below {{limit}}', high: 'Above {{limit}}' },
@@ -19,13 +19,13 @@ export const greenhouses = {
   },
   noDevices: {
     title: 'No device yet',
-    ownerMessage: 'Connect a device to see live readings here.',
+    ownerMessage: 'Connect a device to see live readings.',
     memberMessage: 'Readings appear once an Owner connects a device.',
   },
   noReadings: {
     title: 'Waiting for the first reading',
     ownerMessage: 'Check the power and WiFi, or open the device for a new pairing code.',
-    memberMessage: 'Readings appear as soon as the device connects.',
+    memberMessage: 'Readings will appear here when the device connects.',
     action: 'Open device',
   },
   stale: {
@@ -35,7 +35,7 @@ export const greenhouses = {
   add: 'Add greenhouse',
   added: 'Greenhouse added',
   edit: 'Edit greenhouse',
-  editDetail: 'Name, growing type and time zone',
+  editDetail: 'Name, type and time zone',
   form: {
     namePlaceholder: 'For example, Melon House',
     unnamed: 'New greenhouse',

@@ -8,7 +8,7 @@ export const greenhouses: Translation<typeof english> = {
   metricStatus: {
     noLimits: 'ไม่มีเกณฑ์',
     inRange: 'ปกติ',
-    inRangeBetween: 'ปกติ {{min}}–{{max}}',
+    inRangeBetween: 'ปกติ {{min}}–\u2060{{max}}',
     inRangeFromNegative: 'ปกติ {{min}} ถึง {{max}}',
     amber: { low: 'ใกล้ค่าต่ำสุด {{limit}}', high: 'ใกล้ค่าสูงสุด {{limit}}' },
     red: { low: 'ต่ำกว่า {{limit}}', high: 'สูงกว่า {{limit}}' },

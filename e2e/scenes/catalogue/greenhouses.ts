@@ -9,16 +9,17 @@ import {
   pressControlContaining,
   scrollToHeading,
 } from '../steps';
-import type { Scene, SceneContext } from '../types';
+import type { Scene, Step } from '../types';
 
-function waitForSparklines({ page }: SceneContext) {
-  return expect(page.getByTestId('sparkline-line')).toHaveCount(6);
+function waitForSparklines(sparklineCount: number): Step {
+  return ({ page }) => expect(page.getByTestId('sparkline-line')).toHaveCount(sparklineCount);
 }
 
 export const GREENHOUSE_SCENES: Scene[] = [
   {
     name: 'greenhouse',
     path: '/greenhouses/[greenhouseId]',
+    steps: [waitForSparklines(6)],
     expectedText: 'history.climate.dewPoint',
     isAudited: true,
   },
@@ -26,17 +27,20 @@ export const GREENHOUSE_SCENES: Scene[] = [
     name: 'greenhouse-extreme',
     path: '/greenhouses/[greenhouseId]',
     farm: 'extreme',
+    steps: [waitForSparklines(6)],
     expectedText: 'devices.calibration.microsiemens.action',
   },
   {
     name: 'greenhouse-hydroponic-viewer',
     path: '/greenhouses/[hydroponicGreenhouseId]',
     account: 'viewer',
+    steps: [waitForSparklines(5)],
     expectedText: 'history.climate.dewPoint',
   },
   {
     name: 'greenhouse-device-offline',
     path: '/greenhouses/[offlineGreenhouseId]',
+    steps: [waitForSparklines(6)],
     expectedText: 'devices.status.offline',
   },
   {
@@ -63,7 +67,7 @@ export const GREENHOUSE_SCENES: Scene[] = [
   {
     name: 'greenhouse-offline',
     path: '/greenhouses/[greenhouseId]',
-    steps: [waitForSparklines, disconnectNetwork()],
+    steps: [waitForSparklines(6), disconnectNetwork()],
     expectedText: 'errors.offline',
   },
   {
@@ -82,6 +86,7 @@ export const GREENHOUSE_SCENES: Scene[] = [
     name: 'greenhouse-no-equipment',
     path: '/greenhouses/[greenhouseId]',
     farm: 'noEquipment',
+    steps: [scrollToHeading('equipment.title')],
     expectedText: 'equipment.empty.title',
   },
   {
