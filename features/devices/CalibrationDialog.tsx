@@ -1,7 +1,7 @@
 import { useSelector } from '@tanstack/react-form';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Divider } from '@/components/Divider';
@@ -30,6 +30,8 @@ import {
   validateScaleInput,
 } from './calibrationInput';
 
+const MIN_FIELD_WIDTH = 128;
+
 interface CalibrationDialogProps {
   device: Device;
   metric: SensorMetricKey;
@@ -45,6 +47,8 @@ export function CalibrationDialog({
 }: CalibrationDialogProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const offsetInputRef = useRef<TextInput>(null);
   const calibrateDevice = useCallable('calibrateDevice', { showsErrorToast: false });
   const form = useAppForm({
@@ -104,7 +108,7 @@ export function CalibrationDialog({
               hint={t('devices.calibration.scaleHint')}
               rules={SCALE_RULES}
               nextInputRef={offsetInputRef}
-              style={styles.field}
+              style={fieldStyle}
             />
           )}
         </form.AppField>
@@ -119,7 +123,7 @@ export function CalibrationDialog({
               hint={t('devices.calibration.offsetHint')}
               rules={OFFSET_RULES}
               unit={METRICS[metric].unit}
-              style={styles.field}
+              style={fieldStyle}
             />
           )}
         </form.AppField>
@@ -142,5 +146,4 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.xs,
   },
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl, rowGap: SPACING.md },
-  field: { flexGrow: 1, flexBasis: 128 },
 });

@@ -14,8 +14,9 @@ import type { Calibration } from '@/domain/devices/types';
 import { isBetween } from '@/domain/isBetween';
 import { METRICS, type SensorMetricKey } from '@/domain/metrics';
 import { formatNumberInput, getMetricInputRules, parseNumberInput } from '@/domain/numberInput';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
-import { formatNumber, MISSING_VALUE } from '@/i18n/numberFormat';
+import { formatLimitWithUnit, formatNumber, MISSING_VALUE } from '@/i18n/numberFormat';
 
 /** Covers the raw count of a 24-bit converter. */
 const MAX_RECEIVED_VALUE = 100_000_000;
@@ -34,6 +35,7 @@ export function CalibrationExample({
 }: CalibrationExampleProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   const { unit, min, max } = METRICS[metric];
   const rules = {
     ...getMetricInputRules(metric),
@@ -55,17 +57,22 @@ export function CalibrationExample({
       <Text variant="label" style={styles.title}>
         {t('devices.calibration.example')}
       </Text>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <NumberField
           label={t('devices.calibration.exampleInput')}
           rules={rules}
           value={text}
           error={input.isValid ? undefined : translateFieldError(t, input.error)}
           onChangeText={setText}
-          style={styles.column}
+          style={!isStacked && styles.column}
         />
-        <Icon name="arrow-forward" size={16} color="textSecondary" style={styles.arrow} />
-        <View accessible style={[styles.column, styles.result, { backgroundColor }]}>
+        <Icon
+          name={isStacked ? 'arrow-down' : 'arrow-forward'}
+          size={16}
+          color="textSecondary"
+          style={isStacked ? styles.stackedArrow : styles.arrow}
+        />
+        <View accessible style={[!isStacked && styles.column, styles.result, { backgroundColor }]}>
           <Text variant="caption" color="textSecondary">
             {t(`devices.calibration.${isOutOfRange ? 'exampleRejected' : 'exampleResult'}`)}
           </Text>
@@ -81,7 +88,7 @@ export function CalibrationExample({
           kind="warning"
           message={t('devices.calibration.exampleOutOfRange', {
             min: formatNumber(min),
-            max: formatNumber(max),
+            max: formatLimitWithUnit(metric, max),
           })}
         />
       )}
@@ -95,6 +102,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
   column: { flex: 1 },
   arrow: { marginTop: SPACING.xl },
+  stack: { gap: SPACING.xs },
+  stackedArrow: { alignSelf: 'center', marginTop: SPACING.xs },
   result: {
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

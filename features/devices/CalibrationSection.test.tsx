@@ -49,7 +49,9 @@ describe('calibration', () => {
 
     fillFields({ Scale: '10' });
 
-    expect(screen.getByText('Outside 0 to 14, so it would be left empty.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Values outside 0 to 14 are left out of the readings.'),
+    ).toBeOnTheScreen();
   });
 
   it('does not label an out-of-range example as stored', async () => {
@@ -59,6 +61,15 @@ describe('calibration', () => {
     fillFields({ Scale: '10' });
 
     expect(screen.queryByText('Tonkla stores')).toBeNull();
+  });
+
+  it('shows no example result while the scale is 0', async () => {
+    await renderDevice();
+    await pressButton(/^Air temp/);
+
+    fillFields({ Scale: '0' });
+
+    expect(screen.queryByText('0 °C')).toBeNull();
   });
 
   it.each([

@@ -91,9 +91,7 @@ export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
       trailing={
         <View style={styles.trailing}>
           {hasTrailingChip && statusChip}
-          {onPress && (
-            <Icon name="chevron-forward" size={16} color="textSecondary" style={styles.chevron} />
-          )}
+          {onPress && <Icon name="chevron-forward" color="textSecondary" />}
         </View>
       }
       onPress={onPress}
@@ -103,7 +101,6 @@ export function DeviceRow({ device, onPress }: DeviceRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   chipRow: { flexDirection: 'row', marginTop: SPACING.xs },
-  // The negative margins keep a usual network name and its signal on one line at 390 dp.
+  // The negative margin keeps a usual network name and its signal on one line at 390 dp.
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -SPACING.sm },
-  chevron: { marginRight: -SPACING.sm },
 });

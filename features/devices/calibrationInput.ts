@@ -30,8 +30,9 @@ export function formatCalibrationInput({ scale, offset }: Calibration): Calibrat
   };
 }
 
-/** Returns null unless both fields hold a number. */
+/** Returns null unless both fields are valid. */
 export function parseCalibrationInput(input: CalibrationInput): Calibration | null {
+  if (validateScaleInput(input.scale) !== null) return null;
   const scale = getNumberInputValue(input.scale, SCALE_RULES);
   const offset = getNumberInputValue(input.offset, OFFSET_RULES);
   return scale === null || offset === null ? null : { scale, offset };

@@ -31,7 +31,7 @@ export const devices = {
     code: 'Pairing code',
     serverAddress: 'Server address',
     waiting: 'Waiting for the first reading…',
-    waitingOffline: 'Reconnect to the internet to see the result.',
+    waitingOffline: 'Go online to check the pairing.',
     expiresIn: 'The code expires in {{time}}',
     timeLeft: 'Time left to use the code',
     timedOut: {
@@ -85,7 +85,7 @@ export const devices = {
     exampleInput: 'Sensor sends',
     exampleResult: 'Tonkla stores',
     exampleRejected: 'Impossible value',
-    exampleOutOfRange: 'Outside {{min}} to {{max}}, so it would be left empty.',
+    exampleOutOfRange: 'Values outside {{min}} to {{max}} are left out of the readings.',
     reset: 'No adjustment',
     conversions: { soilEcMsCm: 'Sensor sends µS/cm', lightLux: 'Sensor sends kilolux' },
     saved: 'Saved. It applies from the next reading.',

@@ -80,9 +80,12 @@ export const DEVICE_SCENES: Scene[] = [
   },
   {
     name: 'device-calibration-saved',
-    path: '/greenhouses/[greenhouseId]/devices/[deviceId]',
+    path: '/greenhouses/[greenhouseId]/devices/[secondDeviceId]',
     callResults: { calibrateDevice: null },
-    steps: [OPEN_CALIBRATION_STEP, pressButton('common.save')],
+    steps: [
+      pressControlContaining('button', 'metrics.names.soilEcMsCm'),
+      pressButton('common.save'),
+    ],
     expectedText: 'devices.calibration.saved',
   },
   {
