@@ -6,10 +6,10 @@ import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonGroup } from '@/components/SkeletonGroup';
-import { SkeletonList } from '@/components/SkeletonList';
 import { RADIUS } from '@/constants/theme';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import type { Permission } from '@/domain/permissions';
+import { RulesSkeleton } from '@/features/rules/RulesSkeleton';
 import { buildRuleQuery } from '@/firebase/rules';
 import { combineQueryStates } from '@/hooks/queries/queryState';
 import { useDevices, useEquipment } from '@/hooks/useGreenhouseData';
@@ -18,7 +18,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { GreenhouseControls } from './greenhouseControls';
 
 const SKELETONS = {
-  list: <SkeletonList />,
+  list: <RulesSkeleton />,
   form: (
     <SkeletonGroup>
       <Skeleton height={140} radius={RADIUS.card} />
