@@ -22,7 +22,7 @@ test('acceptance check 6: a fan rule with hysteresis is on at 33, on at 31 and o
 
   await device.sendReading({ airTempC: 33 });
   expect(await device.executeCommands()).toMatchObject([{ channel: 1, action: 'on' }]);
-  await expect(page.getByText(/On since .+ · air temp above 32\s°C/)).toBeVisible();
+  await expect(page.getByText(/On since .+ · air temp above\s32\s°C/)).toBeVisible();
 
   await device.sendReading({ airTempC: 31 });
   expect(await device.executeCommands()).toEqual([]);
@@ -31,7 +31,7 @@ test('acceptance check 6: a fan rule with hysteresis is on at 33, on at 31 and o
 
   await device.sendReading({ airTempC: 29 });
   expect(await device.executeCommands()).toMatchObject([{ channel: 1, action: 'off' }]);
-  await expect(page.getByText(/Off since .+ · air temp below 30\s°C/)).toBeVisible();
+  await expect(page.getByText(/Off since .+ · air temp below\s30\s°C/)).toBeVisible();
   await expect(toggle).not.toBeChecked();
 });
 

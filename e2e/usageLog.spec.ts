@@ -52,7 +52,7 @@ test('names the rule of an automatic switch', async ({ page, organisation, signI
   await page.getByRole('radio', { name: 'Automatic' }).click();
 
   await expect(page.getByRole('article')).toHaveText([
-    /A rule turned on Exhaust fan.*On when air temp is above 32\s°C/,
+    /A rule turned on Exhaust fan.*On when air temp is above\s32\s°C/,
   ]);
 });
 

@@ -37,13 +37,17 @@ export function ChannelPicker({ deviceEquipment }: { deviceEquipment: Equipment[
         aria-label={t(`equipment.form.${availability}ChannelLabel`, { channel, name })}
         disabled={isTaken}
         onPress={() => onChange(channel)}
-        style={[styles.cell, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+        style={[
+          styles.cell,
+          isTaken && styles.takenCell,
+          { backgroundColor: colors[fill], borderColor: colors[border] },
+        ]}
       >
         <Text variant="heading" color={content}>
           {channel}
         </Text>
         {isTaken && (
-          <Text variant="caption" color={content} numberOfLines={1}>
+          <Text variant="caption" color={content} align="center" numberOfLines={2}>
             {name}
           </Text>
         )}
@@ -74,4 +78,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  // Aligns the channel numbers of a row whose names have different line counts.
+  takenCell: { justifyContent: 'flex-start' },
 });

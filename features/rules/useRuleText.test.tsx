@@ -72,7 +72,7 @@ describe('describeRule', () => {
     'keeps the name %j as text',
     (name) => {
       expect(getRuleText().describeRule(buildSchedule(), name)).toBe(
-        `Keep ${name} on from 06:00 to 18:00, every day.`,
+        `Keep ${name} on from 06:00\u00A0to\u00A018:00, every day.`,
       );
     },
   );

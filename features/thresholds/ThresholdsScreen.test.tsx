@@ -32,11 +32,11 @@ describe('editing limits', () => {
 
     await pressControl('switch', 'Humidity: Alerts');
 
-    expect(screen.getByText('Enter a minimum or a maximum to get alerts.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter at least one limit to get alerts.')).toBeOnTheScreen();
   });
 
   it.each([
-    ['40', 'Now 28.5 °C · In range 18–40'],
+    ['40', 'Now 28.5 °C · In range 18–\u206040'],
     ['29', 'Now 28.5 °C · Near maximum 29'],
     ['25', 'Now 28.5 °C · Above 25 °C'],
   ])('compares the current value with a typed maximum of %s', async (max, expected) => {

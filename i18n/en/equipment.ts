@@ -89,7 +89,7 @@ export const equipment = {
     removed: '{{name}} removed',
     running: 'Still on: {{names}}',
     willStop: 'Running equipment is turned off first.',
-    stopping: 'Turning off… waiting for the device to confirm.',
+    stopping: 'Turning off… waiting for the device.',
     unconfirmedTitle: 'Not confirmed off: {{names}}',
     unconfirmed:
       'If you go on, this equipment may keep running and Tonkla can no longer stop it. Cut its power in the greenhouse first.',

@@ -47,8 +47,8 @@ export const rules = {
       lt: 'When <b>{{metric}}</b> is below <b>{{limit}}</b> between <b>{{from}}</b> and <b>{{to}}</b>, turn <b>{{equipmentName}} {{action}}</b>.',
     },
     reverse: {
-      gt: 'Turn it {{reverseAction}} below <b>{{releaseLimit}}</b>.',
-      lt: 'Turn it {{reverseAction}} above <b>{{releaseLimit}}</b>.',
+      gt: 'Turn it {{reverseAction}} below\u00A0<b>{{releaseLimit}}</b>.',
+      lt: 'Turn it {{reverseAction}} above\u00A0<b>{{releaseLimit}}</b>.',
     },
     timedReverse: {
       gt: 'Turn it {{reverseAction}} after <b>{{duration}}</b>, or sooner below <b>{{releaseLimit}}</b>, then wait <b>{{cooldown}}</b> before repeating.',
@@ -60,8 +60,8 @@ export const rules = {
       'Run <b>{{equipmentName}}</b> for <b>{{onDuration}}</b> and rest it for <b>{{offDuration}}</b>, repeating <b>{{hours}}</b>, <b>{{days}}</b>.',
   },
   hours: {
-    sameDay: 'from {{from}} to {{to}}',
-    overnight: 'from {{from}} to {{to}} the next day',
+    sameDay: 'from {{from}}\u00A0to\u00A0{{to}}',
+    overnight: 'from {{from}}\u00A0to\u00A0{{to}} the next day',
     allDay: 'all day',
     fullDay: 'for 24 hours from {{from}}',
   },
@@ -71,7 +71,10 @@ export const rules = {
   summary: {
     on: 'On when {{condition}}',
     off: 'Off when {{condition}}',
-    condition: { gt: '{{metric}} is above {{limit}}', lt: '{{metric}} is below {{limit}}' },
+    condition: {
+      gt: '{{metric}} is above\u00A0{{limit}}',
+      lt: '{{metric}} is below\u00A0{{limit}}',
+    },
     until: { gt: 'Until below {{limit}}', lt: 'Until above {{limit}}' },
     duration: 'at most {{duration}}',
     schedule: 'On {{hours}}',
@@ -80,9 +83,9 @@ export const rules = {
   },
   causes: {
     user: 'by {{userName}}',
-    gt: '{{metric}} above {{limit}}',
-    lt: '{{metric}} below {{limit}}',
-    schedule: 'by schedule',
+    gt: '{{metric}} above\u00A0{{limit}}',
+    lt: '{{metric}} below\u00A0{{limit}}',
+    schedule: 'by\u00A0schedule',
     timerEnded: 'time was up',
     activeHoursEnded: 'the rule’s hours ended',
     ruleDisabled: 'its rule was disabled',
@@ -154,7 +157,7 @@ export const rules = {
     runs_other: 'Last 7 days: would have run {{count}} times, {{duration}} in all',
     noRuns: 'Last 7 days: would not have run',
     noReadings: 'No readings from the last 7 days to try this rule on',
-    incomplete: 'Complete the rule to try it on the last 7 days',
+    incomplete: 'Complete the rule to try it on the last 7\u00A0days',
     incompleteSchedule: 'Complete the schedule to see when it runs',
     loading: 'Trying this rule on the last 7 days…',
     unavailable: 'The readings of the last 7 days could not be loaded',

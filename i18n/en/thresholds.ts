@@ -18,7 +18,7 @@ export const thresholds = {
     day: 'Now {{value}} · {{status}}',
     night: 'Now {{value}} · {{status}} at night',
   },
-  needsBound: 'Enter a minimum or a maximum to get alerts.',
+  needsBound: 'Enter at least one limit to get alerts.',
   allDayLightMinimum: 'Without night limits, this minimum alerts every night.',
   options: {
     title: 'Night limits and delay',

@@ -31,7 +31,7 @@ export const rules: Translation<typeof english> = {
   deleteNamed: 'ลบ {{name}}',
   empty: {
     title: 'ยังไม่มีกฎ',
-    message: 'ให้ Tonkla เปิดพัดลมเมื่ออากาศร้อน หรือรดน้ำตามเวลาที่ตั้งไว้ทุกวัน',
+    message: 'ให้ Tonkla เปิดพัดลมเมื่อร้อน หรือรดน้ำตามเวลาที่ตั้งไว้ทุกวัน',
   },
   noEquipment: {
     title: 'เพิ่มอุปกรณ์ก่อน',
@@ -58,13 +58,13 @@ export const rules: Translation<typeof english> = {
       lt: 'และ{{reverseAction}}เมื่อครบ <b>{{duration}}</b> หรือเมื่อสูงกว่า <b>{{releaseLimit}}</b> แล้วเว้น <b>{{cooldown}}</b> ก่อนเริ่มรอบใหม่',
     },
     hoursEnd: 'โดยทำงานไม่เกินเวลา {{to}}',
-    schedule: 'เปิด <b>{{equipmentName}}</b> <b>{{hours}}</b> <b>{{days}}</b>',
+    schedule: 'เปิด <b>{{equipmentName}}</b> ไว้<b>{{hours}}</b> <b>{{days}}</b>',
     cycle:
-      'เปิด <b>{{equipmentName}}</b> ครั้งละ <b>{{onDuration}}</b> สลับกับพัก <b>{{offDuration}}</b> <b>{{hours}}</b> <b>{{days}}</b>',
+      'เปิด <b>{{equipmentName}}</b> ครั้งละ <b>{{onDuration}}</b> สลับกับพัก <b>{{offDuration}}</b> วนซ้ำ<b>{{hours}}</b> <b>{{days}}</b>',
   },
   hours: {
-    sameDay: 'ตั้งแต่ {{from}} ถึง {{to}}',
-    overnight: 'ตั้งแต่ {{from}} ถึง {{to}} ของวันถัดไป',
+    sameDay: 'ตั้งแต่ {{from}}\u00A0ถึง\u00A0{{to}}',
+    overnight: 'ตั้งแต่ {{from}}\u00A0ถึง\u00A0{{to}} ของวันถัดไป',
     allDay: 'ตลอดวัน',
     fullDay: 'ตลอด 24\u00A0ชั่วโมงนับจาก {{from}}',
   },
@@ -99,7 +99,7 @@ export const rules: Translation<typeof english> = {
   },
   status: {
     disabled: 'ปิดใช้งานอยู่',
-    manualMode: 'พักอยู่: สั่งเอง',
+    manualMode: 'พักในโหมดสั่งเอง',
     noSource: 'ยังไม่มีกล่องควบคุมที่ส่งค่านี้',
     sensorFault: 'เซนเซอร์ขัดข้อง',
     sourceOffline: 'ไม่มีค่าใหม่จากเซนเซอร์',
@@ -121,7 +121,7 @@ export const rules: Translation<typeof english> = {
     operators: { gt: 'สูงกว่า', lt: 'ต่ำกว่า' },
     value: 'ค่าเกณฑ์',
     hysteresis: 'ช่วงเผื่อ',
-    hysteresisHint: 'ช่วงเผื่อคือระยะที่ค่าต้องกลับมาจากเกณฑ์ ก่อนที่กฎจะสั่งกลับ',
+    hysteresisHint: 'ค่าต้องกลับมาพ้นช่วงเผื่อก่อน กฎจึงจะสั่งกลับ',
     source: 'อ่านค่าจาก',
     defaultSource: 'ค่าเริ่มต้น ({{name}})',
     equipment: 'อุปกรณ์',
