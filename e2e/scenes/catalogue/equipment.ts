@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   scrollToHeading,
+  waitForText,
 } from '../steps';
 import type { Scene, Step } from '../types';
 
@@ -28,7 +29,7 @@ export const EQUIPMENT_SCENES: Scene[] = [
     name: 'equipment-extreme',
     path: '/greenhouses/[greenhouseId]',
     farm: 'extreme',
-    steps: [scrollToHeading('equipment.title')],
+    steps: [waitForText('equipment.rulesPaused'), scrollToHeading('equipment.title')],
     expectedText: 'equipment.progress.failed.off',
     isAudited: true,
   },
@@ -79,7 +80,7 @@ export const EQUIPMENT_SCENES: Scene[] = [
     name: 'equipment-auto-warning-dialog',
     path: '/greenhouses/[greenhouseId]',
     farm: 'extreme',
-    steps: [pressControl('radio', 'equipment.modes.auto', 1)],
+    steps: [waitForText('equipment.rulesPaused'), pressControl('radio', 'equipment.modes.auto', 1)],
     expectedText: 'equipment.autoWarning.title',
   },
   {

@@ -119,7 +119,7 @@ export const RULE_SCENES: Scene[] = [
   {
     name: 'rules-edit-offline',
     path: '/greenhouses/[greenhouseId]/rules/[ruleId]',
-    steps: [disconnectNetwork()],
+    steps: [waitForText('rules.preview.runs_other'), disconnectNetwork()],
     expectedText: 'errors.offline',
   },
   {
