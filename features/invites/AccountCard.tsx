@@ -10,6 +10,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { DeleteAccountRow } from '@/features/settings/DeleteAccountRow';
 import { useAccountName } from '@/hooks/useAccountName';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSession } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -21,16 +22,25 @@ export function AccountCard({ showsDeletion }: { showsDeletion: boolean }): Reac
   const name = useAccountName(account);
   const { status } = useSession();
   const { signOut } = useSignOut();
+  const isLargeText = useIsLargeText();
+  const signOutButton = (
+    <Button variant="text" compact label={t('navigation.signOut')} onPress={signOut} />
+  );
+
   return (
     <Card padded={false}>
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
         subtitle={account.email}
-        control={
-          <Button variant="text" compact label={t('navigation.signOut')} onPress={signOut} />
-        }
+        control={!isLargeText && signOutButton}
       />
+      {isLargeText && (
+        <>
+          <Divider inset />
+          {signOutButton}
+        </>
+      )}
       {status === 'member' && (
         <>
           <Divider inset />

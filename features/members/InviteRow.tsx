@@ -85,20 +85,22 @@ export const InviteRow = memo(function InviteRow({
             date: formatDayMonth(invite.expiresAt, SYSTEM_TIMEZONE),
           })}
         </Text>
-        {renderAction(t('members.invites.renew'), () => renewInvites([invite]))}
-        {state === 'pending'
-          ? renderAction(t('members.invites.revoke'), () => onRevoke(invite))
-          : renderAction(t('common.remove'), () => revokeInvite.call({ inviteId: invite.id }))}
-        {state === 'pending' && (
-          <IconButton
-            icon={sharing.icon}
-            size={20}
-            color="primary"
-            label={getActionLabel(sharing.getLabel('link'))}
-            onPress={sharing.shareMessage}
-            style={styles.shareButton}
-          />
-        )}
+        <View style={styles.actions}>
+          {renderAction(t('members.invites.renew'), () => renewInvites([invite]))}
+          {state === 'pending'
+            ? renderAction(t('members.invites.revoke'), () => onRevoke(invite))
+            : renderAction(t('common.remove'), () => revokeInvite.call({ inviteId: invite.id }))}
+          {state === 'pending' && (
+            <IconButton
+              icon={sharing.icon}
+              size={20}
+              color="primary"
+              label={getActionLabel(sharing.getLabel('link'))}
+              onPress={sharing.shareMessage}
+              style={styles.shareButton}
+            />
+          )}
+        </View>
       </View>
     </AccentCard>
   );
@@ -109,9 +111,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
   },
-  state: { flexGrow: 1 },
+  state: { flexGrow: 1, paddingVertical: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   shareButton: { marginHorizontal: -SPACING.md },
 });

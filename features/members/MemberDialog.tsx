@@ -139,10 +139,11 @@ export function MemberDialog({
 const styles = StyleSheet.create({
   identity: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.sm,
   },
-  email: { flex: 1 },
+  email: { flexGrow: 1, maxWidth: '100%' },
 });
