@@ -2,12 +2,16 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EntryScreen } from '@/components/navigation/EntryScreen';
+import { Skeleton } from '@/components/Skeleton';
+import { RADIUS } from '@/constants/theme';
 import { useSession, useSwitchOrganisation } from '@/hooks/useSession';
 
 import { AccountCard } from './AccountCard';
 import { InviteIntro } from './InviteIntro';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinContext } from './useJoinContext';
+
+const ACCOUNT_CARD_HEIGHT = 66;
 
 interface JoinScreenProps {
   title: string;
@@ -47,7 +51,14 @@ export function JoinScreen({
 
   function renderContent(): ReactElement {
     if (session.status === 'signedOut') return <InviteIntro />;
-    if (account === null || !hasSessionLoaded || targetOrgId !== null) return <InviteSkeleton />;
+    if (account === null || !hasSessionLoaded || targetOrgId !== null) {
+      return (
+        <>
+          <InviteSkeleton />
+          <Skeleton height={ACCOUNT_CARD_HEIGHT} radius={RADIUS.card} />
+        </>
+      );
+    }
     return (
       <JoinContext key={account.userId} value={{ account, openOrganisation }}>
         {children}

@@ -9,6 +9,8 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { AccessSummary, type AccessSummaryProps } from './AccessSummary';
 
+export const ACCESS_COLUMN_WIDTH = '48%';
+
 interface TeamRowProps extends AccessSummaryProps {
   leading: ReactNode;
   title: string;
@@ -51,7 +53,12 @@ export function TeamRow({
 }
 
 const styles = StyleSheet.create({
-  accessColumn: { width: '48%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  accessColumn: {
+    width: ACCESS_COLUMN_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   columnSummary: { flex: 1 },
   phoneSummary: { marginTop: SPACING.xs },
 });

@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemberSession } from '@/hooks/useSession';
 
 import { TeamList } from './TeamList';
+import { TeamSkeleton } from './TeamSkeleton';
 import { useTeam } from './useTeam';
 
 function UsersContent(): ReactElement {
@@ -40,7 +41,7 @@ function UsersContent(): ReactElement {
         <TeamList team={state.data} inviteAction={inviteAction} />
       ) : (
         <ScreenScrollView width="list">
-          <QueryFallback state={state} />
+          <QueryFallback state={state} skeleton={<TeamSkeleton />} />
         </ScreenScrollView>
       )}
     </TopLevelScreen>
