@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/theme';
 
 import { Card } from '../Card';
 import { Skeleton } from '../Skeleton';
-import { ChartSkeleton } from './ChartSkeleton';
 
 const PILL_WIDTHS = [96, 100, 72];
 
-/** Reserves the space of the metric picker, the range picker and the chart. */
-export function ChartScreenSkeleton(): ReactElement {
+/** Reserves the space of the metric and range pickers. `children` is the chart's skeleton. */
+export function ChartScreenSkeleton({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       <View style={styles.metricPicker}>
@@ -20,7 +19,7 @@ export function ChartScreenSkeleton(): ReactElement {
       </View>
       <Card>
         <Skeleton height={40} radius={RADIUS.control} style={styles.rangePicker} />
-        <ChartSkeleton />
+        {children}
       </Card>
     </>
   );

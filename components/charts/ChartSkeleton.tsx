@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
@@ -7,13 +7,17 @@ import { SkeletonGroup } from '../SkeletonGroup';
 import { CHART_HEIGHTS } from './chartLayout';
 import { useChartModule } from './useChartModule';
 
+interface ChartSkeletonProps {
+  /** The skeleton of the readout above the chart. */
+  children: ReactNode;
+}
+
 /** Also starts loading the chart library, in parallel with the readings. */
-export function ChartSkeleton(): ReactElement {
+export function ChartSkeleton({ children }: ChartSkeletonProps): ReactElement {
   useChartModule();
   return (
     <SkeletonGroup>
-      <Skeleton width={112} height={35} />
-      <Skeleton width={88} height={16} />
+      {children}
       <Skeleton height={CHART_HEIGHTS[useBreakpoint()]} />
     </SkeletonGroup>
   );

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartReadout } from '@/components/charts/ChartReadout';
+import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
 import { formatPointTime } from '@/components/charts/pointTime';
 import { SeriesSwatch } from '@/components/charts/SeriesMarker';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { useChartCursor } from '@/components/charts/useChartCursor';
 import { MetricValue } from '@/components/MetricValue';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { HistoryPlan } from '@/domain/history/plan';
@@ -94,6 +96,28 @@ export function CompareChart({
   );
 }
 
+export function CompareChartSkeleton({ seriesCount }: { seriesCount: number }): ReactElement {
+  const { colors } = useTheme();
+  const isPhone = useBreakpoint() === 'phone';
+  return (
+    <ChartSkeleton>
+      <View>
+        <Skeleton width={88} style={styles.timeSkeleton} />
+        <View style={!isPhone && styles.horizontalLegend}>
+          {Array.from({ length: seriesCount }, (_, seriesIndex) => (
+            <View
+              key={seriesIndex}
+              style={[!isPhone && styles.horizontalLegendItem, { borderColor: colors.divider }]}
+            >
+              <Skeleton style={styles.legendSkeleton} />
+            </View>
+          ))}
+        </View>
+      </View>
+    </ChartSkeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   horizontalLegend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
@@ -106,4 +130,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   name: { flex: 1 },
+  timeSkeleton: { marginVertical: SPACING.md },
+  legendSkeleton: { marginVertical: SPACING.xs },
 });

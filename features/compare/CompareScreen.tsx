@@ -13,6 +13,7 @@ import { MIN_COMPARED_GREENHOUSES } from '@/domain/history/comparison';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
 import { usePermission } from '@/hooks/useSession';
 
+import { CompareChartSkeleton } from './CompareChart';
 import { Comparison } from './Comparison';
 
 function TooFewGreenhouses({ onlyGreenhouse }: { onlyGreenhouse?: Greenhouse }): ReactElement {
@@ -39,7 +40,13 @@ function TooFewGreenhouses({ onlyGreenhouse }: { onlyGreenhouse?: Greenhouse }):
 function CompareContent(): ReactElement {
   const state = useGreenhouses();
   if (state.status === 'error') return <QueryErrorState reason={state.reason} />;
-  if (state.status === 'loading') return <ChartScreenSkeleton />;
+  if (state.status === 'loading') {
+    return (
+      <ChartScreenSkeleton>
+        <CompareChartSkeleton seriesCount={MIN_COMPARED_GREENHOUSES} />
+      </ChartScreenSkeleton>
+    );
+  }
   if (state.data.length < MIN_COMPARED_GREENHOUSES) {
     return <TooFewGreenhouses onlyGreenhouse={state.data[0]} />;
   }

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { ChartFootnote } from '@/components/charts/ChartFootnote';
-import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
 import { MetricPicker } from '@/components/charts/MetricPicker';
 import { RangePicker } from '@/components/charts/RangePicker';
 import { useChartParams } from '@/components/charts/useChartParams';
 import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
-import { Skeleton } from '@/components/Skeleton';
 import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MIN_COMPARED_GREENHOUSES, selectComparedGreenhouses } from '@/domain/history/comparison';
 import { MAX_HISTORY_DAYS } from '@/domain/history/ranges';
@@ -21,10 +19,10 @@ import { useHistoryPlan } from '@/hooks/useHistory';
 import { useNow } from '@/hooks/useNow';
 import { SYSTEM_TIMEZONE } from '@/i18n/dateFormat';
 
-import { CompareChart } from './CompareChart';
+import { CompareChart, CompareChartSkeleton } from './CompareChart';
 import { DevicePickerCard } from './DevicePickerCard';
 import { GreenhousePicker } from './GreenhousePicker';
-import { StatisticsTable } from './StatisticsTable';
+import { StatisticsTable, StatisticsTableSkeleton } from './StatisticsTable';
 import { useComparison } from './useComparison';
 import { useListParam } from './useListParam';
 
@@ -59,7 +57,10 @@ export function Comparison({ allGreenhouses }: { allGreenhouses: Greenhouse[] })
           timezone={timezone}
           maxDayCount={MAX_HISTORY_DAYS}
         />
-        <QueryFallback state={state} skeleton={<ChartSkeleton />} />
+        <QueryFallback
+          state={state}
+          skeleton={<CompareChartSkeleton seriesCount={greenhouses.length} />}
+        />
         {state.status === 'ready' && !hasReadings && (
           <EmptyState
             icon="analytics-outline"
@@ -84,7 +85,7 @@ export function Comparison({ allGreenhouses }: { allGreenhouses: Greenhouse[] })
           {state.status === 'ready' ? (
             <StatisticsTable comparison={comparison} metric={metric} />
           ) : (
-            greenhouses.map(({ id }) => <Skeleton key={id} height={28} />)
+            <StatisticsTableSkeleton rowCount={greenhouses.length} />
           )}
           {allGreenhouses.length > MIN_COMPARED_GREENHOUSES && (
             <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { SeriesSwatch } from '@/components/charts/SeriesMarker';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { MAX_WIDTH, SPACING } from '@/constants/theme';
 import { STATISTIC_KEYS, type Statistics } from '@/domain/history/statistics';
@@ -116,6 +117,17 @@ export function StatisticsTable({ comparison, metric }: StatisticsTableProps): R
   );
 }
 
+export function StatisticsTableSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <View style={styles.table}>
+      <Skeleton width="48%" height={18} style={styles.headerSkeleton} />
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <Skeleton key={rowIndex} height={21} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   table: { maxWidth: MAX_WIDTH.form, gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
@@ -123,4 +135,5 @@ const styles = StyleSheet.create({
   nameText: { flex: 1 },
   values: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   column: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  headerSkeleton: { alignSelf: 'flex-end' },
 });

@@ -9,13 +9,11 @@ import { PermissionGuard } from '@/components/navigation/PermissionGuard';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
-import { Skeleton } from '@/components/Skeleton';
-import { SkeletonGroup } from '@/components/SkeletonGroup';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { useGreenhouses } from '@/hooks/useGreenhouseData';
 import { usePermission } from '@/hooks/useSession';
 
 import { ExportForm } from './ExportForm';
+import { ExportSkeleton } from './ExportSkeleton';
 
 function NoGreenhouse(): ReactElement {
   const { t } = useTranslation();
@@ -31,16 +29,6 @@ function NoGreenhouse(): ReactElement {
       message={t(`export.noGreenhouse.${canAddGreenhouse ? 'ownerMessage' : 'memberMessage'}`)}
       action={canAddGreenhouse ? addAction : undefined}
     />
-  );
-}
-
-function ExportSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <Skeleton height={172} radius={RADIUS.card} />
-      <Skeleton height={200} radius={RADIUS.card} />
-      <Skeleton height={MIN_TOUCH_SIZE} radius={RADIUS.control} />
-    </SkeletonGroup>
   );
 }
 

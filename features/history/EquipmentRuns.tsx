@@ -17,7 +17,7 @@ import { RunBar } from './RunBar';
 interface EquipmentRunsProps {
   greenhouse: Greenhouse;
   range: TimeRange;
-  /** False while there is no chart to align with. The query stays subscribed. */
+  /** False while there is no chart or chart skeleton to align with. The query stays subscribed. */
   visible: boolean;
 }
 

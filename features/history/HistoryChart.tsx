@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import type { ChartData } from '@/components/charts/chartLayout';
 import { ChartReadout } from '@/components/charts/ChartReadout';
+import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
 import { formatPointTime } from '@/components/charts/pointTime';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { useChartCursor } from '@/components/charts/useChartCursor';
 import { MetricValue } from '@/components/MetricValue';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
@@ -54,5 +56,14 @@ export function HistoryChart({ data, metricName }: HistoryChartProps): ReactElem
         valueText={[formatMetricValueWithUnit(metric, point.value), ...captions].join(', ')}
       />
     </>
+  );
+}
+
+export function HistoryChartSkeleton(): ReactElement {
+  return (
+    <ChartSkeleton>
+      <Skeleton width={112} height={32} />
+      <Skeleton width={88} height={14} />
+    </ChartSkeleton>
   );
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ChartFootnote } from '@/components/charts/ChartFootnote';
 import { ChartScreenSkeleton } from '@/components/charts/ChartScreenSkeleton';
-import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
 import { DevicePicker } from '@/components/charts/DevicePicker';
 import { MetricPicker } from '@/components/charts/MetricPicker';
 import { RangePicker } from '@/components/charts/RangePicker';
@@ -25,7 +24,7 @@ import { useNow } from '@/hooks/useNow';
 
 import { EquipmentRuns } from './EquipmentRuns';
 import { describeGaps } from './gapText';
-import { HistoryChart } from './HistoryChart';
+import { HistoryChart, HistoryChartSkeleton } from './HistoryChart';
 import { NoReadings } from './NoReadings';
 import { StatisticsCard, StatisticsSkeleton } from './StatisticsCard';
 import { useMetricHistory } from './useMetricHistory';
@@ -65,7 +64,7 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
           timezone={timezone}
           maxDayCount={MAX_HISTORY_DAYS}
         />
-        <QueryFallback state={state} skeleton={<ChartSkeleton />} />
+        <QueryFallback state={state} skeleton={<HistoryChartSkeleton />} />
         {state.status === 'ready' && history === null && (
           <NoReadings greenhouse={greenhouse} devices={devices} metric={metric} />
         )}
@@ -76,7 +75,11 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
             metricName={formatters.getMetricName(metric, greenhouse.type)}
           />
         )}
-        <EquipmentRuns greenhouse={greenhouse} range={plan.range} visible={history !== null} />
+        <EquipmentRuns
+          greenhouse={greenhouse}
+          range={plan.range}
+          visible={state.status === 'loading' || history !== null}
+        />
       </Card>
       {state.status === 'loading' && <StatisticsSkeleton />}
       {history && (
@@ -100,8 +103,13 @@ function GreenhouseHistory({ greenhouse }: { greenhouse: Greenhouse }): ReactEle
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
+  const skeleton = (
+    <ChartScreenSkeleton>
+      <HistoryChartSkeleton />
+    </ChartScreenSkeleton>
+  );
   return (
-    <GreenhouseGuard title={t('history.title')} skeleton={<ChartScreenSkeleton />} width="page">
+    <GreenhouseGuard title={t('history.title')} skeleton={skeleton} width="page">
       {(greenhouse) => (
         <PushedScreen title={t('history.title')} subtitle={greenhouse.name}>
           <Stack.Screen options={SCREEN_OPTIONS} />

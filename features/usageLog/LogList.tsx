@@ -7,7 +7,6 @@ import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenList } from '@/components/navigation/ScreenBody';
 import { NextPageFooter } from '@/components/NextPageFooter';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/SkeletonList';
 import { MINUTE_MS, type EpochMs } from '@/domain/time';
 import { groupEntriesByDay } from '@/domain/usageLog/groupEntriesByDay';
 import type { LogEntry } from '@/domain/usageLog/types';
@@ -20,6 +19,7 @@ import { useMembership } from '@/hooks/useSession';
 
 import { LogEntryRow } from './LogEntryRow';
 import { LogFilterRow } from './LogFilterRow';
+import { LogSkeleton } from './LogSkeleton';
 import { setLogFilters, useLogFilters } from './useLogFilters';
 import { useLogLookups } from './useLogLookups';
 
@@ -73,7 +73,7 @@ export function LogList({ timezone }: { timezone: string }): ReactElement {
 
   function renderEmptyList(): ReactElement {
     if (state.status !== 'ready') {
-      return <QueryFallback state={state} skeleton={<SkeletonList rowCount={7} />} />;
+      return <QueryFallback state={state} skeleton={<LogSkeleton />} />;
     }
     if (filters.actor === null && filters.type === null) {
       return (
