@@ -35,9 +35,9 @@ export function ConfirmSignInForm({
   const name = useAccountName(account);
   const { state, startAttempt } = useAuthAttempt();
   const [isPasswordRequired, setIsPasswordRequired] = useState(false);
-  if (state.status === 'failed' && state.reason === 'recentSignInRequired' && !isPasswordRequired) {
-    setIsPasswordRequired(true);
-  }
+  // This refusal is a normal step, so it adds the password field and shows no error.
+  const isSignInStale = state.status === 'failed' && state.reason === 'recentSignInRequired';
+  if (isSignInStale && !isPasswordRequired) setIsPasswordRequired(true);
 
   async function createCode(password: string): Promise<void> {
     if (isPasswordRequired) await backend.auth.reauthenticate(password);
@@ -62,10 +62,20 @@ export function ConfirmSignInForm({
             name="password"
             validators={{ onChange: ({ value }) => validateCurrentPassword(value) }}
           >
-            {(field) => <field.PasswordField label={t('auth.password')} autoFocus submitOnReturn />}
+            {(field) => (
+              <field.PasswordField
+                label={t('auth.password')}
+                hint={t('errors.recentSignInRequired')}
+                autoFocus
+                submitOnReturn
+              />
+            )}
           </form.AppField>
         )}
-        <AttemptButton label={t('hostedSignIn.confirm')} state={state} />
+        <AttemptButton
+          label={t('hostedSignIn.confirm')}
+          state={isSignInStale ? { status: 'idle' } : state}
+        />
         <Button variant="outline" label={t('auth.useAnotherAccount')} onPress={signOut} />
       </EntryCard>
     </form.AppForm>

@@ -65,6 +65,15 @@ it('asks an old session for its password', async () => {
   expect(app.backend.auth.reauthenticate).toHaveBeenCalledWith('12345678');
 });
 
+it('shows no error when it asks for the password', async () => {
+  const app = await renderPage();
+  app.backend.setCallFailure('createSignInCode', 'recentSignInRequired');
+
+  await pressButton('Continue to the app');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 it('keeps the request when the user chooses another account', async () => {
   const app = await renderPage();
   await pressButton('Use another account');
