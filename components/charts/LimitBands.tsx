@@ -14,7 +14,7 @@ const BOUNDS = ['min', 'max'] as const;
 
 /** From a limit's line to the baseline of its label, which lies inside the band. */
 const LABEL_OFFSETS = { min: -8, max: 14 };
-const MIN_LABELLED_WIDTH = 56;
+const MIN_LABELLED_WIDTH = 52;
 
 interface LimitBandsProps {
   periods: readonly LimitPeriod[];

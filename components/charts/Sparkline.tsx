@@ -18,7 +18,7 @@ const DOT_RADIUS = 2.5;
 const MIN_AREA_HEIGHT = 4;
 
 interface SparklineProps {
-  /** Null leaves the space empty. */
+  /** Null draws only the baseline. */
   series: Series | null;
   /** The smallest value span that fills the height, so that sensor noise stays flat. */
   minValueSpan: number;
@@ -72,10 +72,14 @@ export function Sparkline({ series, minValueSpan, color }: SparklineProps): Reac
   const { width, onLayout } = useLayoutWidth();
   const shapes = series && width > 0 ? buildShapes(series, minValueSpan, width) : null;
   return (
-    <View aria-hidden testID="sparkline" onLayout={onLayout} style={styles.container}>
+    <View
+      aria-hidden
+      testID="sparkline"
+      onLayout={onLayout}
+      style={[styles.container, { borderColor: colors.divider }]}
+    >
       {shapes && (
         <Svg width={width} height={SPARKLINE_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path d={`M0,${SPARKLINE_HEIGHT - 0.5}H${width}`} stroke={colors.divider} />
           <Path d={shapes.area} fill={color} fillOpacity={0.12} />
           <Path
             testID="sparkline-leader-line"
@@ -103,5 +107,10 @@ export function Sparkline({ series, minValueSpan, color }: SparklineProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { height: SPARKLINE_HEIGHT, alignSelf: 'stretch', pointerEvents: 'none' },
+  container: {
+    height: SPARKLINE_HEIGHT,
+    alignSelf: 'stretch',
+    borderBottomWidth: 1,
+    pointerEvents: 'none',
+  },
 });

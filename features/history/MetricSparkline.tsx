@@ -18,7 +18,7 @@ const MIN_VALUE_STEP_COUNT = 10;
 
 interface MetricSparklineProps {
   greenhouse: Greenhouse;
-  /** Null leaves the space empty. */
+  /** Null draws only the baseline. */
   deviceId: string | null;
   metric: MetricKey;
   tone: Tone;

@@ -11,6 +11,7 @@ import { listRunBars } from '@/domain/history/runBars';
 import { sumDurationsMs } from '@/domain/periods';
 import type { TimeRange } from '@/domain/time';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 /** The narrowest bar is this part of the track, about 2 px on a phone. */
@@ -30,6 +31,7 @@ export function RunBar({ equipment, periods, range }: RunBarProps): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
   const rangeMs = range.endTime - range.startTime;
   const runText =
     periods.length === 0
@@ -42,8 +44,8 @@ export function RunBar({ equipment, periods, range }: RunBarProps): ReactElement
         <EquipmentIcon kind={equipment.kind} isRunning={false} size={28} />
       </View>
       <View style={styles.body}>
-        <View style={styles.labels}>
-          <Text variant="caption" numberOfLines={1} style={styles.name}>
+        <View style={!isLargeText && styles.labelRow}>
+          <Text variant="caption" numberOfLines={1} style={!isLargeText && styles.name}>
             {equipment.name}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: CHART_PADDING.right },
   icon: { width: CHART_PADDING.left },
   body: { flex: 1, gap: 2 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   name: { flex: 1, minWidth: 72 },
   track: { height: TRACK_HEIGHT, borderRadius: 3, overflow: 'hidden' },
   bar: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: 2 },

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 const OVERLAY_SIZE = 18;
 
 export const TARGET_TYPE_ICONS: Record<LogTargetType, IconName> = {
-  equipment: 'toggle',
+  equipment: 'power',
   rule: 'flash',
   threshold: 'options',
   alert: 'notifications',

@@ -4,7 +4,7 @@ export const csvExport = {
   metrics: 'Metrics',
   metricRequired: 'Choose at least one metric.',
   retentionWarning:
-    'Single readings are kept for one year, so the file has none before {{date}}. History still shows those days by the hour.',
+    'Days before {{date}} are left out, because single readings are kept for one year. History still shows them by the hour.',
   submit: 'Export CSV',
   progress: 'Preparing the file',
   rowCount_one: '{{rowCount}} reading',

@@ -39,13 +39,13 @@ export const history = {
   runs: {
     duration: 'Ran {{duration}}',
     none: 'Did not run',
-    loadFailed: 'Equipment run times did not load.',
+    loadFailed: 'Equipment runs did not load.',
   },
   notes: {
     timezone: 'Times are in {{city}} time',
-    gaps: 'no readings {{periods}}',
+    gaps: 'no\u00a0readings {{periods}}',
     gapTotal: '{{gapCount}} gaps without readings, {{duration}} in all',
-    hourly: 'Hourly averages, shaded from lowest to highest reading',
+    hourly: 'Hourly averages, shaded from min to max',
     limitBand: 'The green band and “In range” use today’s limits',
   },
   empty: {
@@ -57,7 +57,8 @@ export const history = {
   climate: {
     dewPoint: 'Dew point',
     lightToday: 'Light today',
-    vpdExplanation: 'How strongly the air dries the leaves. Most crops like 0.4–1.6 kPa.',
+    vpdExplanation:
+      'How strongly the air dries the leaves. Most crops like 0.4–\u20601.6\u00a0kPa.',
     dewPointExplanation: 'Leaves colder than this get wet, which invites mould.',
     lightExplanation: 'Growing light since midnight (DLI), estimated from lux.',
     openVpdHistory: 'VPD history',

@@ -42,7 +42,7 @@ export const history: Translation<typeof english> = {
   runs: {
     duration: 'ทำงาน {{duration}}',
     none: 'ไม่ได้ทำงาน',
-    loadFailed: 'โหลดเวลาทำงานไม่สำเร็จ',
+    loadFailed: 'โหลดเวลาทำงานของอุปกรณ์ไม่ได้',
   },
   notes: {
     timezone: 'เขตเวลา: {{city}}',

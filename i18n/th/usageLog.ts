@@ -66,7 +66,7 @@ export const usageLog: Translation<typeof english> = {
     updateThreshold: '<b>{{user}}</b> แก้ไขเกณฑ์ของ<b>{{metric}}</b>',
     updateDayHours: '<b>{{user}}</b> เปลี่ยนเวลากลางวันและกลางคืน',
     acknowledgeAlert: '<b>{{user}}</b> รับทราบการแจ้งเตือน <b>{{alert}}</b>',
-    exportReadings: '<b>{{user}}</b> ส่งออกข้อมูลของ <b>{{target}}</b>',
+    exportReadings: '<b>{{user}}</b> ส่งออกข้อมูล <b>{{target}}</b>',
     createGreenhouse: '<b>{{user}}</b> เพิ่มโรงเรือน <b>{{target}}</b>',
     updateGreenhouse: '<b>{{user}}</b> แก้ไขโรงเรือน <b>{{target}}</b>',
     deleteGreenhouse: '<b>{{user}}</b> ลบโรงเรือน <b>{{target}}</b>',

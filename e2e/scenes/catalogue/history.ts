@@ -8,6 +8,11 @@ export function selectChartPoint({ page }: SceneContext) {
   return page.getByRole('slider').tap({ position: { x: 110, y: 100 } });
 }
 
+/** A focused date field shows the browser's date format instead of the app's. */
+function blurFocusedField({ page }: SceneContext) {
+  return page.locator('input:focus').blur();
+}
+
 export const HISTORY_SCENES: Scene[] = [
   {
     name: 'history',
@@ -91,6 +96,7 @@ export const HISTORY_SCENES: Scene[] = [
     steps: [
       pressControl('radio', 'history.range.custom'),
       fillField('history.range.startDate', '2026-01-01'),
+      blurFocusedField,
     ],
     expectedText: 'history.range.errors.rangeTooLong',
   },

@@ -26,7 +26,7 @@ export const USAGE_LOG_SCENES: Scene[] = [
     name: 'usage-log-filter-dialog',
     path: '/usage-log',
     steps: [pressControlContaining('button', 'usageLog.filters.allTypes')],
-    expectedText: 'usageLog.filters.manualSwitch',
+    expectedText: 'usageLog.types.rule',
   },
   {
     name: 'usage-log-user-dialog',

@@ -39,7 +39,8 @@ export const GREENHOUSE_DESCRIBERS: EntryDescribers<
     notes: [
       t('usageLog.notes.period', {
         start: formatters.formatDateTime(startTime, timezone),
-        end: formatters.formatDateTime(endTime, timezone),
+        // No-break spaces make a narrow row wrap before `end`, not between its date and time.
+        end: formatters.formatDateTime(endTime, timezone).replaceAll(' ', '\u00A0'),
       }),
       metrics.map((metric) => formatters.getMetricName(metric, greenhouseType)).join(', '),
     ],

@@ -65,7 +65,7 @@ export const MONITORING_CASES: LogEntryCases<MonitoringAction> = {
         '10 Jan 2027 14:00 to 11 Jan 2027 14:00',
         'Air temp, Light',
       ],
-      th: ['User ส่งออกข้อมูลของ North', '10 ม.ค. 2570 14:00 ถึง 11 ม.ค. 2570 14:00', 'อุณหภูมิ, แสง'],
+      th: ['User ส่งออกข้อมูล North', '10 ม.ค. 2570 14:00 ถึง 11 ม.ค. 2570 14:00', 'อุณหภูมิ, แสง'],
     },
   ],
   createGreenhouse: [
