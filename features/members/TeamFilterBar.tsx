@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { FIELD_PADDING } from '@/components/form/FieldFrame';
 import { TextField } from '@/components/form/TextField';
+import { Icon } from '@/components/Icon';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
 import type { TeamFilter } from './teamListItems';
@@ -36,6 +39,7 @@ export function TeamFilterBar({
         autoCorrect={false}
         clearButtonMode="while-editing"
         returnKeyType="search"
+        trailing={<Icon name="search" color="textSecondary" style={styles.searchIcon} />}
       />
       <SegmentedControl
         label={t('members.filter.label')}
@@ -50,3 +54,5 @@ export function TeamFilterBar({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ searchIcon: { marginRight: FIELD_PADDING } });

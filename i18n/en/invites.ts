@@ -61,7 +61,7 @@ export const invites = {
   none: {
     title: 'No invite is waiting',
     message:
-      'There is no open invite for {{email}}. Ask the sender to invite this address, or to renew your invite.',
+      'There is no open invite for {{email}}. Ask an Owner to invite this address, or to renew your invite.',
     memberMessage:
       'You are already a member of {{organisations}}. There is no other invite for {{email}}.',
     checkAgain: 'Check again',

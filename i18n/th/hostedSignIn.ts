@@ -17,7 +17,7 @@ export const hostedSignIn: Translation<typeof english> = {
   },
   invalidLink: {
     title: 'ลิงก์เข้าสู่ระบบนี้ใช้ไม่ได้',
-    message: 'กลับไปที่แอป Tonkla แล้วแตะ “เข้าสู่ระบบผ่านเบราว์เซอร์” อีกครั้ง',
+    message: 'โปรดกลับไปที่แอป Tonkla แล้วแตะ “เข้าสู่ระบบผ่านเบราว์เซอร์” อีกครั้ง',
     openWebsite: 'ใช้งานผ่านเว็บไซต์',
   },
 };

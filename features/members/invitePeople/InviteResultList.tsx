@@ -14,11 +14,11 @@ import { hasPendingInvite, listFailedEntries, type InviteResult } from './invite
 import { ShareInvitesCard } from './ShareInvitesCard';
 
 const STATUS_STYLES: Record<InviteResult['status'], { icon: IconName; tone: Tone }> = {
-  invited: { icon: 'checkmark', tone: 'success' },
+  invited: { icon: 'checkmark-circle', tone: 'success' },
   alreadyInvited: { icon: 'mail', tone: 'neutral' },
   alreadyMember: { icon: 'person', tone: 'neutral' },
-  emailInvalid: { icon: 'alert', tone: 'error' },
-  failed: { icon: 'alert', tone: 'error' },
+  emailInvalid: { icon: 'alert-circle', tone: 'error' },
+  failed: { icon: 'alert-circle', tone: 'error' },
 };
 
 function InviteResultRow({ result }: { result: InviteResult }): ReactElement {
