@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-const SAMPLE_INTERVAL_MS = 100;
-
 /** Resolves once two successive samples of the document are equal. */
-export async function waitForStableDocument(page: Page) {
+export async function waitForStableDocument(page: Page, sampleIntervalMs = 100) {
   let previousContent = '';
   const isUnchanged = async () => {
     const content = await page.evaluate(() => document.body.innerHTML);
@@ -11,5 +9,5 @@ export async function waitForStableDocument(page: Page) {
     previousContent = content;
     return isEqual;
   };
-  await expect.poll(isUnchanged, { intervals: [SAMPLE_INTERVAL_MS] }).toBe(true);
+  await expect.poll(isUnchanged, { intervals: [sampleIntervalMs] }).toBe(true);
 }
