@@ -16,9 +16,6 @@ import { waitForStableDocument } from './waitForStableDocument';
 /** A document of the app's origin, and so with its local storage, in which the app does not run. */
 const BLANK_PATH = '/blank';
 
-/** Sparklines and the bell's count have no loading indicator to wait for. */
-const LOADING_SAMPLE_INTERVAL_MS = 500;
-
 async function getUser({ account = 'owner' }: Scene, farm: SeededFarm) {
   if (account === 'signedOut') return null;
   if (account === 'owner' || account === 'viewer') return farm[account];
@@ -72,5 +69,5 @@ export async function openScene(page: Page, scene: Scene, locale: Locale) {
   await waitForContent(context, scene);
   // The last pressed control would otherwise keep its hover colour.
   await page.mouse.move(0, 0);
-  await waitForStableDocument(page, LOADING_SAMPLE_INTERVAL_MS);
+  await waitForStableDocument(page);
 }
