@@ -68,6 +68,7 @@ export function Button({
         compact && (fill ? styles.compactFilled : styles.compactText),
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
+        isBusy && styles.busy,
         disabled && styles.disabled,
         style,
       ]}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
   },
   compactFilled: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   compactText: { gap: SPACING.xs, paddingHorizontal: 0, outlineOffset: SPACING.xs },
+  busy: { gap: SPACING.sm },
   disabled: { opacity: OPACITY.disabled },
   label: { flexShrink: 1 },
 });

@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: SPACING.sm,
   },
-  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

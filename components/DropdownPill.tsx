@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { OptionValue, SingleChoiceProps } from './options';
 import { PickerDialog } from './PickerDialog';
@@ -30,6 +31,7 @@ export function DropdownPill<Value extends OptionValue>({
         selected={highlighted}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
+        style={styles.pill}
       />
       <PickerDialog
         visible={isOpen}
@@ -42,3 +44,7 @@ export function DropdownPill<Value extends OptionValue>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { maxWidth: 288 },
+});

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 288,
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: MIN_TOUCH_SIZE / 2,
     outlineOffset: 1,

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 
 import { PAGE_MARGIN, SPACING } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -13,8 +13,8 @@ interface PillRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'children
 
 /** Scrolls from edge to edge on a phone. Wraps on wider windows, where a mouse cannot swipe. */
 export function PillRow({ scrollRef, ...viewProps }: PillRowProps): ReactElement {
-  const breakpoint = useBreakpoint();
-  if (breakpoint !== 'phone') return <View {...viewProps} style={styles.wrappingRow} />;
+  const isPhone = useBreakpoint() === 'phone';
+  // One element type serves both layouts: a remount on rotation would close a pill's open dialog.
   return (
     <ScrollView
       {...viewProps}
@@ -23,23 +23,18 @@ export function PillRow({ scrollRef, ...viewProps }: PillRowProps): ReactElement
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
+      contentContainerStyle={[styles.content, !isPhone && styles.wrappingContent]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -PILL_TOUCH_MARGIN,
-  },
   scrollView: {
     flexGrow: 0,
     flexShrink: 0,
     marginHorizontal: -PAGE_MARGIN,
     marginVertical: -PILL_TOUCH_MARGIN,
   },
-  scrollContent: { paddingHorizontal: PAGE_MARGIN, gap: SPACING.sm },
+  content: { paddingHorizontal: PAGE_MARGIN, columnGap: SPACING.sm },
+  wrappingContent: { width: '100%', flexWrap: 'wrap' },
 });

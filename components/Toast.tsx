@@ -50,7 +50,7 @@ export function Toast({ message, kind = 'success', onDismiss }: ToastProps): Rea
 const styles = StyleSheet.create({
   toast: {
     width: '100%',
-    maxWidth: MAX_WIDTH.form,
+    maxWidth: MAX_WIDTH.dialog,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,

@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  container: { alignItems: 'center', padding: PAGE_MARGIN, pointerEvents: 'box-none' },
+  // Beside the permanent drawer, the centre of the window is not the centre of the content.
+  container: { alignItems: 'flex-end', padding: PAGE_MARGIN, pointerEvents: 'box-none' },
 });

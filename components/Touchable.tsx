@@ -99,7 +99,7 @@ export function Touchable({
 const styles = StyleSheet.create({
   // An inset focus ring is not clipped by a parent with `overflow: hidden`.
   focusRing: { outlineOffset: -2 },
-  hovered: { filter: 'brightness(0.92)' },
+  hovered: { filter: 'brightness(0.97)' },
   pressed: { opacity: OPACITY.pressed },
   clipped: { overflow: 'hidden' },
   stateLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

@@ -79,7 +79,7 @@ describe('useAppForm', () => {
 
     fireEvent(screen.getByLabelText('Limit'), 'blur');
 
-    expect(getErrorTexts()).toEqual(['Enter a number from −20 to 70.']);
+    expect(getErrorTexts()).toEqual(['Enter a number from −20\u00A0to\u00A070.']);
   });
 
   it('shows the errors of all fields on the first attempt to submit', async () => {

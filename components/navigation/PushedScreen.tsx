@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { MAX_TITLE_FONT_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AlertsButton } from './AlertsButton';
 import { ScreenFrame } from './ScreenFrame';
@@ -36,9 +37,14 @@ export function PushedScreen({
   action = <AlertsButton />,
   children,
 }: PushedScreenProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const [actionWidth, setActionWidth] = useState(MIN_TOUCH_SIZE);
   const header = (
     <>
-      <BackButton />
+      {/* Corners of equal width centre the title. Large text needs that width for the title. */}
+      <View style={!isLargeText && { minWidth: actionWidth }}>
+        <BackButton />
+      </View>
       <View style={styles.titles}>
         <Text
           role="heading"
@@ -56,7 +62,12 @@ export function PushedScreen({
           </Text>
         )}
       </View>
-      <View style={styles.actionSlot}>{action}</View>
+      <View
+        onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+        style={styles.actionSlot}
+      >
+        {action}
+      </View>
     </>
   );
   return (
