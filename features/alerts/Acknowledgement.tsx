@@ -38,7 +38,7 @@ export function Acknowledgement({
     >
       <Icon name="checkmark-done" size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {name}, {time}
+        {t('alerts.acknowledgement', { name, time })}
       </Text>
     </View>
   );

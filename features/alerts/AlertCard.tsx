@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccentCard } from '@/components/AccentCard';
 import { Button } from '@/components/Button';
@@ -29,6 +29,9 @@ import { AlertRepeats } from './AlertRepeats';
 import { AlertTiming } from './AlertTiming';
 import { formatResolvedAlertText } from './formatResolvedAlertText';
 
+/** In a narrower window, the body would wrap just before its value. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 360;
+
 interface AlertCardProps {
   group: AlertGroup;
   greenhouse: Greenhouse;
@@ -41,6 +44,7 @@ export const AlertCard = memo(function AlertCard({
   const { t } = useTranslation();
   const showToast = useToast();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WINDOW_WIDTH;
   const isOnline = useIsOnline();
   const acknowledgeAlert = useCallable('acknowledgeAlert');
   const devices = getQueryData(useDevices(greenhouse.id)) ?? [];
@@ -56,12 +60,13 @@ export const AlertCard = memo(function AlertCard({
   const tone = getAlertTone(alert);
   const formatText = alert.status === 'resolved' ? formatResolvedAlertText : formatAlertText;
   const { title, body } = formatText(t, alert, greenhouse);
+  const subtitle = isNarrow ? body.replace(' · ', '\n') : body;
   const needsDeviceName = alert.kind === 'threshold' && devices.length > 1;
   const card = (
     <AccentCard tone={tone} padded={false}>
       <ListRow
         title={title}
-        subtitle={needsDeviceName ? `${body}\n${alert.deviceName}` : body}
+        subtitle={needsDeviceName ? `${subtitle}\n${alert.deviceName}` : subtitle}
         leading={<IconBadge icon={getAlertIcon(alert)} tone={tone} />}
         onPress={() => router.navigate(getGreenhousePath(greenhouse.id))}
       />

@@ -10,6 +10,7 @@ import { isAlertInScope } from '@/domain/alerts/alertGroups';
 
 import { AlertCard } from './AlertCard';
 import { AlertFilterRow } from './AlertFilterRow';
+import { AlertListSkeleton } from './AlertListSkeleton';
 import { MissingPushNotice } from './MissingPushNotice';
 import { NoAlerts } from './NoAlerts';
 import { useAlertFilters } from './useAlertFilters';
@@ -40,7 +41,9 @@ export function AlertList({ greenhouses, unresolvedAlerts }: AlertListData): Rea
   }
 
   function renderEmptyList(): ReactElement {
-    if (state.status !== 'ready') return <QueryFallback state={state} />;
+    if (state.status !== 'ready') {
+      return <QueryFallback state={state} skeleton={<AlertListSkeleton />} />;
+    }
     const mayHideAlerts = showsResolved
       ? filters.greenhouseId !== null || filters.kind !== null
       : hiddenUnresolvedCount > 0;

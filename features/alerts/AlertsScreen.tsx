@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ScreenScrollView } from '@/components/navigation/ScreenBody';
 import { TopLevelScreen } from '@/components/navigation/TopLevelScreen';
-import { Skeleton } from '@/components/Skeleton';
-import { RADIUS } from '@/constants/theme';
+import { PillRowSkeleton } from '@/components/PillRowSkeleton';
 import { combineQueryStates } from '@/hooks/queries/queryState';
 import { useGreenhouses, useUnresolvedAlerts } from '@/hooks/useGreenhouseData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AlertList } from './AlertList';
+import { AlertListSkeleton } from './AlertListSkeleton';
 
 export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,8 +30,8 @@ export function AlertsScreen(): ReactElement {
         <AlertList {...state.data} />
       ) : (
         <ScreenScrollView width="list">
-          {state.status === 'loading' && <Skeleton width={280} height={36} radius={RADIUS.pill} />}
-          <QueryFallback state={state} />
+          {state.status === 'loading' && <PillRowSkeleton />}
+          <QueryFallback state={state} skeleton={<AlertListSkeleton />} />
         </ScreenScrollView>
       )}
     </TopLevelScreen>

@@ -28,10 +28,20 @@ function NoUnresolvedAlerts(): ReactElement {
       />
     );
   }
+  if (greenhousesWithoutLimits.length > 0) {
+    return (
+      <EmptyState
+        icon="notifications-outline"
+        tone="neutral"
+        title={t('alerts.empty.active.title')}
+        message={t('alerts.empty.active.missingLimitsMessage')}
+      >
+        <MissingLimitsNotice greenhouses={greenhousesWithoutLimits} />
+      </EmptyState>
+    );
+  }
   return (
-    <EmptyState title={t('alerts.empty.active.title')} message={t('alerts.empty.active.message')}>
-      <MissingLimitsNotice greenhouses={greenhousesWithoutLimits} />
-    </EmptyState>
+    <EmptyState title={t('alerts.empty.active.title')} message={t('alerts.empty.active.message')} />
   );
 }
 

@@ -11,6 +11,7 @@ export function NotFoundScreen(): ReactElement {
     <EntryScreen title={t('navigation.notFound.title')}>
       <EmptyState
         icon="trail-sign-outline"
+        tone="neutral"
         title={t('navigation.notFound.title')}
         message={t('navigation.notFound.message')}
         action={{ label: t('navigation.goToDashboard'), onPress: () => router.dismissTo('/') }}

@@ -34,6 +34,7 @@ export const alerts = {
   acknowledge: 'Acknowledge',
   acknowledgeAlert: 'Acknowledge: {{title}}',
   acknowledged: 'Acknowledged',
+  acknowledgement: '{{name}}, {{time}}',
   acknowledgedBy: 'Acknowledged by {{name}}, {{time}}',
   acknowledgeDone: 'Others can now see that you are on it',
   you: 'You',
@@ -49,6 +50,7 @@ export const alerts = {
     active: {
       title: 'No active alerts',
       message: 'Tonkla checks every reading, day and night. Anything that needs you appears here.',
+      missingLimitsMessage: 'Readings are checked only against the limits that you turn on.',
     },
     offline: {
       title: 'No alerts when last online',

@@ -20,7 +20,7 @@ export const navigation = {
   goToRules: 'Go to Rules',
   downloadFailed: 'This screen did not download. Check the connection.',
   notificationChannel: 'Greenhouse alerts',
-  greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data' },
+  greenhouseStatus: { normal: 'OK', alert: 'Alert', noData: 'No data', noLimits: 'No limits' },
   noAccess: {
     title: 'You do not have access',
     message: 'Your role is {{role}}. Ask an Owner if you need this screen.',

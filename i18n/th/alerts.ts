@@ -37,6 +37,7 @@ export const alerts: Translation<typeof english> = {
   acknowledge: 'รับทราบ',
   acknowledgeAlert: 'รับทราบ: {{title}}',
   acknowledged: 'รับทราบแล้ว',
+  acknowledgement: '{{name}} · {{time}}\u00A0น.',
   acknowledgedBy: '{{name}} รับทราบเมื่อ {{time}} น.',
   acknowledgeDone: 'คนอื่นจะเห็นว่าคุณรับเรื่องนี้แล้ว',
   you: 'คุณ',
@@ -51,7 +52,8 @@ export const alerts: Translation<typeof english> = {
   empty: {
     active: {
       title: 'ตอนนี้ไม่มีการแจ้งเตือน',
-      message: 'Tonkla ตรวจทุกค่าทั้งวันทั้งคืน หากพบสิ่งผิดปกติจะแสดงในหน้านี้',
+      message: 'Tonkla ตรวจทุกค่าทั้งวันทั้งคืน หากพบสิ่งผิดปกติจะแสดงที่นี่',
+      missingLimitsMessage: 'ระบบตรวจเฉพาะค่าที่เปิดเกณฑ์ไว้',
     },
     offline: {
       title: 'ก่อนออฟไลน์ไม่มีการแจ้งเตือน',
@@ -59,10 +61,10 @@ export const alerts: Translation<typeof english> = {
     },
     resolved: {
       title: 'ยังไม่มีประวัติการแจ้งเตือน',
-      message: 'เมื่อกลับเป็นปกติแล้ว การแจ้งเตือนจะย้ายมาที่นี่เอง',
+      message: 'รายการที่กลับเป็นปกติจะย้ายมาที่นี่เอง',
     },
     filtered: {
-      title: 'ไม่พบรายการที่เลือก',
+      title: 'ไม่พบรายการตามตัวกรอง',
       message: 'อาจยังมีการแจ้งเตือนของโรงเรือนอื่นหรือประเภทอื่น',
     },
   },

@@ -23,10 +23,10 @@ export const navigation: Translation<typeof english> = {
   goToRules: 'ไปที่กฎอัตโนมัติ',
   downloadFailed: 'ดาวน์โหลดหน้านี้ไม่สำเร็จ โปรดตรวจสอบการเชื่อมต่อ',
   notificationChannel: 'การแจ้งเตือนจากโรงเรือน',
-  greenhouseStatus: { normal: 'ปกติ', alert: 'ผิดปกติ', noData: 'ไม่มีข้อมูล' },
+  greenhouseStatus: { normal: 'ปกติ', alert: 'ผิดปกติ', noData: 'ไม่มีข้อมูล', noLimits: 'ไม่มีเกณฑ์' },
   noAccess: {
     title: 'คุณไม่มีสิทธิ์ใช้หน้านี้',
-    message: 'บทบาทของคุณคือ{{role}} หากต้องการใช้หน้านี้ โปรดติดต่อเจ้าของ',
+    message: 'บทบาทของคุณคือ{{role}} โปรด\u2060ขอสิทธิ์จากเจ้าขององค์กร',
   },
   missingGreenhouse: {
     notFound: 'ไม่พบโรงเรือน',

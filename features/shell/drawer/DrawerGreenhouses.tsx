@@ -22,6 +22,7 @@ const DOT_COLORS = {
   normal: 'drawerDotSuccess',
   alert: 'drawerDotError',
   noData: 'drawerDotNeutral',
+  noLimits: 'drawerDotNeutral',
 } satisfies Record<string, ColorName>;
 
 type DotStatus = keyof typeof DOT_COLORS;
@@ -30,6 +31,7 @@ const NO_DATA_STATUSES: GreenhouseStatus[] = ['noDevices', 'noReadings', 'stale'
 
 function getDotStatus(status: GreenhouseStatus | undefined): DotStatus {
   if (status === undefined || NO_DATA_STATUSES.includes(status)) return 'noData';
+  if (status === 'noLimits') return 'noLimits';
   return needsAttention(status) ? 'alert' : 'normal';
 }
 

@@ -72,7 +72,7 @@ export function NavigationDrawer({
         key={path}
         label={t(labelKey)}
         aria-label={count > 0 ? t('navigation.alertsWithCount', { count }) : t(labelKey)}
-        current={path === pathname}
+        current={path === pathname || pathname.startsWith(`${path}/`)}
         leading={<Icon name={icon} size={22} color="drawerText" />}
         trailing={<CountBadge count={count} />}
         onPress={() => openPath(path)}
@@ -92,22 +92,27 @@ export function NavigationDrawer({
     >
       {!permanent && isOpen && <StatusBar style="light" />}
       <View style={{ height: insets.top, backgroundColor: colors.drawerShade }} />
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <DrawerAccount onNavigate={openPath} />
         {renderRoute(DASHBOARD_ROUTE)}
         <DrawerGreenhouses onNavigate={openPath} />
         {OTHER_ROUTES.filter(({ permission }) => hasPermission(role, permission)).map(renderRoute)}
+        {/* In a short window, a fixed footer would look like the end of the menu. */}
+        <View
+          style={[
+            styles.footer,
+            { borderColor: colors.drawerDivider, paddingBottom: insets.bottom },
+          ]}
+        >
+          <SignOutRow />
+        </View>
       </ScrollView>
-      <View
-        style={[styles.footer, { borderColor: colors.drawerDivider, paddingBottom: insets.bottom }]}
-      >
-        <SignOutRow />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   drawer: { flex: 1 },
-  footer: { borderTopWidth: 1 },
+  content: { flexGrow: 1 },
+  footer: { marginTop: 'auto', borderTopWidth: 1 },
 });
