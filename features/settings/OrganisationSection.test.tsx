@@ -42,7 +42,7 @@ describe('OrganisationSection', () => {
   it.each<[PendingInvites, RegExp, string]>([
     [
       { state: 'emailVerified', invites: [buildInviteSummary({ organisationName: 'Hill Farm' })] },
-      /Invite to Hill Farm/,
+      /Invited to Hill Farm/,
       '/invite/student-invite',
     ],
     [{ state: 'emailNotVerified', hasInvites: true }, /An invite is waiting/, '/invite'],

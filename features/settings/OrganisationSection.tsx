@@ -1,14 +1,16 @@
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { RenameDialog } from '@/components/RenameDialog';
 import { SectionHeader } from '@/components/SectionHeader';
+import { SPACING } from '@/constants/theme';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMemberSession, usePermission } from '@/hooks/useSession';
@@ -51,12 +53,18 @@ export function OrganisationSection(): ReactElement {
           leading={<IconBadge icon="business" />}
           title={organisation.name}
           subtitle={t('settings.organisation.role', { role: t(`common.roles.${membership.role}`) })}
-          {...(canManage && {
-            trailing: <Icon name="create-outline" size={24} color="primary" />,
-            'aria-label': `${t('settings.organisation.rename')}, ${organisation.name}`,
-            disabled: !isOnline,
-            onPress: () => setOpenDialog('rename'),
-          })}
+          control={
+            canManage && (
+              <IconButton
+                icon="create-outline"
+                color="primary"
+                label={`${t('settings.organisation.rename')}, ${organisation.name}`}
+                disabled={!isOnline}
+                onPress={() => setOpenDialog('rename')}
+                style={styles.renameButton}
+              />
+            )
+          }
         />
         <Divider inset />
         {/* Mounting again on return from an invite removes the row of one that was answered. */}
@@ -88,3 +96,7 @@ export function OrganisationSection(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  renameButton: { marginRight: -SPACING.md },
+});

@@ -16,7 +16,7 @@ export const settings = {
     toggle: 'Alert notifications',
     enabled: 'Sent to all your phones',
     notPermitted: 'On, but not yet allowed on this phone',
-    disabled: 'Off. Alerts will only appear inside the app.',
+    disabled: 'Off. Alerts appear only in the app.',
     denied: {
       title: 'This phone blocks notifications',
       message: 'Until you allow them, alerts will only appear inside the app.',
@@ -43,8 +43,8 @@ export const settings = {
     rename: 'Rename organisation',
     name: 'Organisation name',
     join: 'Join or create an organisation',
-    invite: 'Invite to {{organisation}}',
-    inviteSender: 'From {{name}} · {{role}}',
+    invite: 'Invited to {{organisation}}',
+    inviteSender: 'By {{name}} · {{role}}',
     unverifiedInvite: 'An invite is waiting',
     unverifiedInviteHint: 'Verify your email to see it',
   },
@@ -56,7 +56,8 @@ export const settings = {
   leave: {
     action: 'Leave organisation',
     title: 'Leave {{organisation}}?',
-    message: 'You lose its greenhouses and alerts at once. To return you need a new invite.',
+    message:
+      'You lose access to its greenhouses and alerts at once. To return you need a new invite.',
     revokedInvites: 'Any open invites that you sent will be revoked.',
     confirm: 'Leave',
     done: 'You have left {{organisation}}',
@@ -73,7 +74,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'You leave every organisation and can no longer sign in. Their readings stay, and so does your name in their usage logs. This cannot be undone.',
+      'You leave every organisation and can no longer sign in. Each organisation keeps its readings, and your name in its usage log. This cannot be undone.',
     password: 'Your password',
     wrongPassword: 'Wrong password.',
     done: 'Your account has been deleted',
