@@ -75,7 +75,7 @@ it('shows the reason of a refusal in a toast', async () => {
   const app = await renderSwitchAction();
   app.backend.setCallFailure('switchEquipment', 'permissionDenied');
   await app.switchPumpOn();
-  expect(screen.getByText(/Your role does not allow this/)).toBeOnTheScreen();
+  expect(screen.getByText(/Access was refused/)).toBeOnTheScreen();
 });
 
 describe('while offline', () => {

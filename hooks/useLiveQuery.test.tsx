@@ -98,7 +98,7 @@ describe('after a listener error', () => {
 
     await advanceTime(elapsedMs);
 
-    expect(screen.queryAllByText(/Your role does not allow this/)).toHaveLength(expectedCount);
+    expect(screen.queryAllByText(/Access was refused/)).toHaveLength(expectedCount);
   });
 
   it('recovers by itself', async () => {

@@ -143,7 +143,7 @@ describe('acknowledging', () => {
 
     await pressButton(ACKNOWLEDGE_BUTTON);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Your role does not allow this/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Access was refused/);
   });
 
   it.each([

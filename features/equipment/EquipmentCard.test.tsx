@@ -63,7 +63,7 @@ describe('a manual switch', () => {
 
     await pressControl('switch', 'Exhaust fan');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Your role does not allow this/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Access was refused/);
   });
 
   it('reverts with "Device did not respond" after 6 minutes', async () => {

@@ -214,7 +214,7 @@ describe('an incomplete export', () => {
 
   it.each([
     ['serverUnavailable', /server is not answering/],
-    ['permissionDenied', /role does not allow/],
+    ['permissionDenied', /Access was refused/],
   ] as const)('reports %s', async (reason, expectedMessage) => {
     await renderExport(() => Promise.reject(new BackendError(reason)));
 

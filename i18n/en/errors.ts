@@ -3,7 +3,7 @@ export const errors = {
   offline: 'No internet connection',
   unknown: 'Something went wrong. Try again.',
   unauthenticated: 'You have been signed out. Sign in again.',
-  permissionDenied: 'Your role does not allow this. Ask an Owner for access.',
+  permissionDenied: 'Access was refused. Your role may have changed.',
   notFound: 'This no longer exists. Someone may have deleted it.',
   invalidInput: 'Some of the values were not accepted. Check them and try again.',
   rateLimited: 'Too many attempts. Wait a moment and try again.',
