@@ -1,22 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { MAX_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { MAX_WIDTH, RADIUS } from '@/constants/theme';
 
 import { Card } from '../Card';
+import { PillRowSkeleton } from '../PillRowSkeleton';
 import { Skeleton } from '../Skeleton';
-
-const PILL_WIDTHS = [96, 100, 72];
 
 /** Reserves the space of the metric and range pickers. `children` is the chart's skeleton. */
 export function ChartScreenSkeleton({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
-      <View style={styles.metricPicker}>
-        {PILL_WIDTHS.map((width) => (
-          <Skeleton key={width} width={width} height={36} radius={RADIUS.pill} />
-        ))}
-      </View>
+      <PillRowSkeleton />
       <Card>
         <Skeleton height={40} radius={RADIUS.control} style={styles.rangePicker} />
         {children}
@@ -26,6 +21,5 @@ export function ChartScreenSkeleton({ children }: { children: ReactNode }): Reac
 }
 
 const styles = StyleSheet.create({
-  metricPicker: { flexDirection: 'row', gap: SPACING.sm },
   rangePicker: { maxWidth: MAX_WIDTH.form },
 });
