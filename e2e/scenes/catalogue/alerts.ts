@@ -55,8 +55,14 @@ export const ALERT_SCENES: Scene[] = [
   {
     name: 'alerts-empty',
     path: '/alerts',
+    farm: 'noAlerts',
+    expectedText: 'alerts.empty.active.message',
+  },
+  {
+    name: 'alerts-empty-no-limits',
+    path: '/alerts',
     farm: 'noEquipment',
-    expectedText: 'alerts.empty.active.title',
+    expectedText: 'alerts.empty.active.missingLimitsMessage',
   },
   {
     name: 'alerts-filter-dialog',

@@ -5,6 +5,18 @@ export const DASHBOARD_SCENES: Scene[] = [
   { name: 'dashboard', path: '/', expectedText: 'dashboard.status.stale', isAudited: true },
   { name: 'dashboard-extreme', path: '/', farm: 'extreme', expectedText: 'dashboard.status.stale' },
   {
+    name: 'dashboard-in-range',
+    path: '/',
+    farm: 'noAlerts',
+    expectedText: 'dashboard.noAttention',
+  },
+  {
+    name: 'dashboard-no-limits',
+    path: '/',
+    farm: 'noEquipment',
+    expectedText: 'dashboard.status.noLimits',
+  },
+  {
     name: 'dashboard-loading',
     path: '/',
     pendingCollection: 'greenhouses',

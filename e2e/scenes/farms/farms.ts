@@ -45,6 +45,7 @@ export const FARM_BUILDERS = {
   noDevices: createPartialFarmBuilder('greenhouses'),
   pairing: buildPairingFarm,
   noEquipment: createPartialFarmBuilder('greenhouses', 'devices'),
+  noAlerts: createPartialFarmBuilder('greenhouses', 'devices', 'thresholds'),
   noRules: createPartialFarmBuilder('greenhouses', 'devices', 'equipment'),
 } satisfies Record<string, FarmBuilder>;
 
