@@ -1,4 +1,5 @@
 import type { EquipmentSettings } from '@/domain/control/equipment/types';
+import { HEAT_RULE_FIELDS } from '@/test/builders/control';
 
 import type { TestOrganisation } from './TestOrganisation';
 
@@ -13,7 +14,6 @@ export async function addEquippedGreenhouse(
   return { path: `/greenhouses/${greenhouseId}`, greenhouseId, device, equipmentId };
 }
 
-/** On above 32 °C, and off below 30 °C. */
 export function addHeatRule(
   organisation: TestOrganisation,
   greenhouseId: string,
@@ -22,14 +22,6 @@ export function addHeatRule(
   return organisation.owner.callFunction('saveRule', {
     greenhouseId,
     equipmentId,
-    metric: 'airTempC',
-    operator: 'gt',
-    value: 32,
-    hysteresis: 2,
-    action: 'on',
-    durationMin: null,
-    activeFrom: null,
-    activeTo: null,
-    enabled: true,
+    ...HEAT_RULE_FIELDS,
   });
 }

@@ -53,22 +53,26 @@ export function buildCommand(overrides: Partial<Command> = {}): Command {
 }
 
 /** On above 32 °C, off below 30 °C. */
+export const HEAT_RULE_FIELDS = {
+  enabled: true,
+  metric: 'airTempC',
+  operator: 'gt',
+  value: 32,
+  hysteresis: 2,
+  action: 'on',
+  durationMin: null,
+  activeFrom: null,
+  activeTo: null,
+} as const;
+
 export function buildSensorRule(overrides: Partial<SensorRule> = {}): SensorRule {
   return {
     ...COMMON_FIELDS,
     id: RULE_ID,
     kind: 'sensor',
     equipmentId: EQUIPMENT_ID,
-    enabled: true,
-    metric: 'airTempC',
-    operator: 'gt',
-    value: 32,
-    hysteresis: 2,
-    action: 'on',
-    durationMin: null,
+    ...HEAT_RULE_FIELDS,
     cooldownMin: null,
-    activeFrom: null,
-    activeTo: null,
     sourceDeviceId: null,
     defaultSource: { deviceId: DEVICE_ID, createdAt: NOW },
     lastFiredAt: null,

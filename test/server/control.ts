@@ -4,6 +4,7 @@ import type { EquipmentKind } from '@/domain/control/equipment/types';
 import type { SwitchState } from '@/domain/control/types';
 import { READING_INTERVAL_MS } from '@/domain/devices/deviceStatus';
 import { MINUTE_MS } from '@/domain/time';
+import { HEAT_RULE_FIELDS } from '@/test/builders/control';
 import { GREENHOUSE_ID } from '@/test/builders/organisation';
 
 import { addPairedDevice, type TestDevice } from './devices';
@@ -30,15 +31,7 @@ export class ControlFixture {
     return this.context.callFunction('saveRule', {
       greenhouseId: GREENHOUSE_ID,
       equipmentId: this.equipmentId,
-      metric: 'airTempC',
-      operator: 'gt',
-      value: 32,
-      hysteresis: 2,
-      action: 'on',
-      durationMin: null,
-      activeFrom: null,
-      activeTo: null,
-      enabled: true,
+      ...HEAT_RULE_FIELDS,
       ...overrides,
     });
   }
