@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Tonkla',
   slug: 'tonkla',
   description: 'Monitor greenhouses and control their fans, pumps and lights.',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'tonkla',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A restored backup would carry the session and the offline copy to another phone.
     allowBackup: false,
