@@ -23,14 +23,17 @@ const DOT_COLORS = {
   alert: 'drawerDotError',
   noData: 'drawerDotNeutral',
   noLimits: 'drawerDotNeutral',
+  unknown: 'drawerDotNeutral',
 } satisfies Record<string, ColorName>;
 
 type DotStatus = keyof typeof DOT_COLORS;
 
 const NO_DATA_STATUSES: GreenhouseStatus[] = ['noDevices', 'noReadings', 'stale'];
 
+/** `status` is undefined while the statuses load, and after their query has failed. */
 function getDotStatus(status: GreenhouseStatus | undefined): DotStatus {
-  if (status === undefined || NO_DATA_STATUSES.includes(status)) return 'noData';
+  if (status === undefined) return 'unknown';
+  if (NO_DATA_STATUSES.includes(status)) return 'noData';
   if (status === 'noLimits') return 'noLimits';
   return needsAttention(status) ? 'alert' : 'normal';
 }
@@ -52,12 +55,12 @@ const GreenhouseRow = memo(function GreenhouseRow({
 }: GreenhouseRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const statusLabel = t(`navigation.greenhouseStatus.${status}`);
+  const statusLabel = status === 'unknown' ? null : t(`navigation.greenhouseStatus.${status}`);
   return (
     <DrawerRow
       nested
       label={name}
-      aria-label={`${name}, ${statusLabel}`}
+      aria-label={statusLabel === null ? name : `${name}, ${statusLabel}`}
       current={current}
       leading={<View style={[styles.dot, { backgroundColor: colors[DOT_COLORS[status]] }]} />}
       trailing={

@@ -46,6 +46,11 @@ it.each([
   expect(listRowLabels()).toContain(`Melon House, ${status}`);
 });
 
+it('gives a greenhouse no status until the devices have loaded', async () => {
+  await openDrawer({ setUp: ({ backend }) => backend.setReadState('devices', 'pending') });
+  expect(listRowLabels()).toContain('Melon House');
+});
+
 it('changes the status to No data after 9 minutes without a reading', async () => {
   await openDrawer({ documents: { devices: [buildDevice()] } });
   await advanceTime(550_000);
