@@ -10,6 +10,7 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { hasPermission } from '@/domain/permissions';
 import { useOpenAlertCount } from '@/hooks/useGreenhouseData';
+import { useScrollIndicator } from '@/hooks/useScrollIndicator';
 import { useMembership } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTheme } from '@/hooks/useTheme';
@@ -53,6 +54,7 @@ export function NavigationDrawer({
   const { role } = useMembership();
   const openAlertCount = useOpenAlertCount();
   const isOpen = useDrawerStatus() === 'open';
+  const indicatorProps = useScrollIndicator(isOpen);
 
   const openPath = useCallback(
     (path: string) => {
@@ -92,7 +94,7 @@ export function NavigationDrawer({
     >
       {!permanent && isOpen && <StatusBar style="light" />}
       <View style={{ height: insets.top, backgroundColor: colors.drawerShade }} />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView {...indicatorProps} bounces={false} contentContainerStyle={styles.content}>
         <DrawerAccount onNavigate={openPath} />
         {renderRoute(DASHBOARD_ROUTE)}
         <DrawerGreenhouses onNavigate={openPath} />
