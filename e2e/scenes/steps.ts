@@ -79,6 +79,15 @@ export function deleteDocument(
     adminServices.firestore.collection(collectionName).doc(farm.ids[idName]).delete();
 }
 
+/** Changes the latest reading of the farm's first device. */
+export function setAirTemperature(airTempC: number): Step {
+  return ({ farm }) =>
+    adminServices.firestore
+      .collection('devices')
+      .doc(farm.ids.deviceId)
+      .update('latestReading.airTempC', airTempC);
+}
+
 export function disconnectNetwork(): Step {
   return ({ page }) => page.context().setOffline(true);
 }

@@ -8,8 +8,9 @@ const MAX_HEIGHT = 2400;
 export const VARIANTS = {
   light: { width: 390, height: 844, colorScheme: 'light', fitsContent: false },
   dark: { width: 390, height: 844, colorScheme: 'dark', fitsContent: false },
-  narrow: { width: 320, height: 568, colorScheme: 'light', fitsContent: true },
   wide: { width: 1280, height: 800, colorScheme: 'light', fitsContent: false },
+  // Last, because its taller window resets the scroll position.
+  narrow: { width: 320, height: 568, colorScheme: 'light', fitsContent: true },
 } as const;
 
 export type VariantName = keyof typeof VARIANTS;

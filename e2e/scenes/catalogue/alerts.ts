@@ -3,7 +3,13 @@ import { buildAlert } from '@/test/builders/alerts';
 import { NOW } from '@/test/builders/organisation';
 
 import { adminServices } from '../../support/adminServices';
-import { disconnectNetwork, pressButton, pressControl, pressControlContaining } from '../steps';
+import {
+  disconnectNetwork,
+  pressButton,
+  pressControl,
+  pressControlContaining,
+  setAirTemperature,
+} from '../steps';
 import type { Scene, SceneContext } from '../types';
 
 /** An open alert and two earlier repeats of it. */
@@ -106,7 +112,7 @@ export const ALERT_SCENES: Scene[] = [
     path: '/alerts',
     farm: 'noEquipment',
     changesFarm: true,
-    steps: [addRepeatedAlerts, pressButton('alerts.repeats')],
+    steps: [setAirTemperature(35.4), addRepeatedAlerts, pressButton('alerts.repeats')],
     expectedText: 'alerts.ongoing',
   },
   {

@@ -4,7 +4,7 @@ import { buildAlert } from '@/test/builders/alerts';
 import { NOW } from '@/test/builders/organisation';
 
 import { adminServices } from '../../support/adminServices';
-import { fillField, pressButton, pressControlContaining } from '../steps';
+import { fillField, pressButton, pressControlContaining, setAirTemperature } from '../steps';
 import type { Scene, SceneContext } from '../types';
 
 const { firestore } = adminServices;
@@ -13,7 +13,8 @@ const { firestore } = adminServices;
 function openAlert({ farm }: SceneContext) {
   const { orgId, greenhouseId, deviceId } = farm.ids;
   const id = `${orgId}-new-alert`;
-  const alert = buildAlert({ id, orgId, greenhouseId, deviceId, openedAt: NOW + HOUR_MS });
+  const openedAt = NOW + HOUR_MS;
+  const alert = buildAlert({ id, orgId, greenhouseId, deviceId, value: 36.2, limit: 35, openedAt });
   return firestore.collection('alerts').doc(id).set(alert);
 }
 
@@ -74,7 +75,7 @@ export const SHELL_SCENES: Scene[] = [
     name: 'shell-new-alert',
     path: '/',
     changesFarm: true,
-    steps: [openAlert],
+    steps: [setAirTemperature(36.2), openAlert],
     expectedText: 'push.threshold.title.airTempC.high',
   },
   {
