@@ -25,7 +25,7 @@ function formatInTwoUnits(
   const majorText = formatInUnit(t, durationMs, majorUnit);
   const remainderMs = durationMs % UNIT_SIZES_MS[majorUnit];
   if (remainderMs < UNIT_SIZES_MS[minorUnit]) return majorText;
-  return `${majorText} ${formatInUnit(t, remainderMs, minorUnit)}`;
+  return `${majorText}\u00A0${formatInUnit(t, remainderMs, minorUnit)}`;
 }
 
 /** Rounds down. A negative duration, which clock skew can cause, counts as 0. */

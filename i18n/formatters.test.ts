@@ -36,8 +36,8 @@ describe('formatDuration', () => {
     [45_000, '45\u00A0s'],
     [12.5 * MINUTE_MS, '12\u00A0min'],
     [HOUR_MS, '1\u00A0h'],
-    [90 * MINUTE_MS, '1\u00A0h 30\u00A0min'],
-    [31 * HOUR_MS, '1\u00A0day 7\u00A0h'],
+    [90 * MINUTE_MS, '1\u00A0h\u00A030\u00A0min'],
+    [31 * HOUR_MS, '1\u00A0day\u00A07\u00A0h'],
   ])('formats %d ms as %j', (durationMs, expected) => {
     expect(english.formatDuration(durationMs)).toBe(expected);
   });
@@ -72,7 +72,7 @@ describe('formatDayHeading', () => {
     ['2027-01-09T00:00+07:00', 'Today'],
     ['2027-01-08T23:59+07:00', 'Yesterday'],
     ['2027-01-10T00:00+07:00', 'Tomorrow'],
-    ['2027-01-07T23:59+07:00', 'Thursday 7 Jan 2027'],
+    ['2027-01-07T23:59+07:00', 'Thursday\u00A07 Jan 2027'],
   ])('formats %s as %j', (isoTime, expected) => {
     expect(english.formatDayHeading(Date.parse(isoTime), TIMEZONE, NOW)).toBe(expected);
   });

@@ -64,11 +64,12 @@ export function FieldFrame({
       >
         {label}
       </Text>
-      <View style={[styles.box, { backgroundColor: colors.surface }, disabled && styles.disabled]}>
+      <View style={[styles.box, { backgroundColor: colors.surface }]}>
         <View
           style={[
             styles.outline,
             { borderColor: colors[highlightColor ?? 'outline'], borderWidth: focused ? 2 : 1 },
+            disabled && styles.disabledOutline,
           ]}
         />
         {children}
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   // A separate layer, so that the wider border of a focused field does not move the content.
   outline: { position: 'absolute', inset: 0, borderRadius: RADIUS.control, pointerEvents: 'none' },
-  disabled: { opacity: OPACITY.disabled },
+  // The value keeps its contrast, because users read saved values while offline.
+  disabledOutline: { opacity: OPACITY.disabled },
 });

@@ -30,7 +30,7 @@ import {
   validateScaleInput,
 } from './calibrationInput';
 
-const MIN_FIELD_WIDTH = 128;
+const MIN_FIELD_WIDTH = 112;
 
 interface CalibrationDialogProps {
   device: Device;

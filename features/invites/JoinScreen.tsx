@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { EntryScreen } from '@/components/navigation/EntryScreen';
-import { Skeleton } from '@/components/Skeleton';
-import { RADIUS } from '@/constants/theme';
+import { SkeletonRow } from '@/components/SkeletonRow';
+import { SPACING } from '@/constants/theme';
 import { useSession, useSwitchOrganisation } from '@/hooks/useSession';
 
 import { AccountCard } from './AccountCard';
 import { InviteIntro } from './InviteIntro';
 import { InviteSkeleton } from './InviteSkeleton';
 import { JoinContext } from './useJoinContext';
-
-const ACCOUNT_CARD_HEIGHT = 66;
 
 interface JoinScreenProps {
   title: string;
@@ -55,7 +55,9 @@ export function JoinScreen({
       return (
         <>
           <InviteSkeleton />
-          <Skeleton height={ACCOUNT_CARD_HEIGHT} radius={RADIUS.card} />
+          <Card style={styles.accountSkeleton}>
+            <SkeletonRow />
+          </Card>
         </>
       );
     }
@@ -69,3 +71,5 @@ export function JoinScreen({
 
   return <EntryScreen title={title}>{renderContent()}</EntryScreen>;
 }
+
+const styles = StyleSheet.create({ accountSkeleton: { paddingVertical: SPACING.md } });

@@ -44,7 +44,7 @@ export const settings = {
     name: 'Organisation name',
     join: 'Join or create an organisation',
     invite: 'Invited to {{organisation}}',
-    inviteSender: 'By {{name}} · {{role}}',
+    inviteSender: 'By {{name}} · join as {{role}}',
     unverifiedInvite: 'An invite is waiting',
     unverifiedInviteHint: 'Verify your email to see it',
   },

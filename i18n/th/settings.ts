@@ -45,7 +45,7 @@ export const settings: Translation<typeof english> = {
     name: 'ชื่อองค์กร',
     join: 'เข้าร่วมหรือสร้างองค์กร',
     invite: 'คำเชิญเข้าร่วม {{organisation}}',
-    inviteSender: 'จาก {{name}} · {{role}}',
+    inviteSender: '{{name}} เชิญคุณเป็น{{role}}',
     unverifiedInvite: 'มีคำเชิญรอคุณอยู่',
     unverifiedInviteHint: 'ยืนยันอีเมลเพื่อดูคำเชิญ',
   },
