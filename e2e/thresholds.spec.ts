@@ -62,7 +62,7 @@ test('a night limit alerts after its delay, within the chosen night hours', asyn
   await page.getByLabel('Air temp: Maximum').fill('35');
   await page.getByRole('button', { name: 'Air temp: Night limits and delay' }).click();
   await page.getByRole('switch', { name: 'Air temp: Other limits at night' }).click();
-  await page.getByLabel('Air temp: Night maximum').fill('28');
+  await page.getByRole('textbox', { name: 'Air temp: Night maximum' }).fill('28');
   await page.getByLabel('Air temp: Alert only after').fill('6');
   await getButton(page, 'Change hours').click();
   await page.getByLabel('Night starts').fill('20:00');
