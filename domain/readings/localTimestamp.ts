@@ -1,6 +1,6 @@
 import { FixedOffsetZone } from 'luxon';
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type EpochMs } from '../time';
+import { DAY_MS, MINUTE_MS, SECOND_MS, type EpochMs } from '../time';
 import { getDayStart } from './dayDocument';
 import { createOffsetLookup } from './zoneOffset';
 
@@ -8,13 +8,19 @@ function formatDigits(value: number, digitCount: number): string {
   return String(Math.floor(value)).padStart(digitCount, '0');
 }
 
+/** `HH:mm:` by minute of the day. A lookup is several times faster than formatting. */
+const MINUTE_TEXTS = Array.from(
+  { length: DAY_MS / MINUTE_MS },
+  (_, minute) => `${formatDigits(minute / 60, 2)}:${formatDigits(minute % 60, 2)}:`,
+);
+const SECOND_TEXTS = Array.from({ length: 60 }, (_, second) => formatDigits(second, 2));
+
 function formatTimeOfDay(elapsedMs: number): string {
-  const hours = formatDigits(elapsedMs / HOUR_MS, 2);
-  const minutes = formatDigits((elapsedMs % HOUR_MS) / MINUTE_MS, 2);
-  const seconds = formatDigits((elapsedMs % MINUTE_MS) / SECOND_MS, 2);
+  const minuteText = MINUTE_TEXTS[Math.floor(elapsedMs / MINUTE_MS)];
+  const secondText = SECOND_TEXTS[Math.floor((elapsedMs % MINUTE_MS) / SECOND_MS)];
   const milliseconds = elapsedMs % SECOND_MS;
   const fraction = milliseconds === 0 ? '' : `.${formatDigits(milliseconds, 3)}`;
-  return `${hours}:${minutes}:${seconds}${fraction}`;
+  return `${minuteText}${secondText}${fraction}`;
 }
 
 /**

@@ -1,16 +1,20 @@
 import Joi from 'joi';
 import { DateTime } from 'luxon';
 
+import type { Device } from '@/domain/devices/types';
+import type { Greenhouse } from '@/domain/greenhouses/types';
 import { MAX_EXPORT_DAYS, validateTimeRange } from '@/domain/history/ranges';
 import { METRIC_KEYS, SENSOR_METRIC_KEYS } from '@/domain/metrics';
 import type { ExportReadingsInput } from '@/domain/readings/contract';
 
 import { requireGreenhouseAccess, type GreenhouseAccess } from '../core/access';
 import { getCollection, readQueryResults } from '../core/collections';
+import type { CallContext } from '../core/context';
 import { defineCallable } from '../core/defineCallable';
 import { CallableError } from '../core/errors';
 import { idSchema, requestIdSchema } from '../core/schemas';
-import { runTransaction } from '../core/transaction';
+import { runTransaction, type Transaction } from '../core/transaction';
+import type { ExportSession } from './collections';
 import { createCsvFormatter } from './csvFormatter';
 import {
   createCursor,
@@ -52,6 +56,30 @@ function parseRequest(
   return { userId: membership.userId, greenhouseId: greenhouse.id, startTime, endTime, metrics };
 }
 
+interface AuthorisedPage {
+  greenhouse: Greenhouse;
+  request: ExportRequest;
+  session: ExportSession;
+  devices: Device[];
+}
+
+async function authorisePage(
+  transaction: Transaction<CallContext>,
+  input: ExportReadingsInput,
+): Promise<AuthorisedPage> {
+  const { greenhouseId, cursor, requestId } = input;
+  const access = await requireGreenhouseAccess(transaction, greenhouseId, 'exportReadings');
+  const request = parseRequest(input, access);
+  const deviceCollection = getCollection(transaction.context.firestore, 'devices');
+  const [session, devices] = await Promise.all([
+    cursor
+      ? resumeExportSession(transaction, request, cursor)
+      : startExportSession(transaction, access, request, requestId),
+    readQueryResults(deviceCollection.where('greenhouseId', '==', greenhouseId)),
+  ]);
+  return { greenhouse: access.greenhouse, request, session, devices };
+}
+
 export const exportReadings = defineCallable<'exportReadings'>(
   {
     greenhouseId: idSchema,
@@ -65,24 +93,12 @@ export const exportReadings = defineCallable<'exportReadings'>(
     requestId: requestIdSchema,
   },
   async (input, context) => {
-    const { greenhouse, request, session } = await runTransaction(context, async (transaction) => {
-      const access = await requireGreenhouseAccess(
-        transaction,
-        input.greenhouseId,
-        'exportReadings',
-      );
-      const request = parseRequest(input, access);
-      const session = input.cursor
-        ? await resumeExportSession(transaction, request, input.cursor)
-        : await startExportSession(transaction, access, request, input.requestId);
-      return { greenhouse: access.greenhouse, request, session };
-    });
-
-    // Readings are read outside the transaction, whose locks would delay ingest.
-    const devices = await readQueryResults(
-      getCollection(context.firestore, 'devices').where('greenhouseId', '==', greenhouse.id),
+    const { greenhouse, request, session, devices } = await runTransaction(context, (transaction) =>
+      authorisePage(transaction, input),
     );
+
     const formatter = createCsvFormatter(greenhouse, devices, request.metrics);
+    // Readings are read outside the transaction, whose locks would delay ingest.
     const page = await readExportPage(
       context.firestore,
       request,

@@ -7,8 +7,8 @@ import { getCollection } from '../core/collections';
 import { readQueryPages } from '../core/queryPages';
 import type { ExportRequest } from './exportSession';
 
-/** At the daily cap a day document has 0.6 MB, so a query returns at most 12 MB. */
-const DAY_DOCUMENTS_PER_QUERY = 20;
+/** Half of an ordinary page. At the daily cap a document has 0.6 MB, and a query at most 18 MB. */
+const DAY_DOCUMENTS_PER_QUERY = 30;
 
 export interface ExportRow {
   deviceId: string;
