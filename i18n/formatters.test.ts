@@ -72,7 +72,7 @@ describe('formatDayHeading', () => {
     ['2027-01-09T00:00+07:00', 'Today'],
     ['2027-01-08T23:59+07:00', 'Yesterday'],
     ['2027-01-10T00:00+07:00', 'Tomorrow'],
-    ['2027-01-07T23:59+07:00', 'Thursday\u00A07 Jan 2027'],
+    ['2027-01-07T23:59+07:00', 'Thursday 7 Jan 2027'],
   ])('formats %s as %j', (isoTime, expected) => {
     expect(english.formatDayHeading(Date.parse(isoTime), TIMEZONE, NOW)).toBe(expected);
   });
